@@ -1,0 +1,25 @@
+const DAY_MS = 86_400_000;
+/** Vietnam keeps UTC+7 all year. */
+const VIETNAM_OFFSET_MS = 7 * 3_600_000;
+
+/** The calendar date in Vietnam at an instant, as YYYY-MM-DD. */
+export function dateInVietnam(instant: Date | string): string {
+  return new Date(new Date(instant).getTime() + VIETNAM_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** The instant at which a calendar date begins in Vietnam. */
+export function startOfDate(date: string): string {
+  return new Date(Date.parse(date) - VIETNAM_OFFSET_MS).toISOString();
+}
+
+export function daysAfter(instant: Date | string, days: number): string {
+  return new Date(new Date(instant).getTime() + days * DAY_MS).toISOString();
+}
+
+export function addDays(date: string, days: number): string {
+  return daysAfter(date, days).slice(0, 10);
+}
+
+export function laterOf(first: string, second: string): string {
+  return first > second ? first : second;
+}

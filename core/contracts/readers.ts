@@ -1,0 +1,110 @@
+import type { Person } from '../accounts/user';
+import { areSameKeys } from '../crypto/public-keys';
+import { activeParties, allSubjects, partyOf, personOf, subjectIdOf } from './lookups';
+import type { CourtGrant, Pin } from './records/access';
+import type { Subject } from './records/contract';
+import type { ContractState } from './state';
+
+export function activeGrants(state: ContractState): CourtGrant[] {
+  return state.grants.filter((grant) => grant.state === 'active');
+}
+
+/** Whether a user may be given the contract's records. A grant's end is checked here, each time. */
+export function maySee(state: ContractState, userId: string, now: Date): boolean {
+  if (state.contract.status === 'draft') return state.contract.ownerId === userId;
+  return (
+    partyOf(state, userId) !== undefined ||
+    activeGrants(state).some(
+      (grant) => grant.courtUserId === userId && grant.expiresAt > now.toISOString(),
+    )
+  );
+}
+
+/** Everyone to whom content keys are due. */
+export function readersOf(state: ContractState): Person[] {
+  const parties = activeParties(state).flatMap((party) => {
+    const person = personOf(state, party.userId);
+    const mustVerify =
+      party.role === 'viewer' && state.contract.requireVerifiedViewers && person?.role === 'party';
+    return !person || (mustVerify && person.kycStatus !== 'verified') ? [] : person;
+  });
+  const reviewers = activeGrants(state).flatMap(
+    (grant) => personOf(state, grant.courtUserId) ?? [],
+  );
+  return [...new Set([...parties, ...reviewers])];
+}
+
+/** The pin of the keys that a person has now. */
+export function currentPin(state: ContractState, person: Person): Pin | undefined {
+  return state.pins.find((pin) => pin.userId === person.id && areSameKeys(pin, person));
+}
+
+export function hasChangedKeys(state: ContractState, person: Person): boolean {
+  return !currentPin(state, person) && state.pins.some((pin) => pin.email === person.email);
+}
+
+export interface KeyGap {
+  reader: Person;
+  subjects: Subject[];
+}
+
+/**
+ * The content keys that a party holds and other readers lack. A side wraps for its own reviewers
+ * even where the other side has, since the other side could have wrapped a useless key.
+ */
+export function keysOwedBy(state: ContractState, holder: Person): KeyGap[] {
+  const side = partyOf(state, holder.id)?.side;
+  if (!side) return [];
+  const heldBy = (person: Person, fromSide?: string): Set<string> => {
+    const pinId = currentPin(state, person)?.id;
+    const keys = state.wrappedKeys.filter(
+      (key) => key.pinId === pinId && (!fromSide || key.wrappedBySide === fromSide),
+    );
+    return new Set(keys.map(subjectIdOf));
+  };
+  const own = heldBy(holder);
+  const held = allSubjects(state).filter((subject) => own.has(subjectIdOf(subject)));
+  return readersOf(state).flatMap((reader) => {
+    const isOurReviewer = activeGrants(state).some(
+      (grant) => grant.courtUserId === reader.id && grant.side === side,
+    );
+    const theirs = heldBy(reader, isOurReviewer ? side : undefined);
+    const subjects = held.filter((subject) => !theirs.has(subjectIdOf(subject)));
+    return subjects.length > 0 ? { reader, subjects } : [];
+  });
+}
+
+/** How far a person is from reading the current version. */
+export function accessOf(
+  state: ContractState,
+  userId: string | null,
+): 'ready' | 'waiting' | 'key_changed' | 'must_verify' {
+  const person = personOf(state, userId);
+  if (!person) return 'waiting';
+  if (!readersOf(state).includes(person)) return 'must_verify';
+  if (hasChangedKeys(state, person)) return 'key_changed';
+  const pinId = currentPin(state, person)?.id;
+  const hasKey = state.wrappedKeys.some(
+    (key) => key.pinId === pinId && subjectIdOf(key) === state.contract.currentVersionId,
+  );
+  return hasKey ? 'ready' : 'waiting';
+}
+
+/** The state as it is sent to one user. */
+export function stateSeenBy(state: ContractState, user: Person): ContractState {
+  const { contract, parties, grants } = state;
+  const named = new Set([
+    contract.ownerId,
+    ...parties.map(({ userId }) => userId),
+    ...grants.map(({ courtUserId }) => courtUserId),
+  ]);
+  const isOwnersSide =
+    contract.ownerId === user.id ||
+    partyOf(state, user.id)?.side === partyOf(state, contract.ownerId)?.side;
+  return {
+    ...state,
+    contract: isOwnersSide ? contract : { ...contract, externalRef: null },
+    people: state.people.filter(({ id }) => named.has(id)),
+    links: state.links.map((link) => (link.email === user.email ? link : { ...link, keys: [] })),
+  };
+}

@@ -1,0 +1,22 @@
+import { contractErrors } from './contracts';
+import { courtErrors } from './court';
+import { eventErrors } from './events';
+import { generalErrors } from './general';
+import { sealingErrors } from './sealing';
+import { signingErrors } from './signing';
+
+/** Every reason for which the server or a device refuses something. */
+export const errorCatalogue = {
+  ...generalErrors,
+  ...contractErrors,
+  ...courtErrors,
+  ...eventErrors,
+  ...sealingErrors,
+  ...signingErrors,
+};
+
+export type ErrorCode = keyof typeof errorCatalogue;
+
+export function isErrorCode(text: unknown): text is ErrorCode {
+  return typeof text === 'string' && Object.hasOwn(errorCatalogue, text);
+}

@@ -1,0 +1,24 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+
+export const limits = {
+  fileBytes: 20 * MIB,
+  /** Leaves room for what the app adds to an imported file, such as its signature page. */
+  storedFileBytes: 32 * MIB,
+  writtenBodyBytes: 2 * MIB,
+  /** One request each, small enough to beat the request timeout on a slow link. */
+  partBytes: 512 * KIB,
+  parties: 50,
+  attachments: 20,
+  images: 200,
+  commentCharacters: 10_000,
+  reasonCharacters: 10_000,
+  requestTimeoutMs: 15_000,
+} as const;
+
+/** Room for an envelope's format number, salt and tag. */
+export const envelopeOverheadBytes = 65;
+
+export function partCount(size: number): number {
+  return Math.max(1, Math.ceil(size / limits.partBytes));
+}

@@ -1,0 +1,137 @@
+import { dateInVietnam } from '../calendar';
+import { acts } from '../contracts/acts';
+import type { CommandInputs } from '../contracts/commands';
+import { currentSigners } from '../contracts/event-kinds';
+import { faultInLineUp } from '../contracts/line-up';
+import { currentVersion, hasBeen, signersOf } from '../contracts/lookups';
+import { obstacleTo } from '../contracts/obstacles';
+import { currentPin } from '../contracts/readers';
+import type { Capacity } from '../contracts/terms';
+import { isSameJson } from '../crypto/canonical';
+import { refuseIf, refuseUnless } from '../errors/refusal';
+import { actingParty, announce, demandOwnAct, newRecord, note, type ActorChange } from './change';
+import { storeKeysOfNewSubject, storePins } from './keys';
+import { admitViewer, demandSoundLineUp, removeParty, seatSigner } from './parties';
+import { abandon, moveTo } from './status';
+
+/** After a claim, rewriting the other side's signers could take away their court access. */
+function demandOtherSidesKept(change: ActorChange, signers: Capacity[]): void {
+  const ownSide = actingParty(change).side;
+  const others = (list: Capacity[]): string[] =>
+    list
+      .filter(({ side }) => side !== ownSide)
+      .map(({ side, email }) => `${side} ${email}`)
+      .sort();
+  refuseUnless(
+    isSameJson(others(signers), others(currentSigners(change.state))),
+    'signers_fixed_by_dispute',
+  );
+}
+
+function reseat(
+  change: ActorChange,
+  { statement: { signers }, newViewers }: CommandInputs['propose'],
+): void {
+  refuseIf(faultInLineUp(signers.map((signer) => ({ ...signer, role: 'signer' }))));
+  for (const party of signersOf(change.state)) {
+    party.approvedVersionId = null;
+    party.signedAt = null;
+    if (!signers.some(({ email }) => email === party.inviteEmail)) removeParty(change, party);
+  }
+  for (const signer of signers) seatSigner(change, signer);
+  for (const viewer of newViewers) admitViewer(change, viewer);
+  demandSoundLineUp(change.state);
+}
+
+export function propose(change: ActorChange, input: CommandInputs['propose']): void {
+  const { state, actor, at } = change;
+  const { contract } = state;
+  const { statement, act, encryptedBodyRef, sealedManifest } = input;
+  const { versionId, versionNumber, bodySha256: sha256, terms } = statement;
+  if (
+    state.versions.some(
+      ({ authorId, proposal }) => authorId === actor.id && proposal.signature === act.signature,
+    )
+  )
+    return;
+
+  if (contract.status === 'draft') {
+    refuseIf(obstacleTo.draft(actor));
+    refuseUnless(actor.signingKey === contract.founderKey, 'signature_invalid');
+  } else {
+    refuseIf(obstacleTo.revise(change));
+    for (const { capacity } of input.newViewers)
+      refuseIf(obstacleTo.manageViewers(change, capacity.side));
+  }
+  refuseUnless(
+    input.basedOn === contract.currentVersionId && versionNumber === state.versions.length + 1,
+    'stale_version',
+  );
+  refuseUnless(statement.contractId === contract.id, 'signature_invalid');
+  refuseUnless(
+    ![...state.versions, ...state.events].some(({ id }) => id === versionId),
+    'id_taken',
+  );
+  refuseUnless(!terms.deadline || terms.deadline >= dateInVietnam(at), 'deadline_past');
+  if (hasBeen(contract, 'disputed')) demandOtherSidesKept(change, statement.signers);
+  demandOwnAct(change, acts.propose(statement), act);
+
+  announce(change, 'version_proposed', { versionNumber, sha256 });
+  reseat(change, input);
+  for (const signature of state.signatures) if (!signature.eventId) signature.replacedAt ??= at;
+  state.drafts.length = 0;
+  state.versions.push({
+    id: versionId,
+    contractId: contract.id,
+    number: versionNumber,
+    authorId: actor.id,
+    encryptedBodyRef,
+    sha256,
+    statement,
+    proposal: act,
+    sealedManifest,
+    createdAt: at,
+  });
+  Object.assign(contract, terms, { currentVersionId: versionId });
+  moveTo(change, 'negotiating');
+  storePins(change, input.pins);
+  refuseUnless(currentPin(state, actor), 'readers_changed');
+  storeKeysOfNewSubject(change, versionId, input.keys);
+}
+
+export function approve(change: ActorChange, { versionId, act }: CommandInputs['approve']): void {
+  const { state } = change;
+  const party = actingParty(change);
+  if (party.approvedVersionId === versionId) return;
+  refuseUnless(
+    party.role !== 'signer' || versionId === state.contract.currentVersionId,
+    'stale_version',
+  );
+  refuseIf(obstacleTo.approve(change));
+  const { statement, number: versionNumber, sha256 } = currentVersion(state);
+  demandOwnAct(change, acts.approve(statement), act);
+
+  party.approvedVersionId = versionId;
+  state.approvals.push({
+    ...newRecord(change),
+    versionId,
+    partyId: party.id,
+    act,
+    createdAt: change.at,
+  });
+  const isAgreed = signersOf(state).every(({ approvedVersionId }) => approvedVersionId);
+  (isAgreed ? note : announce)(change, 'approved', { versionNumber, sha256 });
+  if (!isAgreed) return;
+  moveTo(change, 'agreed');
+  announce(change, 'agreed', { versionNumber, sha256 });
+}
+
+export function decline(change: ActorChange): void {
+  refuseIf(obstacleTo.decline(change));
+  abandon(change, 'declined');
+}
+
+export function withdraw(change: ActorChange): void {
+  refuseIf(obstacleTo.withdraw(change));
+  abandon(change, 'withdrawn');
+}
