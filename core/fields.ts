@@ -46,3 +46,17 @@ export const oneTimeCodeSchema = z
   .string(failsAs('code_format'))
   .overwrite((text) => text.normalize('NFKC').replace(/[\s.-]/g, ''))
   .regex(/^\d{6}$/, failsAs('code_format'));
+
+/** Several lines that are sealed, so that only the device can check their length. */
+export function proseSchema(max: number, code: ErrorCode): z.ZodString {
+  return z
+    .string(failsAs(code))
+    .overwrite((text) =>
+      text
+        .replace(/\p{Cs}/gu, '')
+        .normalize('NFC')
+        .trim(),
+    )
+    .min(1, failsAs(code))
+    .max(max, failsAs(code));
+}

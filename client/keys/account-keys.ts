@@ -9,6 +9,8 @@ import { base64 } from '@scure/base';
 export interface AccountKeys extends PublicKeys {
   unwrappingSecret: Uint8Array;
   signingSecret: Uint8Array;
+  /** Seals what only this account reads or writes, such as drafts. */
+  personalKey: Uint8Array;
 }
 
 export function keysFromSeed(seed: Uint8Array): AccountKeys {
@@ -19,6 +21,7 @@ export function keysFromSeed(seed: Uint8Array): AccountKeys {
   return {
     unwrappingSecret,
     signingSecret,
+    personalKey: derive('personal'),
     publicKey: toPem('x25519', x25519.getPublicKey(unwrappingSecret)),
     signingKey: toPem('ed25519', ed25519.getPublicKey(signingSecret)),
   };

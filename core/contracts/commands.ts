@@ -45,7 +45,6 @@ export const commandInputs = {
     terms: termsSchema,
     externalRef: lineSchema(1, 200).nullable().default(null),
     parties: z.array(inviteeSchema).max(limits.parties, failsAs('too_many_parties')),
-    encryptedKey: encryptedKeySchema,
     sealedContent: base64Schema(limits.writtenBodyBytes + 128 * 1024),
     fileIds: fileIdsSchema,
   }),

@@ -47,9 +47,7 @@ export function saveDraft({ state, actor }: ActorChange, input: CommandInputs['s
   refuseIf(obstacleTo.draft(actor));
   refuseUnless(contract.status === 'draft' && latestSave === input.replaces, 'stale_draft');
 
-  const { saveId, terms, externalRef, parties, encryptedKey, sealedContent, fileIds } = input;
+  const { saveId, terms, externalRef, parties, sealedContent, fileIds } = input;
   Object.assign(contract, terms, { externalRef: externalRef ?? contract.externalRef });
-  state.drafts = [
-    { id: saveId, contractId: contract.id, parties, encryptedKey, sealedContent, fileIds },
-  ];
+  state.drafts = [{ id: saveId, contractId: contract.id, parties, sealedContent, fileIds }];
 }

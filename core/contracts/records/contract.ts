@@ -78,7 +78,6 @@ export type Party = z.output<typeof partySchema>;
 export const draftSchema = z.object({
   ...recordFields,
   parties: z.array(inviteeSchema),
-  encryptedKey: z.string(),
   sealedContent: z.string(),
   fileIds: z.array(idSchema),
 });

@@ -1,0 +1,145 @@
+import { encodeBody } from '@giaplai/core/body/encoding';
+import { acts } from '@giaplai/core/contracts/acts';
+import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
+import { faultInLineUp } from '@giaplai/core/contracts/line-up';
+import { partyAt, subjectOf } from '@giaplai/core/contracts/lookups';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { versionStatementSchema, type VersionStatement } from '@giaplai/core/contracts/statements';
+import { inviteeSchema } from '@giaplai/core/contracts/terms';
+import { randomId } from '@giaplai/core/crypto/ids';
+import { parseOrRefuse, refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
+import { limits } from '@giaplai/core/limits';
+import { hex } from '@scure/base';
+import type { Device } from '../device';
+import type { StoredFile, TransferOptions } from '../files/stored-file';
+import { uploadFile } from '../files/upload';
+import { attest } from '../keys/account-keys';
+import { sealJson } from '../sealing/sealed-json';
+import { imagesShownIn, loadBody, type Body, type ContractContent } from './content';
+import { manifestPlace, pinnedReaders, wrapFor, type Reader } from './content-keys';
+import { versionManifestSchema } from './open-version';
+import { fetchContract, shareIfPossible } from './sharing';
+import { admissionOf } from './viewers';
+
+export interface Proposal {
+  contractId: string;
+  /** The version that the user edited; null when sending a draft. */
+  basedOn: string | null;
+  content: ContractContent;
+  /** Keep it the same across retries, and a lost reply makes one version. */
+  versionId?: string;
+}
+
+async function storeBody(device: Device, contractId: string, body: Body): Promise<StoredFile> {
+  if (body.format === 'pdf') return body.file;
+  const bytes = encodeBody(body.document, hex.encode(device.crypto.randomBytes(32)));
+  return uploadFile(
+    device,
+    contractId,
+    { name: 'body.json', mediaType: 'application/json', bytes },
+    { purpose: 'written-body' },
+  );
+}
+
+async function storeBasePdf(
+  device: Device,
+  statement: VersionStatement,
+  body: Body,
+  options?: TransferOptions,
+): Promise<StoredFile | null> {
+  if (!device.basePdfs) return null;
+  const { contractId } = statement;
+  const bytes = await device.basePdfs.make({
+    statement,
+    body: await loadBody(device, contractId, body),
+  });
+  return uploadFile(
+    device,
+    contractId,
+    { name: 'base.pdf', mediaType: 'application/pdf', bytes },
+    { ...options, maxBytes: limits.storedFileBytes },
+  );
+}
+
+/** A signer whom this version drops gets no key to it. */
+function readersOfNext({ user, keys }: Device, state: ContractState, emails: string[]): Reader[] {
+  if (state.contract.status === 'draft')
+    return [{ id: user.id, publicKey: keys.publicKey, signingKey: keys.signingKey }];
+  return pinnedReaders(state).filter(
+    ({ email }) => partyAt(state, email)?.role !== 'signer' || emails.includes(email),
+  );
+}
+
+/** Sends a saved draft as version 1, or proposes the next version. */
+export async function proposeVersion(
+  device: Device,
+  { contractId, basedOn, content, versionId = randomId(device.crypto) }: Proposal,
+  options?: TransferOptions,
+): Promise<ContractState> {
+  const { api, crypto, keys, user } = device;
+  const { terms, body, attachments } = content;
+  const parties = parseOrRefuse(inviteeSchema.array(), content.parties);
+  refuseIf(faultInLineUp(parties));
+  const state = await fetchContract(device, contractId);
+  if (state.versions.some(({ id }) => id === versionId)) return shareIfPossible(device, state);
+  refuseUnless(state.contract.currentVersionId === basedOn, 'stale_version');
+
+  const bodyFile = await storeBody(device, contractId, body);
+  const statement = parseOrRefuse(versionStatementSchema, {
+    format: 'giaplai-statement-1',
+    subject: 'version',
+    contractId,
+    versionId,
+    versionNumber: state.versions.length + 1,
+    bodyFormat: body.format,
+    bodySha256: bodyFile.sha256,
+    basePdfSha256: null,
+    attachmentSha256s: attachments.map(({ sha256 }) => sha256),
+    terms,
+    signers: parties.filter(({ role }) => role === 'signer'),
+  });
+  const basePdf = await storeBasePdf(device, statement, body, options);
+  statement.basePdfSha256 = basePdf?.sha256 ?? null;
+
+  const subject = subjectOf(statement);
+  const contentKey = crypto.randomBytes(32);
+  const manifest = parseOrRefuse(versionManifestSchema, {
+    body: bodyFile,
+    images: imagesShownIn(body),
+    attachments,
+    basePdf,
+  });
+  // Uploads take long enough for someone to have joined meanwhile.
+  const readers = readersOfNext(
+    device,
+    basedOn ? await fetchContract(device, contractId) : state,
+    parties.map(({ email }) => email),
+  );
+  const proposed = await api.call(commandEndpoints.propose, {
+    contractId,
+    basedOn,
+    statement,
+    act: attest(keys, acts.propose(statement)),
+    encryptedBodyRef: bodyFile.id,
+    sealedManifest: await sealJson(
+      crypto,
+      contentKey,
+      manifestPlace(contractId, subject),
+      manifest,
+    ),
+    fileIds: [...manifest.images, ...attachments, ...(basePdf ? [basePdf] : [])].map(
+      ({ id }) => id,
+    ),
+    newViewers: parties
+      .filter(({ role, email }) => role === 'viewer' && partyAt(state, email)?.role !== 'viewer')
+      .map((viewer) => admissionOf(device, contractId, viewer)),
+    pins: [
+      {
+        userId: user.id,
+        act: attest(keys, acts.pin(contractId, { ...keys, email: user.email, isReviewer: false })),
+      },
+    ],
+    keys: await wrapFor(readers, contractId, subject, contentKey),
+  });
+  return shareIfPossible(device, proposed);
+}

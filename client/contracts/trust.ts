@@ -1,0 +1,108 @@
+import type { Person } from '@giaplai/core/accounts/user';
+import { acts, contractIdFor } from '@giaplai/core/contracts/acts';
+import { signersAfter } from '@giaplai/core/contracts/event-kinds';
+import { partyAt, signaturesOn } from '@giaplai/core/contracts/lookups';
+import { activeGrants, currentPin } from '@giaplai/core/contracts/readers';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import type { Capacity } from '@giaplai/core/contracts/terms';
+import { isAttested, type Attestation, type Claim } from '@giaplai/core/crypto/attestation';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+
+/** What a device can establish about a contract's people without taking the server's word. */
+export interface Trust {
+  isPartySigned(claim: Claim, act: Attestation | null | undefined): boolean;
+  /** Whether a party signed this person's addition. */
+  isAdmitted(person: Person): boolean;
+  /** Whether a party signed for the keys that this person has now. */
+  isPinned(person: Person): boolean;
+}
+
+/** The founder's key, to which the id commits, and each key that such a key has vouched for. */
+function partyKeysOf({ contract, pins, links }: ContractState): Set<string> {
+  refuseUnless(
+    contractIdFor(contract.founderKey, contract.nonce) === contract.id,
+    'content_altered',
+  );
+  const vouchings = [
+    ...pins
+      .filter((pin) => !pin.isReviewer)
+      .map((pin) => ({ ...pin, claim: acts.pin(contract.id, pin) })),
+    ...links.map((link) => ({ ...link, claim: acts.link(contract.id, link) })),
+  ];
+  const keys = new Set([contract.founderKey]);
+  // A set's iterator also visits what is added on the way.
+  for (const voucher of keys) {
+    for (const { signingKey, claim, act } of vouchings) {
+      if (act.signingKey !== voucher || keys.has(signingKey)) continue;
+      if (isWithinReach(links, claim, act) && isAttested(claim, act)) keys.add(signingKey);
+    }
+  }
+  return keys;
+}
+
+/** A link's key may do one thing: pin the address that the link was made for. */
+function isWithinReach(links: ContractState['links'], claim: Claim, act: Attestation): boolean {
+  return links.every(
+    ({ signingKey, email }) =>
+      signingKey !== act.signingKey || (claim.kind === 'pin' && claim.email === email),
+  );
+}
+
+function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySigned']): Capacity[] {
+  const { id } = state.contract;
+  const change = state.events.findLast(
+    (event) => event.type === 'representative_change' && event.state === 'effective',
+  );
+  if (change) {
+    const { statement } = change;
+    const isSigned = signaturesOn(state, change.id).some(({ signing, act }) =>
+      isPartySigned(acts.sign(statement, signing), act),
+    );
+    return isSigned && statement.contractId === id ? signersAfter(statement) : [];
+  }
+  const version = state.versions.at(-1);
+  const isSigned =
+    version?.statement.contractId === id &&
+    isPartySigned(acts.propose(version.statement), version.proposal);
+  return isSigned ? version.statement.signers : [];
+}
+
+function establish(state: ContractState): Trust {
+  const { id } = state.contract;
+  const partyKeys = partyKeysOf(state);
+  const isPartySigned: Trust['isPartySigned'] = (claim, act) =>
+    !!act &&
+    partyKeys.has(act.signingKey) &&
+    isWithinReach(state.links, claim, act) &&
+    isAttested(claim, act);
+  let signers: Capacity[] | undefined;
+  return {
+    isPartySigned,
+    isAdmitted({ email, role }) {
+      if (role === 'court') {
+        return activeGrants(state).some(
+          (grant) =>
+            grant.reviewerEmail === email && isPartySigned(acts.grant(id, grant), grant.act),
+        );
+      }
+      signers ??= signersOnRecord(state, isPartySigned);
+      return (
+        signers.some((signer) => signer.email === email) ||
+        isPartySigned(acts.admit(id, email), partyAt(state, email)?.admission)
+      );
+    },
+    isPinned: (person) =>
+      isPartySigned(
+        acts.pin(id, { ...person, isReviewer: person.role === 'court' }),
+        currentPin(state, person)?.act,
+      ),
+  };
+}
+
+const established = new WeakMap<ContractState, Trust>();
+
+export function trustIn(state: ContractState): Trust {
+  const trust = established.get(state) ?? establish(state);
+  established.set(state, trust);
+  return trust;
+}

@@ -1,0 +1,75 @@
+import { signingConsent } from '@giaplai/core/contracts/acts';
+import type { Signature } from '@giaplai/core/contracts/records/signature';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { canonicalBytes } from '@giaplai/core/crypto/canonical';
+import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
+import { limits } from '@giaplai/core/limits';
+import { drawingSchema, saltedDrawingSchema, type Drawing } from '@giaplai/core/signing/drawing';
+import { signingEndpoints } from '@giaplai/core/signing/endpoints';
+import { hex } from '@scure/base';
+import { contentKeyOf } from '../contracts/content-keys';
+import type { Device } from '../device';
+import { downloadFile } from '../files/download';
+import { uploadFile } from '../files/upload';
+import { parseJsonBytes } from '../sealing/sealed-json';
+import { prepareSignable, signAct, type SigningTarget } from './signable';
+
+/** The code is the one that `signingEndpoints.sendCode` sent for the target's statement. */
+export async function signElectronically(
+  device: Device,
+  state: ContractState,
+  target: SigningTarget,
+  { drawing, code }: { drawing: Drawing; code: string },
+): Promise<ContractState> {
+  const contractId = state.contract.id;
+  const signable = await prepareSignable(device, state, target);
+  const bytes = canonicalBytes(
+    parseOrRefuse(saltedDrawingSchema, {
+      ...drawing,
+      salt: hex.encode(device.crypto.randomBytes(32)),
+    }),
+  );
+  const stored = await uploadFile(
+    device,
+    contractId,
+    { name: 'drawing.json', mediaType: 'application/json', bytes },
+    { purpose: 'drawing', key: signable.contentKey },
+  );
+  const signature = signAct(device, signable, {
+    method: 'electronic',
+    consent: signingConsent,
+    drawingSha256: stored.sha256,
+  });
+  return device.api.call(signingEndpoints.signElectronically, {
+    ...signature,
+    contractId,
+    drawingRef: stored.id,
+    code,
+  });
+}
+
+/** The exact bytes that the signer's act names by hash. */
+export async function downloadDrawingBytes(
+  device: Device,
+  state: ContractState,
+  signature: Signature,
+): Promise<Uint8Array> {
+  const { signing, signatureBlobRef: id } = signature;
+  refuseUnless(signing.method === 'electronic', 'not_found');
+  const key = hex.encode(await contentKeyOf(device, state, signature));
+  // A drawing always fits in one part.
+  return downloadFile(
+    device,
+    state.contract.id,
+    { id, key, sha256: signing.drawingSha256, size: limits.partBytes },
+    { purpose: 'drawing' },
+  );
+}
+
+export async function openDrawing(
+  device: Device,
+  state: ContractState,
+  signature: Signature,
+): Promise<Drawing> {
+  return parseJsonBytes(drawingSchema, await downloadDrawingBytes(device, state, signature));
+}

@@ -1,0 +1,59 @@
+import { acts, type Signing } from '@giaplai/core/contracts/acts';
+import type { SignatureInput } from '@giaplai/core/contracts/commands';
+import { subjectOf } from '@giaplai/core/contracts/lookups';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import type { Statement } from '@giaplai/core/contracts/statements';
+import { demandShownAsStated } from '../contracts/approve';
+import { contentKeyOf } from '../contracts/content-keys';
+import { openEvent, sealEvent, type OpenedEvent } from '../contracts/events';
+import { provenStatement } from '../contracts/open-version';
+import type { Device } from '../device';
+import { attest } from '../keys/account-keys';
+
+/** What the Sign screen was opened for. */
+export type SigningTarget = { versionId: string } | { eventId: string } | { newEvent: OpenedEvent };
+
+/** A statement that this device has checked, with what either method needs to sign it. */
+export interface Signable {
+  statement: Statement;
+  contentKey: Uint8Array;
+  newEvent: SignatureInput['newEvent'];
+}
+
+export async function prepareSignable(
+  device: Device,
+  state: ContractState,
+  target: SigningTarget,
+): Promise<Signable> {
+  if ('newEvent' in target) {
+    const contentKey = device.crypto.randomBytes(32);
+    return {
+      statement: target.newEvent.statement,
+      contentKey,
+      newEvent: await sealEvent(device, state, target.newEvent, contentKey),
+    };
+  }
+  const statement =
+    'eventId' in target
+      ? (await openEvent(device, state, target.eventId)).statement
+      : provenStatement(state, target.versionId);
+  if (statement.subject === 'version') demandShownAsStated(state, statement);
+  return {
+    statement,
+    contentKey: await contentKeyOf(device, state, subjectOf(statement)),
+    newEvent: null,
+  };
+}
+
+export function signAct(
+  { keys }: Device,
+  { statement, newEvent }: Signable,
+  signing: Signing,
+): SignatureInput {
+  return {
+    ...subjectOf(statement),
+    newEvent,
+    signing,
+    act: attest(keys, acts.sign(statement, signing)),
+  };
+}
