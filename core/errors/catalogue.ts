@@ -1,5 +1,6 @@
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
+import { documentErrors } from './documents';
 import { eventErrors } from './events';
 import { generalErrors } from './general';
 import { sealingErrors } from './sealing';
@@ -10,6 +11,7 @@ export const errorCatalogue = {
   ...generalErrors,
   ...contractErrors,
   ...courtErrors,
+  ...documentErrors,
   ...eventErrors,
   ...sealingErrors,
   ...signingErrors,
