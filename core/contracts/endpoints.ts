@@ -4,7 +4,7 @@ import { defineEndpoint } from '../api/endpoint';
 import { pageInput, pageOf } from '../api/page';
 import { dateSchema, idSchema, lineSchema } from '../fields';
 import { commandInputs as inputs, type DeviceCommandName } from './commands';
-import { happeningSchema } from './happenings';
+import { happeningSchema, historyEntrySchema } from './happenings';
 import { contractStateSchema } from './state';
 import { contractSummarySchema, tabSchema } from './summary';
 
@@ -120,6 +120,6 @@ export const contractEndpoints = {
     summary: 'Read the history, newest first',
     access: readerRoles,
     input: oneContract.extend({ ...pageInput, kind: happeningSchema.shape.kind.optional() }),
-    output: pageOf(happeningSchema.extend({ id: z.string() })),
+    output: pageOf(historyEntrySchema),
   }),
 };

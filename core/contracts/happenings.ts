@@ -53,6 +53,8 @@ export const happeningDetailSchema = z
     date: z.string(),
     courtName: z.string(),
     caseNumber: z.string(),
+    /** What a reviewer fetched. */
+    read: z.enum(['records', 'files']),
   })
   .partial();
 export type HappeningDetail = z.infer<typeof happeningDetailSchema>;
@@ -65,6 +67,17 @@ export const happeningSchema = z.object({
   detail: happeningDetailSchema,
 });
 export type Happening = z.infer<typeof happeningSchema>;
+
+/** With the names that people had at the time. */
+export const namedHappeningSchema = happeningSchema.extend({
+  actorName: z.string().nullable(),
+  /** Null when it concerns nobody but the actor. */
+  personName: z.string().nullable(),
+});
+export type NamedHappening = z.infer<typeof namedHappeningSchema>;
+
+export const historyEntrySchema = namedHappeningSchema.extend({ id: z.string() });
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export interface Recipient {
   email: string;
