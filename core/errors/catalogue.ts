@@ -1,3 +1,4 @@
+import { accountErrors } from './accounts';
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
 import { documentErrors } from './documents';
@@ -9,6 +10,7 @@ import { signingErrors } from './signing';
 /** Every reason for which the server or a device refuses something. */
 export const errorCatalogue = {
   ...generalErrors,
+  ...accountErrors,
   ...contractErrors,
   ...courtErrors,
   ...documentErrors,

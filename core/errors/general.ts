@@ -32,6 +32,11 @@ export const generalErrors = {
     en: 'Not found, or you have no access to it.',
   },
   request_too_large: { status: 413, vi: 'Yêu cầu quá lớn.', en: 'The request is too large.' },
+  idempotency_key_reused: {
+    status: 422,
+    vi: 'Mã Idempotency-Key này đã được dùng cho một yêu cầu khác.',
+    en: 'This Idempotency-Key was already used for a different request.',
+  },
   rate_limited: {
     status: 429,
     vi: 'Bạn đã thử quá nhiều lần. Vui lòng thử lại sau ít phút.',

@@ -1,0 +1,54 @@
+import { Refusal } from '@giaplai/core/errors/refusal';
+import { sql } from 'kysely';
+import { instant, SECOND } from '../clock';
+import { keyedHash } from '../secrets';
+import type { Services } from '../services';
+
+export interface RateLimit {
+  name: string;
+  attempts: number;
+  windowMs: number;
+}
+
+const idOf = ({ secret }: Services, limit: RateLimit, who: string): Buffer =>
+  keyedHash(secret, 'rate-limit', limit.name, who);
+
+/**
+ * Counts one attempt, or refuses. One statement, so parallel requests and other servers share the
+ * count. Call it outside a transaction: a refusal must not undo the counting.
+ */
+export async function spendAttempt(
+  services: Services,
+  limit: RateLimit,
+  who: string,
+): Promise<void> {
+  const { db, clock } = services;
+  const isOver = sql`rate_limits.resets_at <= ${instant(clock)}`;
+  const { used, resetsAt } = await db
+    .insertInto('rateLimits')
+    .values({ id: idOf(services, limit, who), used: 1, resetsAt: instant(clock, limit.windowMs) })
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet({
+        used: sql`case when ${isOver} then 1 else rate_limits.used + 1 end`,
+        resetsAt: sql`case when ${isOver} then excluded.resets_at else rate_limits.resets_at end`,
+      }),
+    )
+    .returning(['used', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+  if (used <= limit.attempts) return;
+  const retryAfter = Math.ceil((Date.parse(resetsAt) - clock.now().getTime()) / SECOND);
+  throw new Refusal('rate_limited', { retryAfter });
+}
+
+/** Takes back an attempt that turned out to be right. */
+export async function refundAttempt(
+  services: Services,
+  limit: RateLimit,
+  who: string,
+): Promise<void> {
+  await services.db
+    .updateTable('rateLimits')
+    .set({ used: sql`greatest(used - 1, 0)` })
+    .where('id', '=', idOf(services, limit, who))
+    .execute();
+}

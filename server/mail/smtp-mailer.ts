@@ -1,0 +1,42 @@
+import { unescape } from 'node:querystring';
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer';
+
+const protocols = {
+  'smtps:': { port: 465, secure: true },
+  // Required, not merely tried: otherwise anyone on the way could turn encryption off.
+  'smtp:': { port: 587, secure: false, requireTLS: true },
+  'smtp+plain:': { port: 25, secure: false, ignoreTLS: true },
+};
+
+export interface SmtpOptions {
+  url: string;
+  from: string;
+  /** PEM certificates to trust in place of Node's. */
+  ca?: string;
+}
+
+export function smtpMailer({ url, from, ca }: SmtpOptions): Mailer {
+  const { protocol, hostname, port, username, password } = new URL(url);
+  const transport = createTransport({
+    ...protocols[protocol as keyof typeof protocols],
+    ...(port && { port: Number(port) }),
+    ...(username && { auth: { user: unescape(username), pass: unescape(password) } }),
+    host: hostname,
+    tls: { ca },
+    // Someone waiting for a code hears of a dead mail server before their request times out.
+    connectionTimeout: 5000,
+    greetingTimeout: 8000,
+    socketTimeout: 10_000,
+  });
+  return {
+    async send(mail) {
+      await transport.sendMail({
+        ...mail,
+        from: { name: 'Giáp Lai', address: from },
+        to: { name: '', address: mail.to },
+        headers: { 'Auto-Submitted': 'auto-generated' },
+      });
+    },
+  };
+}

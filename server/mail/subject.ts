@@ -1,0 +1,4 @@
+import type { Subject } from '../subject';
+import { sendLetterJob } from './send';
+
+export const mail: Subject = { jobs: [sendLetterJob] };

@@ -1,0 +1,20 @@
+import { systemClock } from './clock';
+import { randomCodes } from './codes';
+import { connectDatabase } from './database/connect';
+import { createLog } from './log';
+import { smtpMailer } from './mail/smtp-mailer';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+export async function realServices(settings: Settings): Promise<Services> {
+  const log = createLog(settings.LOG_LEVEL);
+  return {
+    ...(await connectDatabase(settings.DATABASE_URL, log)),
+    clock: systemClock,
+    log,
+    publicUrl: settings.PUBLIC_URL,
+    secret: settings.SERVER_SECRET,
+    mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    codes: randomCodes,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Codes } from './codes';
+import type { Database } from './database/connect';
+import type { Mailer } from './mail/mailer';
+
+/** All that the server needs from outside. Whoever starts it chooses what stands behind each. */
+export interface Services {
+  db: Database;
+  /** The connections under `db`, for prepared statements and LISTEN. */
+  pool: Pool;
+  clock: Clock;
+  log: Logger;
+  /** The web app's address as users reach it, with no slash at the end. */
+  publicUrl: string;
+  /** Keys what is hashed or encrypted at rest. The same for every server process. */
+  secret: string;
+  mail: Mailer;
+  codes: Codes;
+}

@@ -1,0 +1,9 @@
+import { mail } from './mail/subject';
+import type { Subject } from './subject';
+
+const features: Subject[] = [
+  // Accounts call the hooks of these, in this order.
+  mail,
+];
+
+export const subjects: Subject[] = features;
