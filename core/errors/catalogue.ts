@@ -4,6 +4,7 @@ import { courtErrors } from './court';
 import { documentErrors } from './documents';
 import { eventErrors } from './events';
 import { generalErrors } from './general';
+import { identityErrors } from './identity';
 import { sealingErrors } from './sealing';
 import { signingErrors } from './signing';
 
@@ -15,6 +16,7 @@ export const errorCatalogue = {
   ...courtErrors,
   ...documentErrors,
   ...eventErrors,
+  ...identityErrors,
   ...sealingErrors,
   ...signingErrors,
 };
