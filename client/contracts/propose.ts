@@ -115,6 +115,7 @@ export async function proposeVersion(
     basedOn ? await fetchContract(device, contractId) : state,
     parties.map(({ email }) => email),
   );
+  const ownPin = acts.pin(contractId, { ...keys, email: user.email, isReviewer: false });
   const proposed = await api.call(commandEndpoints.propose, {
     contractId,
     basedOn,
@@ -133,12 +134,7 @@ export async function proposeVersion(
     newViewers: parties
       .filter(({ role, email }) => role === 'viewer' && partyAt(state, email)?.role !== 'viewer')
       .map((viewer) => admissionOf(device, contractId, viewer)),
-    pins: [
-      {
-        userId: user.id,
-        act: attest(keys, acts.pin(contractId, { ...keys, email: user.email, isReviewer: false })),
-      },
-    ],
+    pins: basedOn ? [] : [{ userId: user.id, act: attest(keys, ownPin) }],
     keys: await wrapFor(readers, contractId, subject, contentKey),
   });
   return shareIfPossible(device, proposed);

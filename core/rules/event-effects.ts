@@ -7,15 +7,7 @@ import {
   targetStands,
   typeFits,
 } from '../contracts/event-kinds';
-import {
-  byId,
-  capacityOf,
-  partyAt,
-  signaturesOn,
-  signersOf,
-  standsAt,
-  subjectOf,
-} from '../contracts/lookups';
+import { byId, capacityOf, partyAt, signaturesOn, standsAt, subjectOf } from '../contracts/lookups';
 import type { ContractEvent } from '../contracts/records/event';
 import type { ContractState } from '../contracts/state';
 import type { EventTerms } from '../contracts/statements';
@@ -42,11 +34,8 @@ function replaceRepresentative(
   successor.organisationId = outgoing.organisationId;
   removeParty(change, outgoing);
   // A mistyped address must not leave a side with nobody who can act for it.
-  const heir = [successor, ...signersOf(state)].find(
-    ({ side, userId }) => side === outgoing.side && userId,
-  );
-  refuseUnless(heir?.userId, 'successor_without_account');
-  if (state.contract.ownerId === outgoing.userId) state.contract.ownerId = heir.userId;
+  refuseUnless(successor.userId, 'successor_without_account');
+  if (state.contract.ownerId === outgoing.userId) state.contract.ownerId = successor.userId;
 }
 
 function applyTerms(change: Change, event: ContractEvent): void {

@@ -7,7 +7,7 @@ import type { WrappedKey } from '../contracts/records/access';
 import type { Attestation } from '../crypto/attestation';
 import { fingerprintOf } from '../crypto/public-keys';
 import { refuseUnless } from '../errors/refusal';
-import { actingParty, announce, newRecord, note, type ActorChange, type Change } from './change';
+import { announce, newRecord, note, type ActorChange, type Change } from './change';
 
 export function addPin(change: Change, reader: Person, act: Attestation): void {
   const { state } = change;
@@ -32,7 +32,9 @@ export function storePins(change: ActorChange, pins: PinInput[]): void {
 /** Keeps one wrap of a key for each reader and wrapping side. None is ever overwritten. */
 export function storeKeys(change: ActorChange, keys: KeyInput[]): void {
   const { state } = change;
-  const wrappedBySide = actingParty(change).side;
+  // Not only active parties: a revision may give its author's own seat to someone else.
+  const wrappedBySide = state.parties.findLast(({ userId }) => userId === change.actor.id)?.side;
+  refuseUnless(wrappedBySide, 'forbidden');
   const slotOf = (key: WrappedKey): string =>
     `${subjectIdOf(key)} ${key.pinId} ${key.wrappedBySide}`;
   const filled = new Set(state.wrappedKeys.map(slotOf));

@@ -51,6 +51,8 @@ export function addParty(change: Change, { email, ...capacity }: Capacity, role:
 export function seatSigner(change: Change, signer: Capacity): Party {
   const { email, ...capacity } = signer;
   const party = partyAt(change.state, email);
+  // An integration that reads the contract must never hold a signer's seat.
+  refuseUnless(!party?.userId || accountAt(change.state, email, 'signer'), 'forbidden');
   return party
     ? Object.assign(party, capacity, { role: 'signer' })
     : addParty(change, signer, 'signer');
