@@ -1,0 +1,2 @@
+/** The one code that the development server sends for signing. */
+export const fixedSigningCode = '246810';
