@@ -1,8 +1,10 @@
+import { http } from './http/subject';
 import { mail } from './mail/subject';
 import type { Subject } from './subject';
 
 const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
+  http,
   mail,
 ];
 

@@ -1,0 +1,71 @@
+import { apiPrefix, type Endpoint } from '@giaplai/core/api/endpoint';
+import { hasJsonBody, pathFieldsOf, refusalBodySchema } from '@giaplai/core/api/transport';
+import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
+import { z } from 'zod';
+
+type Content = NonNullable<NonNullable<RouteConfig['request']>['body']>['content'];
+
+const json = (schema: z.ZodType): Content => ({ 'application/json': { schema } });
+const bytes: Content = {
+  'application/octet-stream': { schema: { type: 'string', format: 'binary' } },
+};
+
+const writeHeaders = z.object({
+  'Idempotency-Key': z
+    .string()
+    .optional()
+    .describe('A repeat within 24 hours is not carried out again.'),
+});
+
+function describeRequest(endpoint: Endpoint): RouteConfig['request'] {
+  const fields = Object.entries(endpoint.input.shape);
+  const where = (inPath: boolean): z.ZodObject =>
+    z.object(
+      Object.fromEntries(
+        fields.filter(([name]) => pathFieldsOf(endpoint).includes(name) === inPath),
+      ),
+    );
+  return {
+    params: where(true),
+    ...(endpoint.method !== 'get' && { headers: writeHeaders }),
+    ...(hasJsonBody(endpoint)
+      ? { body: { required: true, content: json(where(false)) } }
+      : { query: where(false) }),
+    ...(endpoint.binary === 'request' && { body: { required: true, content: bytes } }),
+  };
+}
+
+function describe(endpoint: Endpoint): RouteConfig {
+  const { name, method, path, summary, access, output, binary } = endpoint;
+  return {
+    operationId: name,
+    method,
+    path: apiPrefix + path,
+    summary,
+    tags: path.split('/').slice(1, 2),
+    description: typeof access === 'string' ? undefined : `For the roles: ${access.join(', ')}.`,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    request: describeRequest(endpoint),
+    responses: {
+      200: { description: 'Done', content: binary === 'response' ? bytes : json(output) },
+      default: { description: 'Refused', content: json(refusalBodySchema) },
+    },
+  };
+}
+
+export function serveOpenApi(app: OpenAPIHono, endpoints: Endpoint[], publicUrl: string): void {
+  const build = (): object => {
+    app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
+      type: 'http',
+      scheme: 'bearer',
+    });
+    for (const endpoint of endpoints) app.openAPIRegistry.registerPath(describe(endpoint));
+    return app.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: { title: 'Giáp Lai API', version: '1' },
+      servers: [{ url: publicUrl }],
+    });
+  };
+  let document: object | undefined;
+  app.get('/openapi.json', (context) => context.json((document ??= build())));
+}

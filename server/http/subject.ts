@@ -1,0 +1,19 @@
+import { DAY, HOUR, instant } from '../clock';
+import { defineSchedule } from '../jobs/job';
+import type { Subject } from '../subject';
+
+const forgetOldRequests = defineSchedule('forget-old-requests', HOUR, async ({ db, clock }) => {
+  await db.deleteFrom('idempotencyKeys').where('claimedAt', '<', instant(clock, -DAY)).execute();
+  await db.deleteFrom('rateLimits').where('resetsAt', '<', instant(clock)).execute();
+});
+
+export const http: Subject = {
+  jobs: [forgetOldRequests],
+  pages(app, { pool }) {
+    app.get('/health', async (context) => {
+      const isWell = await pool.query('select 1').then(Boolean, () => false);
+      context.header('Cache-Control', 'no-store');
+      return isWell ? context.json({ status: 'ok' }) : context.json({ status: 'no_database' }, 503);
+    });
+  },
+};
