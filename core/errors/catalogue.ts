@@ -1,4 +1,5 @@
 import { accountErrors } from './accounts';
+import { anchorErrors } from './anchors';
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
 import { documentErrors } from './documents';
@@ -12,6 +13,7 @@ import { signingErrors } from './signing';
 export const errorCatalogue = {
   ...generalErrors,
   ...accountErrors,
+  ...anchorErrors,
   ...contractErrors,
   ...courtErrors,
   ...documentErrors,
