@@ -1,3 +1,5 @@
+import type { TableBlock } from './schema';
+
 /** As many as Word allows. */
 export const maxColumns = 63;
 
@@ -33,4 +35,22 @@ export function tableGrid<Cell extends Spanning>(
     });
   });
   return { columns, rows: placed };
+}
+
+/** Each column's whole percentage of the table's width. A column without a width gets the mean. */
+export function columnShares(table: TableBlock): number[] {
+  const { columns, rows } = tableGrid(table.content);
+  const given = new Array<number>(columns).fill(0);
+  for (const { cell, column } of rows.flat())
+    for (let at = 0; at < cell.attrs.colspan; at += 1)
+      given[column + at] ||= cell.attrs.colwidth?.[at] ?? 0;
+  const known = given.filter(Boolean);
+  const mean = known.reduce((sum, width) => sum + width, 0) / known.length || 1;
+  let [reached, edge] = [0, 0];
+  return given.map((width, at) => {
+    const start = edge;
+    reached += (100 * (width || mean)) / (mean * columns);
+    edge = Math.min(Math.max(Math.round(reached), start + 1), 100 - (columns - 1 - at));
+    return edge - start;
+  });
 }
