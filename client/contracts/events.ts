@@ -21,7 +21,7 @@ import { openJson, sealJson } from '../sealing/sealed-json';
 import { contentKeyOf, manifestPlace, pinnedReaders, wrapFor } from './content-keys';
 import { trustIn } from './trust';
 
-const eventManifestSchema = z.object({
+export const eventManifestSchema = z.object({
   body: eventBodySchema,
   attachments: z.array(storedFileSchema),
 });

@@ -68,3 +68,11 @@ export const statementSchema = z.discriminatedUnion('subject', [
   eventStatementSchema,
 ]);
 export type Statement = VersionStatement | EventStatement;
+
+/**
+ * Whether a side's duty to sign by certificate applies. An amendment follows the form of the
+ * original; a notice must not wait for a new certificate.
+ */
+export function setsTerms(statement: Statement): boolean {
+  return statement.subject === 'version' || statement.terms.type === 'appendix';
+}

@@ -2,7 +2,7 @@ import { acts } from '../contracts/acts';
 import type { CommandInputs } from '../contracts/commands';
 import { byId, hasSigned, signersOf, statementOf, subjectIdOf } from '../contracts/lookups';
 import { obstacleTo } from '../contracts/obstacles';
-import type { Statement } from '../contracts/statements';
+import { setsTerms, type Statement } from '../contracts/statements';
 import { refuseIf, refuseUnless } from '../errors/refusal';
 import { addAnchor } from './anchors';
 import { actingParty, announce, demandOwnAct, newRecord, note, type ActorChange } from './change';
@@ -18,9 +18,10 @@ function addSignature(change: ActorChange, input: Input): Statement {
   const party = actingParty(change);
   const statement = statementOf(change.state, input);
   refuseUnless((signing.method === 'certificate') === (certificate !== null), 'invalid_input');
-  // An amendment follows the form of the original; a notice must not wait for a new certificate.
-  const setsTerms = statement.subject === 'version' || statement.terms.type === 'appendix';
-  refuseUnless(certificate || !(party.requireCertificate && setsTerms), 'certificate_required');
+  refuseUnless(
+    certificate || !(party.requireCertificate && setsTerms(statement)),
+    'certificate_required',
+  );
   demandOwnAct(change, acts.sign(statement, signing), act);
   change.state.signatures.push({
     ...newRecord(change),

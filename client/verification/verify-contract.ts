@@ -1,0 +1,52 @@
+import { anchorEndpoints } from '@giaplai/core/anchors/endpoints';
+import { acts } from '@giaplai/core/contracts/acts';
+import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import type { Evidence, SignerKey } from '@giaplai/core/verification/evidence';
+import { examineFiles } from '@giaplai/core/verification/files';
+import { verify, type Verification } from '@giaplai/core/verification/verify';
+import pMap from 'p-map';
+import { nullIfRefused } from '../contracts/content-keys';
+import { trustIn } from '../contracts/trust';
+import type { Device } from '../device';
+import { chainAsReportedBy, readAnchors } from './read-chain';
+import { storedFilesOf } from './stored-files';
+
+/** Every key, past or present, that a party has signed for. */
+export function signerKeysOf(state: ContractState): SignerKey[] {
+  const trust = trustIn(state);
+  return state.pins
+    .filter(
+      (pin) => !pin.isReviewer && trust.isPartySigned(acts.pin(state.contract.id, pin), pin.act),
+    )
+    .map(({ email, signingKey }) => ({ email, signingKey }));
+}
+
+/** For the contract and each event that has taken effect, in the order of `state.anchors`. */
+export async function gatherEvidence(device: Device, state: ContractState): Promise<Evidence> {
+  const [readings, records] = await Promise.all([
+    readAnchors(state.anchors, chainAsReportedBy(device.api)),
+    pMap(
+      state.anchors,
+      async (anchor) => {
+        const record = anchorRecordOf(state, anchor);
+        const source = storedFilesOf(device, state, anchor);
+        return { record, anchor, files: await examineFiles(record, source, device.crypto) };
+      },
+      { concurrency: 3 },
+    ),
+  ]);
+  return {
+    records: records.map((record, index) => ({ ...record, reading: readings[index] ?? null })),
+    signerKeys: signerKeysOf(state),
+  };
+}
+
+/** The chain, and the sender to expect on it, are as the device's own server reports them. */
+export async function verifyContract(device: Device, state: ContractState): Promise<Verification> {
+  const [evidence, chain] = await Promise.all([
+    gatherEvidence(device, state),
+    device.api.call(anchorEndpoints.network, {}).catch(nullIfRefused),
+  ]);
+  return verify(evidence, { chain });
+}
