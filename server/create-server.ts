@@ -1,7 +1,7 @@
 import { setMaxListeners } from 'node:events';
 import type { RequestListener } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
-import { OpenAPIHono } from '@hono/zod-openapi';
+import { Hono } from 'hono';
 import { migrate } from './database/migrate';
 import { serveOpenApi } from './http/open-api';
 import { serveApi } from './http/serve-api';
@@ -31,7 +31,7 @@ export async function createServer(
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const routes = subjects.flatMap((subject) => subject.routes ?? []);
-  const app = new OpenAPIHono();
+  const app = new Hono();
   serveApi(app, services, routes, { proxyHops, stopping: stopping.signal });
   serveOpenApi(
     app,

@@ -1,3 +1,4 @@
+import { accounts } from './accounts/subject';
 import { http } from './http/subject';
 import { mail } from './mail/subject';
 import type { Subject } from './subject';
@@ -8,4 +9,4 @@ const features: Subject[] = [
   mail,
 ];
 
-export const subjects: Subject[] = features;
+export const subjects: Subject[] = [accounts(features), ...features];

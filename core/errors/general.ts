@@ -31,6 +31,11 @@ export const generalErrors = {
     vi: 'Không tìm thấy, hoặc bạn không có quyền xem.',
     en: 'Not found, or you have no access to it.',
   },
+  body_not_json: {
+    status: 400,
+    vi: 'Nội dung yêu cầu phải là một đối tượng JSON, mã hóa UTF-8.',
+    en: 'The request body must be a JSON object in UTF-8.',
+  },
   request_too_large: { status: 413, vi: 'Yêu cầu quá lớn.', en: 'The request is too large.' },
   idempotency_key_reused: {
     status: 422,

@@ -30,6 +30,7 @@ export const accountsMigration = `
     password_salt text not null,
     seed_under_password text not null,
     seed_under_recovery_code text not null,
+    was_verified boolean not null,
     retired_at timestamptz not null
   );
   create index on retired_keys (user_id);
@@ -40,6 +41,7 @@ export const accountsMigration = `
     token_hash bytea not null unique,
     device_name text not null,
     unlocked boolean not null,
+    begun_with_code boolean not null default false,
     created_at timestamptz not null,
     last_seen_at timestamptz not null,
     expires_at timestamptz not null

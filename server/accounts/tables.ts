@@ -1,5 +1,6 @@
 import type { Role, User } from '@giaplai/core/accounts/user';
 import type { PublicKeys } from '@giaplai/core/crypto/public-keys';
+import type { Generated } from 'kysely';
 
 /** Two sealed copies of the account's seed. The server can open neither. */
 export interface SealedSeeds {
@@ -12,7 +13,8 @@ export interface AccountTables {
   /** Holds nothing secret: a whole row is a `User`. */
   users: User;
   credentials: SealedSeeds & { userId: string; signInSecretHash: string };
-  retiredKeys: SealedSeeds & PublicKeys & { userId: string; retiredAt: string };
+  retiredKeys: SealedSeeds &
+    PublicKeys & { userId: string; wasVerified: boolean; retiredAt: string };
   sessions: {
     id: string;
     userId: string;
@@ -20,6 +22,7 @@ export interface AccountTables {
     deviceName: string;
     /** Whether the device has shown that it can use the account key. */
     unlocked: boolean;
+    begunWithCode: Generated<boolean>;
     createdAt: string;
     lastSeenAt: string;
     expiresAt: string;

@@ -1,6 +1,7 @@
 import { apiPrefix, type Endpoint } from '@giaplai/core/api/endpoint';
 import { hasJsonBody, pathFieldsOf, refusalBodySchema } from '@giaplai/core/api/transport';
-import type { OpenAPIHono, RouteConfig } from '@hono/zod-openapi';
+import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
+import type { Hono } from 'hono';
 import { z } from 'zod';
 
 type Content = NonNullable<NonNullable<RouteConfig['request']>['body']>['content'];
@@ -53,19 +54,26 @@ function describe(endpoint: Endpoint): RouteConfig {
   };
 }
 
-export function serveOpenApi(app: OpenAPIHono, endpoints: Endpoint[], publicUrl: string): void {
-  const build = (): object => {
-    app.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
-      type: 'http',
-      scheme: 'bearer',
-    });
-    for (const endpoint of endpoints) app.openAPIRegistry.registerPath(describe(endpoint));
-    return app.getOpenAPI31Document({
-      openapi: '3.1.0',
-      info: { title: 'Giáp Lai API', version: '1' },
-      servers: [{ url: publicUrl }],
-    });
-  };
+export function openApiDocument(
+  endpoints: Endpoint[],
+  publicUrl: string,
+): ReturnType<OpenAPIHono['getOpenAPI31Document']> {
+  const api = new OpenAPIHono();
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  for (const endpoint of endpoints) api.openAPIRegistry.registerPath(describe(endpoint));
+  return api.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: { title: 'Giáp Lai API', version: '1' },
+    servers: [{ url: publicUrl }],
+  });
+}
+
+export function serveOpenApi(app: Hono, endpoints: Endpoint[], publicUrl: string): void {
   let document: object | undefined;
-  app.get('/openapi.json', (context) => context.json((document ??= build())));
+  app.get('/openapi.json', (context) =>
+    context.json((document ??= openApiDocument(endpoints, publicUrl))),
+  );
 }

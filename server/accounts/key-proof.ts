@@ -1,0 +1,14 @@
+import { isAttested, type Attestation, type Claim } from '@giaplai/core/crypto/attestation';
+import type { PublicKeys } from '@giaplai/core/crypto/public-keys';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+
+export function requireKeyProof(
+  { signingKey }: PublicKeys,
+  claim: Claim,
+  attestation: Attestation,
+): void {
+  refuseUnless(
+    attestation.signingKey === signingKey && isAttested(claim, attestation),
+    'signature_invalid',
+  );
+}
