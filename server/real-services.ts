@@ -1,3 +1,4 @@
+import { connectChain } from './anchors/connect-chain';
 import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
@@ -16,5 +17,6 @@ export async function realServices(settings: Settings): Promise<Services> {
     secret: settings.SERVER_SECRET,
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     codes: randomCodes,
+    chain: await connectChain(settings, log),
   };
 }

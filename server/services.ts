@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { Chain } from './anchors/chain';
 import type { Clock } from './clock';
 import type { Codes } from './codes';
 import type { Database } from './database/connect';
@@ -18,4 +19,5 @@ export interface Services {
   secret: string;
   mail: Mailer;
   codes: Codes;
+  chain: Chain;
 }

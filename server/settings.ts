@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chainSettings } from './anchors/settings';
 import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
 
@@ -18,6 +19,7 @@ const settingsSchema = z.object({
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...mailSettings,
+  ...chainSettings,
 });
 
 export type Settings = z.output<typeof settingsSchema>;
