@@ -50,7 +50,9 @@ export async function verify(
   if (!first) return { ...verdictsFrom(() => [{ code: 'no_records' }]), records: [] };
   const judged: Verdicts[] = [];
   for (const [index, evidence] of records.entries()) {
-    const { record, anchor, reading } = evidence;
+    const { record, reading } = evidence;
+    // The link that counts is the one inside the hashed record.
+    const anchor = { ...evidence.anchor, previousHash: record.previousHash };
     const findings = {
       document: checkDocument(evidence, first),
       signatures: await checkSignatures(evidence, signerKeys, expected),
