@@ -5,6 +5,8 @@ export const limits = {
   fileBytes: 20 * MIB,
   /** Leaves room for what the app adds to an imported file, such as its signature page. */
   storedFileBytes: 32 * MIB,
+  /** One user's uploads that no draft, version or event names yet. */
+  unusedUploadBytes: 2048 * MIB,
   writtenBodyBytes: 2 * MIB,
   /** One request each, small enough to beat the request timeout on a slow link. */
   partBytes: 512 * KIB,

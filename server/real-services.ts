@@ -2,6 +2,7 @@ import { connectChain } from './anchors/connect-chain';
 import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
+import { openFolderStore } from './files/folder-store';
 import { createLog } from './log';
 import { smtpMailer } from './mail/smtp-mailer';
 import type { Services } from './services';
@@ -15,6 +16,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     log,
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SERVER_SECRET,
+    files: await openFolderStore(settings.FILES_DIR),
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     codes: randomCodes,
     chain: await connectChain(settings, log),

@@ -4,6 +4,7 @@ import type { Chain } from './anchors/chain';
 import type { Clock } from './clock';
 import type { Codes } from './codes';
 import type { Database } from './database/connect';
+import type { FileStore } from './files/file-store';
 import type { Mailer } from './mail/mailer';
 
 /** All that the server needs from outside. Whoever starts it chooses what stands behind each. */
@@ -17,6 +18,7 @@ export interface Services {
   publicUrl: string;
   /** Keys what is hashed or encrypted at rest. The same for every server process. */
   secret: string;
+  files: FileStore;
   mail: Mailer;
   codes: Codes;
   chain: Chain;

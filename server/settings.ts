@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chainSettings } from './anchors/settings';
+import { fileSettings } from './files/settings';
 import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
 
@@ -18,6 +19,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...fileSettings,
   ...mailSettings,
   ...chainSettings,
 });

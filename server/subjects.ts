@@ -1,12 +1,24 @@
 import { accounts } from './accounts/subject';
+import { contracts } from './contracts/subject';
+import { court } from './court/subject';
+import { feed } from './feed/subject';
+import { files } from './files/subject';
 import { http } from './http/subject';
 import { mail } from './mail/subject';
+import { notices } from './notices/subject';
+import { signing } from './signing/subject';
 import type { Subject } from './subject';
 
 const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
   http,
   mail,
+  contracts,
+  files,
+  signing,
+  feed,
+  notices,
+  court,
 ];
 
 export const subjects: Subject[] = [accounts(features), ...features];

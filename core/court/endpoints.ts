@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../accounts/user';
 import { defineEndpoint } from '../api/endpoint';
-import { idSchema } from '../fields';
+import { idSchema, lineSchema } from '../fields';
 
 export const reviewerSchema = personSchema.pick({
   id: true,
@@ -11,6 +11,8 @@ export const reviewerSchema = personSchema.pick({
   signingKey: true,
 });
 export type Reviewer = z.infer<typeof reviewerSchema>;
+
+export const courtNameSchema = lineSchema(1, 200);
 
 export const courtSchema = z.object({
   id: idSchema,

@@ -11,6 +11,16 @@ export const courtErrors = {
     vi: 'Không tìm thấy cán bộ Tòa án này.',
     en: 'This court reviewer was not found.',
   },
+  court_unknown: {
+    status: 422,
+    vi: 'Tòa án này chưa có trong danh sách. Hãy thêm Tòa án trước.',
+    en: 'This court is not on the list. Add it first.',
+  },
+  reviewer_address_taken: {
+    status: 409,
+    vi: 'Địa chỉ email này đã có tài khoản. Cán bộ Tòa án cần một địa chỉ riêng.',
+    en: 'This address already has an account. A reviewer needs an address of their own.',
+  },
   grant_ended: {
     status: 409,
     vi: 'Quyền xem này đã kết thúc. Hãy cấp quyền mới.',

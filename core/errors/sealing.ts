@@ -36,6 +36,11 @@ export const sealingErrors = {
     vi: 'Có tệp chưa tải lên xong. Vui lòng thêm lại tệp đó.',
     en: 'A file has not finished uploading. Please add it again.',
   },
+  upload_quota_reached: {
+    status: 413,
+    vi: 'Bạn đang có 2 GB tệp đã tải lên nhưng chưa dùng. Hãy gửi các bản đang soạn; tệp không dùng được xóa sau 14 ngày.',
+    en: 'You have 2 GB of uploads that nothing uses. Send what you are working on; unused files are deleted after 14 days.',
+  },
   link_invalid: {
     status: 410,
     vi: 'Liên kết mời đã hết hạn, đã được dùng hoặc dành cho địa chỉ email khác.',

@@ -12,7 +12,7 @@ export const noticeSchema = namedHappeningSchema.extend({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-/** `grouped`: a mail about an earlier comment, not yet opened, stands for this one too. */
+/** `grouped`: a recent mail about another comment stands for this one too. */
 export const mailStatusSchema = z.enum(['queued', 'sent', 'failed', 'grouped']);
 export type MailStatus = z.infer<typeof mailStatusSchema>;
 

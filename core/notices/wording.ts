@@ -1,4 +1,4 @@
-import type { Happening, NamedHappening } from '../contracts/happenings';
+import type { Happening, HappeningDetail, NamedHappening } from '../contracts/happenings';
 import { nameOf, personOf } from '../contracts/lookups';
 import type { ContractState } from '../contracts/state';
 import type { Language } from '../language';
@@ -49,16 +49,25 @@ const dateFormats: Record<Language, Intl.DateTimeFormatOptions> = {
   en: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
 };
 
+/** The version or event that a happening concerns, as it reads inside a sentence. */
+export function nameRecord(
+  { eventType, versionNumber }: HappeningDetail,
+  language: Language,
+): string {
+  return eventType
+    ? `“${eventTypeNames[eventType][language]}”`
+    : `${versionName[language]} ${versionNumber}`;
+}
+
 /** The one sentence that tells of a happening in mail, the inbox and the history. */
 export function wordHappening(happening: NamedHappening, language: Language): string {
   const { actorName, personName, detail } = happening;
-  const event = detail.eventType && eventTypeNames[detail.eventType][language];
   const values: Record<string, string | number | null | undefined> = {
     actor: actorName,
     person: personName ?? actorName,
     version: detail.versionNumber,
-    event,
-    record: event ? `“${event}”` : `${versionName[language]} ${detail.versionNumber}`,
+    event: detail.eventType && eventTypeNames[detail.eventType][language],
+    record: nameRecord(detail, language),
     // Both languages put the day first, as British English does.
     date: detail.date && new Date(detail.date).toLocaleDateString('en-GB', dateFormats[language]),
     court: detail.courtName,

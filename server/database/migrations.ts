@@ -1,8 +1,22 @@
 import { accountsMigration } from '../accounts/migration';
+import { guardsMigration } from '../contracts/guards-migration';
+import { contractsMigration } from '../contracts/migration';
+import { courtMigration } from '../court/migration';
+import { feedMigration } from '../feed/migration';
+import { filesMigration } from '../files/migration';
 import { httpMigration } from '../http/migration';
+import { noticesMigration } from '../notices/migration';
+import { signingMigration } from '../signing/migration';
 
 /** SQL scripts, each run once, in the order of their names. */
 export const migrations: Record<string, string> = {
   '001-http': httpMigration,
   '010-accounts': accountsMigration,
+  '020-contracts': contractsMigration,
+  '021-guards': guardsMigration,
+  '022-files': filesMigration,
+  '023-signing': signingMigration,
+  '024-feed': feedMigration,
+  '025-notices': noticesMigration,
+  '026-court': courtMigration,
 };

@@ -1,5 +1,18 @@
 import type { AccountTables } from '../accounts/tables';
+import type { ContractTables } from '../contracts/tables';
+import type { CourtTables } from '../court/tables';
+import type { FeedTables } from '../feed/tables';
+import type { FileTables } from '../files/tables';
 import type { HttpTables } from '../http/tables';
+import type { NoticeTables } from '../notices/tables';
+import type { SigningTables } from '../signing/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = AccountTables & HttpTables;
+export type Tables = AccountTables &
+  HttpTables &
+  ContractTables &
+  FileTables &
+  SigningTables &
+  FeedTables &
+  NoticeTables &
+  CourtTables;

@@ -1,0 +1,29 @@
+import type { Person } from '@giaplai/core/accounts/user';
+import { obstacleTo } from '@giaplai/core/contracts/obstacles';
+import { maySee } from '@giaplai/core/contracts/readers';
+import { refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
+import type { Database } from '../database/connect';
+import { publish } from '../feed/publish';
+import { discardFilesOf } from '../files/keep-files';
+import type { Services } from '../services';
+import { dropListRows } from './list-rows';
+import { lockContract } from './locks';
+
+export async function deleteDraft(
+  services: Services,
+  trx: Database,
+  actor: Person,
+  contractId: string,
+): Promise<void> {
+  const state = await lockContract(trx, contractId);
+  const now = services.clock.now();
+  refuseUnless(state && maySee(state, actor.id, now), 'not_found');
+  refuseIf(obstacleTo.deleteDraft({ state, actor, now }));
+
+  await discardFilesOf(services, trx, contractId);
+  await dropListRows(trx, contractId, []);
+  await trx.deleteFrom('drafts').where('contractId', '=', contractId).execute();
+  await trx.deleteFrom('contracts').where('id', '=', contractId).execute();
+  const revision = state.contract.revision + 1;
+  await publish(trx, [{ userId: actor.id, topic: 'contract', contractId, revision, lost: true }]);
+}

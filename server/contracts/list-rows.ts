@@ -1,0 +1,79 @@
+import type { Person } from '@giaplai/core/accounts/user';
+import { activeParties, nameOf } from '@giaplai/core/contracts/lookups';
+import { activeGrants, keysOwedBy, stateSeenBy } from '@giaplai/core/contracts/readers';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { summaryFor, tabOf } from '@giaplai/core/contracts/summary';
+import { foldForSearch } from '@giaplai/core/text/fold';
+import type { Database } from '../database/connect';
+import { upsertRows } from './rows';
+import type { ListRow } from './tables';
+
+function searchTextOf(state: ContractState): string {
+  const { title, number } = state.contract;
+  const parties =
+    state.drafts[0]?.parties ??
+    activeParties(state).map((party) => ({
+      ...party,
+      name: nameOf(state, party),
+      email: party.inviteEmail,
+    }));
+  const names = parties.flatMap((party) => [
+    party.name,
+    party.organisation,
+    party.taxCode,
+    party.email,
+  ]);
+  return foldForSearch([title, number, ...new Set(names)].join(' '));
+}
+
+export function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
+  const { contract } = state;
+  const search = searchTextOf(state);
+  return readers.map((reader) => {
+    const summary = summaryFor(state, reader);
+    const grantEnds = activeGrants(state)
+      .filter(({ courtUserId }) => courtUserId === reader.id)
+      .map(({ expiresAt }) => expiresAt);
+    return {
+      contractId: contract.id,
+      userId: reader.id,
+      updatedAt: contract.updatedAt,
+      dueAt: contract.dueAt,
+      readableUntil: grantEnds.sort().at(-1) ?? null,
+      endDate: contract.endDate,
+      needsAction: summary.awaitedAction !== null,
+      disputed: contract.status === 'disputed',
+      owedKeys: keysOwedBy(state, reader).length > 0,
+      tab: tabOf(contract),
+      externalRef: stateSeenBy(state, reader).contract.externalRef,
+      type: foldForSearch(contract.type),
+      counterparties: foldForSearch(summary.counterparties.join(' ')),
+      search,
+      summary: JSON.stringify(summary),
+    };
+  });
+}
+
+/** Takes a contract off every list but these readers'. Returns the ids of those who lost it. */
+export async function dropListRows(
+  trx: Database,
+  contractId: string,
+  readers: Person[],
+): Promise<string[]> {
+  const readerIds = readers.map(({ id }) => id);
+  const dropped = await trx
+    .deleteFrom('listRows')
+    .where('contractId', '=', contractId)
+    .where((where) => where.not(where('userId', '=', where.fn.any(where.val(readerIds)))))
+    .returning('userId')
+    .execute();
+  return dropped.map(({ userId }) => userId);
+}
+
+export async function storeListRows(
+  trx: Database,
+  state: ContractState,
+  readers: Person[],
+): Promise<void> {
+  await upsertRows(trx, 'listRows', listRowsOf(state, readers));
+}

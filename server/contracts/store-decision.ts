@@ -1,0 +1,49 @@
+import { maySee } from '@giaplai/core/contracts/readers';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { withNames } from '@giaplai/core/notices/wording';
+import type { Decision } from '@giaplai/core/rules/decide';
+import { wakeAnchorWorker } from '../anchors/wake';
+import type { Database } from '../database/connect';
+import { publish } from '../feed/publish';
+import { giveNotices } from '../notices/give-notices';
+import type { Services } from '../services';
+import { dropListRows, storeListRows } from './list-rows';
+import { storeState } from './store-state';
+
+/** Stores a decision on a locked contract, with everything that follows from it. */
+export async function storeDecision(
+  services: Services,
+  trx: Database,
+  before: ContractState | null,
+  { state, announcements }: Decision,
+): Promise<void> {
+  const { id: contractId, revision } = state.contract;
+  await storeState(trx, before, state);
+
+  const pending = state.anchors.filter(({ status }) => status === 'pending');
+  if (pending.some((anchor) => !before?.anchors.includes(anchor))) await wakeAnchorWorker(trx);
+
+  const named = announcements.map((announcement) => withNames(state, announcement));
+  if (named.length > 0) {
+    const entries = named.map(({ recipients, ...entry }) => ({ ...entry, contractId }));
+    await trx.insertInto('history').values(entries).execute();
+  }
+  const notified = await giveNotices(services, trx, state, named);
+
+  const readers = state.people.filter(({ id }) => maySee(state, id, services.clock.now()));
+  await storeListRows(trx, state, readers);
+  const formerReaders = await dropListRows(trx, contractId, readers);
+
+  await publish(trx, [
+    ...readers.map(({ id }) => ({ userId: id, topic: 'contract', contractId, revision }) as const),
+    ...formerReaders.map(
+      (userId) => ({ userId, topic: 'contract', contractId, revision, lost: true }) as const,
+    ),
+    ...notified.map((userId) => ({ userId, topic: 'notices', contractId }) as const),
+  ]);
+}
+
+/** For what the rules do not decide, such as a new name, so that devices still fetch it. */
+export function withNextRevision(state: ContractState): ContractState {
+  return { ...state, contract: { ...state.contract, revision: state.contract.revision + 1 } };
+}

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const fileSettings = { FILES_DIR: z.string() };

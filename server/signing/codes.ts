@@ -1,0 +1,95 @@
+import { timingSafeEqual } from 'node:crypto';
+import type { Statement } from '@giaplai/core/contracts/statements';
+import { canonicalHash } from '@giaplai/core/crypto/canonical';
+import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { signingCodeRules } from '@giaplai/core/signing/endpoints';
+import { instant, MINUTE, SECOND } from '../clock';
+import type { Database } from '../database/connect';
+import type { RateLimit } from '../http/rate-limit';
+import { keyedHash } from '../secrets';
+import type { Services } from '../services';
+import { lockEndingAt, refuseIfLocked } from './lock';
+
+export interface SigningCode {
+  userId: string;
+  statement: Statement;
+  code: string;
+}
+
+/** A code that signs is not counted, so this never slows someone with a pile to sign. */
+export const unusedCodes: RateLimit = { name: 'signing-code', attempts: 60, windowMs: 15 * MINUTE };
+
+function hashed(secret: string, { userId, statement, code }: SigningCode) {
+  const statementHash = canonicalHash(statement);
+  return {
+    userId,
+    statementHash,
+    codeHash: keyedHash(secret, 'signing-code', userId, statementHash, code),
+  };
+}
+
+/** Replaces the user's earlier code for the same statement. Returns when it expires. */
+export async function storeCode(
+  { db, clock, secret }: Services,
+  sent: SigningCode,
+): Promise<string> {
+  const expiresAt = instant(clock, signingCodeRules.validMinutes * MINUTE);
+  const row = { ...hashed(secret, sent), expiresAt };
+  await db
+    .deleteFrom('signingCodes')
+    .where('userId', '=', sent.userId)
+    .where('expiresAt', '<=', instant(clock))
+    .execute();
+  await db
+    .insertInto('signingCodes')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['userId', 'statementHash']).doUpdateSet(row))
+    .execute();
+  return expiresAt;
+}
+
+/**
+ * Uses up a right code. The refusal of a wrong one is returned and not thrown, because the
+ * transaction must commit for it to count.
+ */
+export async function spendCode(
+  { clock, secret }: Services,
+  trx: Database,
+  typed: SigningCode,
+): Promise<Refusal | null> {
+  const { userId, statementHash, codeHash } = hashed(secret, typed);
+  // Locks the user's row, so that parallel guesses are judged one after another.
+  const { wrongCodes, lockedUntil } = await trx
+    .insertInto('signingAttempts')
+    .values({ userId, wrongCodes: 0 })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  refuseIfLocked(lockEndingAt(clock, lockedUntil));
+
+  const sent = await trx
+    .selectFrom('signingCodes')
+    .select('codeHash')
+    .where((where) => where.and({ userId, statementHash }))
+    .where('expiresAt', '>', instant(clock))
+    .executeTakeFirst();
+  refuseUnless(sent, 'signing_code_expired');
+
+  const attempts = trx.updateTable('signingAttempts').where('userId', '=', userId);
+  const codes = trx.deleteFrom('signingCodes').where('userId', '=', userId);
+  if (timingSafeEqual(sent.codeHash, codeHash)) {
+    await codes.where('statementHash', '=', statementHash).execute();
+    if (wrongCodes > 0) await attempts.set({ wrongCodes: 0 }).execute();
+    return null;
+  }
+
+  const attemptsLeft = signingCodeRules.attempts - wrongCodes - 1;
+  if (attemptsLeft > 0) {
+    await attempts.set({ wrongCodes: wrongCodes + 1 }).execute();
+    return new Refusal('signing_code_wrong', { attemptsLeft });
+  }
+  const lockMs = signingCodeRules.lockMinutes * MINUTE;
+  await attempts.set({ wrongCodes: 0, lockedUntil: instant(clock, lockMs) }).execute();
+  await codes.execute();
+  return new Refusal('signing_locked', { secondsLeft: lockMs / SECOND });
+}

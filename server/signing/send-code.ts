@@ -1,0 +1,37 @@
+import type { OutputOf } from '@giaplai/core/api/endpoint';
+import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import type { signingEndpoints } from '@giaplai/core/signing/endpoints';
+import { readContract } from '../contracts/read';
+import { refundAttempt, spendAttempt } from '../http/rate-limit';
+import type { Call } from '../http/route';
+import { sendLetter } from '../mail/send';
+import { codeLetter } from './code-letter';
+import { storeCode, unusedCodes } from './codes';
+import { refuseIfLocked, signingLockOf } from './lock';
+import { demandSignable } from './signable';
+
+type SendCode = typeof signingEndpoints.sendCode;
+
+export async function sendSigningCode({
+  services,
+  user,
+  input: { contractId, statement, channel },
+}: Call<SendCode>): Promise<OutputOf<SendCode>> {
+  const state = await readContract(services, user, contractId);
+  demandSignable({ state, actor: user, now: services.clock.now() }, statement);
+  refuseIfLocked(await signingLockOf(services, user.id));
+  refuseUnless(channel === 'email', 'invalid_input');
+  await spendAttempt(services, unusedCodes, user.id);
+
+  const code = services.codes.signingCode();
+  try {
+    await sendLetter(services, codeLetter(user, state.contract.title, statement, code));
+  } catch (err) {
+    services.log.warn({ err }, 'signing code not sent');
+    await refundAttempt(services, unusedCodes, user.id);
+    throw new Refusal('code_not_sent');
+  }
+  // Stored only now, so that a resend that fails leaves the earlier code working.
+  const expiresAt = await storeCode(services, { userId: user.id, statement, code });
+  return { sentTo: user.email, expiresAt };
+}
