@@ -1,0 +1,27 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const names = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium(): string {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
+  const found = process.env.CHROMIUM_PATH || onPath.find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to the program.');
+  return found;
+}
+
+/** The system's Chromium, with a test pattern for a camera and no traffic of its own. */
+export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--disable-gpu',
+      '--disable-quic',
+      '--no-proxy-server',
+      ...moreArgs,
+    ],
+  };
+}

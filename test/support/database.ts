@@ -1,0 +1,47 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { connectDatabase } from '@giaplai/server/database/connect';
+import { migrate } from '@giaplai/server/database/migrate';
+import { migrations } from '@giaplai/server/database/migrations';
+import { createLog } from '@giaplai/server/log';
+import type pg from 'pg';
+import { createDatabase, databaseUrlFor, withPostgres } from '../../dev/databases';
+
+const schemaHash = createHash('sha256').update(JSON.stringify(migrations)).digest('hex');
+const template = `giaplai_template_${schemaHash.slice(0, 12)}`;
+
+export interface TestDatabase {
+  url: string;
+  drop(): Promise<unknown>;
+}
+
+async function refreshTemplate(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ datname: string }>(
+    `select datname from pg_database where starts_with(datname, 'giaplai_template_')`,
+  );
+  if (rows.some(({ datname }) => datname === template)) return;
+  for (const { datname } of rows) await client.query(`drop database ${datname} with (force)`);
+
+  // Named only once it is whole, so that a run cut short leaves no half-made template.
+  const unfinished = `${template}_new`;
+  await createDatabase(client, unfinished);
+  const log = createLog('warn');
+  const database = await connectDatabase(databaseUrlFor(unfinished), log);
+  await migrate({ ...database, log }).finally(() => database.pool.end());
+  await client.query(`alter database ${unfinished} rename to ${template}`);
+}
+
+/** A database of the test's own, copied from a migrated template unless it is to be `empty`. */
+export async function createTestDatabase({ empty = false } = {}): Promise<TestDatabase> {
+  const name = `giaplai_test_${randomBytes(6).toString('hex')}`;
+  await withPostgres(async (client) => {
+    if (empty) return createDatabase(client, name);
+    await client.query(`select pg_advisory_lock(hashtext('giaplai template'))`);
+    await refreshTemplate(client);
+    await createDatabase(client, name, template);
+  });
+  return {
+    url: databaseUrlFor(name),
+    drop: () =>
+      withPostgres((client) => client.query(`drop database if exists ${name} with (force)`)),
+  };
+}

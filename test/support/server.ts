@@ -1,0 +1,105 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Primitives } from '@giaplai/core/crypto/primitives';
+import { createLog } from '@giaplai/server/log';
+import { startInbox } from '../../dev/mail/inbox';
+import { nodePrimitives } from '../../dev/node-primitives';
+import { signUpPerson, type PersonSketch, type TestPerson } from '../../dev/people';
+import { startServer, type DevServer, type DevServerOptions } from '../../dev/start-server';
+import { createTestDatabase } from './database';
+import { hastenJobs, MovableClock, prolongSessions, runDueJobs } from './time';
+
+export interface TestServerOptions extends Pick<
+  DevServerOptions,
+  'services' | 'webApp' | 'proxyHops' | 'port'
+> {
+  /** Stretches passwords at their full cost, as is needed to sign in with them in a browser. */
+  realScrypt?: boolean;
+}
+
+export interface TestServer extends DevServer {
+  databaseUrl: string;
+  dataDir: string;
+  clock: MovableClock;
+  /** Every line that the server has logged. */
+  logs: string[];
+  signUp(sketch?: PersonSketch): Promise<TestPerson>;
+  runDueJobs(): Promise<void>;
+  /** Moves the clock and runs what falls due. People stay signed in unless `sessionsAge` is set. */
+  advance(ms: number, options?: { sessionsAge?: boolean }): Promise<void>;
+  /** One more server on the same database, files, clock and inbox. */
+  startAnother(options?: TestServerOptions): Promise<DevServer>;
+  /** Stops the first server only, and keeps the data. */
+  stopServing(): Promise<void>;
+}
+
+const quickScrypt: Primitives = {
+  ...nodePrimitives,
+  scrypt: (secret, salt, cost, length) =>
+    nodePrimitives.scrypt(secret, salt, { ...cost, N: 16 }, length),
+};
+
+/** `stop()` also removes the database and the files. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const database = await createTestDatabase();
+  const dataDir = await mkdtemp(join(tmpdir(), 'giaplai-'));
+  const inbox = await startInbox();
+  const clock = new MovableClock();
+  const logs: string[] = [];
+  const log = createLog('debug', {
+    write(line) {
+      logs.push(line);
+      // The caller only sees "Something went wrong".
+      if (line.includes('"request failed"')) console.error(JSON.parse(line).err.stack);
+    },
+  });
+
+  const running: DevServer[] = [];
+  async function start({ services, ...rest }: TestServerOptions): Promise<DevServer> {
+    const started = await startServer({
+      ...rest,
+      databaseUrl: database.url,
+      dataDir,
+      inbox,
+      services: { clock, log, ...services },
+    });
+    running.push(started);
+    return { ...started, crypto: options.realScrypt ? nodePrimitives : quickScrypt };
+  }
+  const first = await start(options);
+  const pool = () => (running.find(({ socket }) => socket.listening) ?? first).services.pool;
+
+  return {
+    ...first,
+    databaseUrl: database.url,
+    dataDir,
+    clock,
+    logs,
+    signUp: (sketch) => signUpPerson(first, sketch),
+    runDueJobs: () => runDueJobs(pool()),
+    async advance(ms, { sessionsAge = false } = {}) {
+      await runDueJobs(pool());
+      if (!sessionsAge) await prolongSessions(pool(), ms);
+      clock.offsetMs += ms;
+      await hastenJobs(pool(), ms);
+      await runDueJobs(pool());
+    },
+    startAnother: (other = {}) =>
+      start({
+        ...options,
+        port: 0,
+        ...other,
+        services: { ...options.services, ...other.services },
+      }),
+    stopServing: first.stop,
+    async stop() {
+      await Promise.all(running.map((server) => server.stop()));
+      await Promise.all([
+        inbox.stop(),
+        database.drop(),
+        rm(dataDir, { recursive: true, force: true }),
+      ]);
+    },
+  };
+}
