@@ -1,7 +1,7 @@
 import { anchorEndpoints, type LookUp } from '@giaplai/core/anchors/endpoints';
+import { lookUpCodeSchema } from '@giaplai/core/anchors/look-up';
 import type { Network } from '@giaplai/core/anchors/network';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
-import { idSchema } from '@giaplai/core/fields';
 import { checkAnchor } from '@giaplai/core/verification/check-anchor';
 import { judge, type Judgement } from '@giaplai/core/verification/verify';
 import type { Api } from '../api/api';
@@ -15,7 +15,7 @@ export interface CheckedLookUp extends LookUp {
 
 /** What anyone may learn from the code on a signature page. Needs no account. */
 export async function lookUpContract(api: Api, typedCode: string): Promise<CheckedLookUp> {
-  const code = idSchema.safeParse(typedCode.trim().toLowerCase()).data;
+  const code = lookUpCodeSchema.safeParse(typedCode).data;
   refuseUnless(code, 'not_found');
   const [lookUp, network] = await Promise.all([
     api.call(anchorEndpoints.lookUp, { code }),

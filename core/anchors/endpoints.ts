@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { chainAnchorSchema } from '../contracts/records/anchor';
 import { versionStatementSchema } from '../contracts/statements';
-import { hashSchema, idSchema } from '../fields';
+import { hashSchema } from '../fields';
+import { lookUpCodeSchema } from './look-up';
 import { chainReadingSchema, networkSchema, txIdSchema } from './network';
 
 /** An anchor without anything that says whose it is or what it records. */
@@ -50,7 +51,7 @@ export const anchorEndpoints = {
     path: '/look-ups/{code}',
     summary: 'Read the hashes and anchors of a signed contract, by the code on its signature page',
     access: 'public',
-    input: z.object({ code: idSchema }),
+    input: z.object({ code: lookUpCodeSchema }),
     output: lookUpSchema,
   }),
 };
