@@ -1,4 +1,5 @@
 import { accounts } from './accounts/subject';
+import { anchors } from './anchors/subject';
 import { contracts } from './contracts/subject';
 import { court } from './court/subject';
 import { feed } from './feed/subject';
@@ -19,6 +20,7 @@ const features: Subject[] = [
   feed,
   notices,
   court,
+  anchors,
 ];
 
 export const subjects: Subject[] = [accounts(features), ...features];

@@ -1,4 +1,5 @@
 import { accountsMigration } from '../accounts/migration';
+import { anchorsMigration } from '../anchors/migration';
 import { guardsMigration } from '../contracts/guards-migration';
 import { contractsMigration } from '../contracts/migration';
 import { courtMigration } from '../court/migration';
@@ -19,4 +20,5 @@ export const migrations: Record<string, string> = {
   '024-feed': feedMigration,
   '025-notices': noticesMigration,
   '026-court': courtMigration,
+  '027-anchors': anchorsMigration,
 };

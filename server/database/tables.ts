@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/tables';
+import type { AnchorTables } from '../anchors/tables';
 import type { ContractTables } from '../contracts/tables';
 import type { CourtTables } from '../court/tables';
 import type { FeedTables } from '../feed/tables';
@@ -11,6 +12,7 @@ import type { SigningTables } from '../signing/tables';
 export type Tables = AccountTables &
   HttpTables &
   ContractTables &
+  AnchorTables &
   FileTables &
   SigningTables &
   FeedTables &
