@@ -1,0 +1,68 @@
+import type { InputOf } from '@giaplai/core/api/endpoint';
+import type { Page } from '@giaplai/core/api/page';
+import { noticeEndpoints } from '@giaplai/core/notices/endpoints';
+import type { Delivery, Notice } from '@giaplai/core/notices/notice';
+import { useCallback } from 'react';
+import { useDevice, useSession } from '@/contexts/SessionContext';
+import { signalChange, useLive } from './feed-signals';
+import { byCursor, paged, type Paged } from './paging';
+import { serverApi } from './server-api';
+
+const noticesApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    inbox: build.infiniteQuery<Page<Notice>, undefined, string>({
+      infiniteQueryOptions: byCursor,
+      query:
+        ({ pageParam }) =>
+        ({ api }, signal) =>
+          api.call(noticeEndpoints.list, { cursor: pageParam || undefined }, { signal }),
+    }),
+    unreadNotices: build.query<{ unread: number }, undefined>({
+      query:
+        () =>
+        ({ api }) =>
+          api.call(noticeEndpoints.unread, {}),
+    }),
+    deliveries: build.infiniteQuery<
+      Page<Delivery>,
+      { contractId: string; eventId: string },
+      string
+    >({
+      infiniteQueryOptions: byCursor,
+      query:
+        ({ queryArg, pageParam }) =>
+        ({ api }) =>
+          api.call(noticeEndpoints.deliveries, {
+            ...queryArg,
+            cursor: pageParam || undefined,
+            limit: 200,
+          }),
+    }),
+  }),
+});
+
+export function useInbox(): Paged<Notice> {
+  return paged(useLive('notices', noticesApi.useInboxInfiniteQuery(undefined)));
+}
+
+export function useUnreadCount(): number {
+  const { role } = useSession().user;
+  const skip = role !== 'party' && role !== 'court';
+  const query = noticesApi.useUnreadNoticesQuery(undefined, { skip });
+  return useLive(skip ? null : 'notices', query).data?.unread ?? 0;
+}
+
+export function useDeliveries(contractId: string, eventId: string): Paged<Delivery> {
+  return paged(useLive(contractId, noticesApi.useDeliveriesInfiniteQuery({ contractId, eventId })));
+}
+
+export function useOpenNotices(): (which: InputOf<typeof noticeEndpoints.open>) => Promise<void> {
+  const { api } = useDevice();
+  return useCallback(
+    async (which) => {
+      await api.call(noticeEndpoints.open, which);
+      signalChange('notices');
+    },
+    [api],
+  );
+}
