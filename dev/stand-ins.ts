@@ -4,6 +4,7 @@ import { smtpMailer } from '@giaplai/server/mail/smtp-mailer';
 import type { Services } from '@giaplai/server/services';
 import { absentChain } from './chain/absent-chain';
 import { fixedSigningCode } from './fixed-signing-code';
+import { devIdentity } from './identity/stand-in-checker';
 import type { Inbox } from './mail/inbox';
 
 type Basics = 'db' | 'pool' | 'clock' | 'log' | 'publicUrl';
@@ -24,6 +25,7 @@ export function standIns(around: Surroundings): Omit<Services, Basics> {
       from: 'no-reply@giaplai.test',
     }),
     chain: absentChain,
+    identity: devIdentity(),
     codes: { signingCode: () => fixedSigningCode },
   };
 }

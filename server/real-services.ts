@@ -3,6 +3,7 @@ import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
 import { openFolderStore } from './files/folder-store';
+import { ownIdentityService } from './identity/own-identity-service';
 import { createLog } from './log';
 import { smtpMailer } from './mail/smtp-mailer';
 import type { Services } from './services';
@@ -19,6 +20,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     files: await openFolderStore(settings.FILES_DIR),
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     codes: randomCodes,
+    identity: ownIdentityService(settings),
     chain: await connectChain(settings, log),
   };
 }

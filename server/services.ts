@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import type { Codes } from './codes';
 import type { Database } from './database/connect';
 import type { FileStore } from './files/file-store';
+import type { IdentityService } from './identity/identity-service';
 import type { Mailer } from './mail/mailer';
 
 /** All that the server needs from outside. Whoever starts it chooses what stands behind each. */
@@ -21,5 +22,6 @@ export interface Services {
   files: FileStore;
   mail: Mailer;
   codes: Codes;
+  identity: IdentityService;
   chain: Chain;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { chainSettings } from './anchors/settings';
 import { fileSettings } from './files/settings';
+import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
 
@@ -21,6 +22,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...fileSettings,
   ...mailSettings,
+  ...identitySettings,
   ...chainSettings,
 });
 

@@ -5,6 +5,7 @@ import { court } from './court/subject';
 import { feed } from './feed/subject';
 import { files } from './files/subject';
 import { http } from './http/subject';
+import { identity } from './identity/subject';
 import { mail } from './mail/subject';
 import { notices } from './notices/subject';
 import { signing } from './signing/subject';
@@ -14,6 +15,7 @@ const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
   http,
   mail,
+  identity,
   contracts,
   files,
   signing,

@@ -4,7 +4,7 @@ import { defineEndpoint } from '../api/endpoint';
 import { idSchema } from '../fields';
 import { cardSideSchema, challengeSchema, poseSchema } from './capture';
 import { kycConsentSchema, kycSessionSchema } from './session';
-import { bookingSchema } from './video';
+import { bookingSchema, roomStateSchema } from './video';
 
 const oneSession = z.object({ sessionId: idSchema });
 const oneChallenge = oneSession.extend({ challengeId: idSchema });
@@ -14,7 +14,7 @@ const standingSchema = personSchema
   .extend({
     /** The check that is under way, or else the last one decided. */
     session: kycSessionSchema.nullable(),
-    booking: bookingSchema.extend({ canJoin: z.boolean() }).nullable(),
+    booking: bookingSchema.extend({ room: roomStateSchema }).nullable(),
     /** For the consent wording: who holds the pictures, and for how long after a decision. */
     controller: z.string(),
     retentionDays: z.int(),

@@ -31,6 +31,8 @@ export type Check = z.infer<typeof checkSchema>;
 /** What a card says of its holder. Dates are YYYY-MM-DD. */
 export const cardHolderSchema = z.object({
   idNumber: z.string(),
+  /** The nine-digit number of an earlier card, which older certificates name. */
+  formerNumber: z.string().nullable(),
   fullName: z.string(),
   birthDate: z.string(),
   sex: z.enum(['male', 'female']),

@@ -21,10 +21,40 @@ export type Slot = z.infer<typeof slotSchema>;
 export const bookingSchema = z.object({ sessionId: idSchema, slot: slotSchema });
 export type Booking = z.infer<typeof bookingSchema>;
 
+export const roomStateSchema = z.enum(['early', 'open', 'closed']);
+
 export function roomState(
   { startsAt, endsAt }: Omit<Slot, 'id'>,
   now: Date,
-): 'early' | 'open' | 'closed' {
+): z.infer<typeof roomStateSchema> {
   if (+now < Date.parse(startsAt) - callRules.opensMinutesBefore * MINUTE_MS) return 'early';
   return +now < Date.parse(endsAt) + callRules.closesMinutesAfter * MINUTE_MS ? 'open' : 'closed';
 }
+
+export const callSideSchema = z.enum(['operator', 'applicant']);
+export type CallSide = z.infer<typeof callSideSchema>;
+
+/**
+ * All that one side of a call has to tell the other. It is sent whole each time, so that a lost,
+ * repeated or late message changes nothing and any server process can pass it on.
+ */
+export const presenceSchema = z.object({
+  /** New for each attempt to connect. */
+  id: idSchema,
+  /** The attempt of the other side that the rest is meant for. */
+  partnerId: idSchema.nullable(),
+  sdp: z
+    .string()
+    .max(32_000)
+    .regex(/^[\t\n\r -~]*$/)
+    .nullable(),
+  candidates: z
+    .array(
+      z.object({
+        candidate: z.string().regex(/^[ -~]{0,400}$/),
+        sdpMLineIndex: z.int().nullable(),
+      }),
+    )
+    .max(60),
+});
+export type Presence = z.infer<typeof presenceSchema>;

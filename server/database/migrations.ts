@@ -6,8 +6,10 @@ import { courtMigration } from '../court/migration';
 import { feedMigration } from '../feed/migration';
 import { filesMigration } from '../files/migration';
 import { httpMigration } from '../http/migration';
+import { identityMigration } from '../identity/migration';
 import { noticesMigration } from '../notices/migration';
 import { signingMigration } from '../signing/migration';
+import { videoMigration } from '../video/migration';
 
 /** SQL scripts, each run once, in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -21,4 +23,6 @@ export const migrations: Record<string, string> = {
   '025-notices': noticesMigration,
   '026-court': courtMigration,
   '027-anchors': anchorsMigration,
+  '040-identity': identityMigration,
+  '041-video': videoMigration,
 };

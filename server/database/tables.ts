@@ -5,12 +5,16 @@ import type { CourtTables } from '../court/tables';
 import type { FeedTables } from '../feed/tables';
 import type { FileTables } from '../files/tables';
 import type { HttpTables } from '../http/tables';
+import type { IdentityTables } from '../identity/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { SigningTables } from '../signing/tables';
+import type { VideoTables } from '../video/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
 export type Tables = AccountTables &
   HttpTables &
+  IdentityTables &
+  VideoTables &
   ContractTables &
   AnchorTables &
   FileTables &
