@@ -1,40 +1,38 @@
 import { SetupError } from '@giaplai/server/setup-error';
 import pg from 'pg';
 
+const NO_SUCH_DATABASE = '3D000';
+
 export const devDatabaseUrl =
   process.env.DATABASE_URL || 'postgres://giaplai:giaplai@127.0.0.1:5432/giaplai_dev';
-
-/** Another database on the same PostgreSQL server. */
-export function databaseUrlFor(name: string): string {
-  return Object.assign(new URL(devDatabaseUrl), { pathname: `/${name}` }).href;
-}
 
 function unusable(error: NodeJS.ErrnoException): never {
   throw new SetupError(
     [
       `Cannot use PostgreSQL (${error.message || error.code}).`,
-      'Start it, and set DATABASE_URL to postgres://USER:PASSWORD@HOST:5432/giaplai_dev for a role',
-      "that may create databases, or add the default one: create role giaplai login createdb password 'giaplai';",
+      'Start it, and set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/giaplai_dev for a role that may',
+      "create databases. Or add the default role: create role giaplai login createdb password 'giaplai';",
     ].join('\n'),
   );
 }
 
-async function connect(url: () => string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString: url(), connectionTimeoutMillis: 15_000 });
-  await client.connect();
-  return client;
+function serverAddress(): URL {
+  return URL.parse(devDatabaseUrl) ?? unusable(new Error('DATABASE_URL is not a URL'));
 }
 
-/** Lends a connection from which databases can be created and dropped. */
-export async function withPostgres<Result>(
-  work: (client: pg.Client) => Promise<Result>,
-): Promise<Result> {
-  const client = await connect(() => databaseUrlFor('postgres')).catch(unusable);
-  try {
-    return await work(client);
-  } finally {
-    await client.end();
-  }
+export function devDatabaseName(): string {
+  return decodeURI(serverAddress().pathname.slice(1)) || 'giaplai_dev';
+}
+
+/** Another database on the same PostgreSQL server. */
+export function databaseUrlFor(name: string): string {
+  return Object.assign(serverAddress(), { pathname: `/${name}` }).href;
+}
+
+async function connect(connectionString: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 15_000 });
+  await client.connect();
+  return client;
 }
 
 export async function createDatabase(
@@ -47,14 +45,24 @@ export async function createDatabase(
     .catch(unusable);
 }
 
-export async function createDevDatabaseIfMissing(): Promise<void> {
-  const NO_SUCH_DATABASE = '3D000';
-  await connect(() => new URL(devDatabaseUrl).href).then(
-    (client) => client.end(),
-    (error: NodeJS.ErrnoException) => {
-      if (error.code !== NO_SUCH_DATABASE) unusable(error);
-      const name = decodeURI(new URL(devDatabaseUrl).pathname.slice(1));
-      return withPostgres((client) => createDatabase(client, name));
-    },
-  );
+/** Lends a connection from which databases can be created and dropped. */
+export async function withPostgres<Result>(
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = await connect(databaseUrlFor('postgres')).catch(unusable);
+  return work(client).finally(() => client.end());
+}
+
+/** Lends a connection to a database, which is created if it is missing. */
+export async function withDatabase<Result>(
+  name: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const url = databaseUrlFor(name);
+  const client = await connect(url).catch(async (error: NodeJS.ErrnoException) => {
+    if (error.code !== NO_SUCH_DATABASE) unusable(error);
+    await withPostgres((postgres) => createDatabase(postgres, name));
+    return connect(url);
+  });
+  return work(client).finally(() => client.end());
 }

@@ -1,0 +1,36 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { exitOnError, SetupError } from '@giaplai/server/setup-error';
+import { projectRoot } from '../dev/expo';
+import { exportApp, prepareForServing } from './build/app';
+import { checkRelease } from './build/check-release';
+import { buildServer } from './build/server';
+
+const targets: Record<string, (outdir: string) => Promise<void>> = {
+  server: buildServer,
+  web: (outdir) => exportApp(outdir, ['--platform=web']),
+  // The bundles only, to catch what a phone cannot import. Hermes has no compiler for Arm Linux.
+  phones: (outdir) => exportApp(outdir, ['--platform=ios', '--platform=android', '--no-bytecode']),
+};
+
+async function main(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { 'unless-set': { type: 'string' } },
+  });
+  if (process.env[values['unless-set'] ?? '']) return;
+
+  for (const name of positionals.length > 0 ? positionals : ['server', 'web']) {
+    const build = targets[name];
+    if (!build) throw new SetupError(`Choose what to build: ${Object.keys(targets).join(', ')}.`);
+    const outdir = join(projectRoot, 'dist', name);
+    await rm(outdir, { recursive: true, force: true });
+    await build(outdir);
+    const sourceCount = await checkRelease(outdir);
+    if (name === 'web') await prepareForServing(outdir);
+    console.log(`Built dist/${name} from ${sourceCount} files, none of them development tooling.`);
+  }
+}
+
+main().catch(exitOnError);

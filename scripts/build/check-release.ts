@@ -1,0 +1,26 @@
+import { readFile } from 'node:fs/promises';
+import { SetupError } from '@giaplai/server/setup-error';
+import { testPassword } from '../../dev/people';
+import { filesIn } from './files';
+
+/** Metro names a source from the project's root, and esbuild from the output folder. */
+const tooling = /^(\/|(\.\.\/)*)(dev|test|bench|scripts)\//;
+
+/** Refuses a build that holds a file of the development tooling, or the test password. */
+export async function checkRelease(outdir: string): Promise<number> {
+  const sources = new Set<string>();
+  for (const map of await filesIn(outdir, /\.js\.map$/)) {
+    for (const source of JSON.parse(await readFile(map, 'utf8')).sources) sources.add(source);
+  }
+  // Otherwise a change in how sources are named would pass everything.
+  if (![...sources].some((source) => /^(\/|(\.\.\/)*)core\//.test(source))) {
+    throw new SetupError(`No source map in ${outdir} names the project's own files.`);
+  }
+
+  const strays = [...sources].filter((source) => tooling.test(source));
+  for (const file of await filesIn(outdir, /\.(js|html|json)$/)) {
+    if ((await readFile(file)).includes(testPassword)) strays.push(`the test password, in ${file}`);
+  }
+  if (strays.length > 0) throw new SetupError([`${outdir} must not hold:`, ...strays].join('\n  '));
+  return sources.size;
+}
