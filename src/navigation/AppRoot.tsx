@@ -1,0 +1,29 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { Visitor } from '@giaplai/client/accounts/session';
+import { useFonts } from 'expo-font';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ConfirmProvider } from '@/contexts/ConfirmContext';
+import { PreferencesProvider } from '@/contexts/PreferencesContext';
+import { SessionProvider } from '@/contexts/SessionContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { connection } from '@/platform/connection';
+import { RootStack } from './RootStack';
+
+export function AppRoot(visitor: Visitor): ReactNode {
+  useFonts(Ionicons.font);
+  useEffect(() => connection.watch(), []);
+  return (
+    <GestureHandlerRootView>
+      <PreferencesProvider>
+        <SessionProvider visitor={visitor}>
+          <ToastProvider>
+            <ConfirmProvider>
+              <RootStack />
+            </ConfirmProvider>
+          </ToastProvider>
+        </SessionProvider>
+      </PreferencesProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,51 @@
+import type { User } from '@giaplai/core/accounts/user';
+import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useAccess } from '@/contexts/SessionContext';
+import { returnLink } from '@/platform/return-link';
+import type { SessionState } from '@/session/session-keeper';
+
+type Audience = 'anyone' | 'signedOut' | 'locked' | 'signedIn';
+
+/** By a route's first segment. Any route not named here needs a signed-in user. */
+const audiences: Partial<Record<string, Audience>> = {
+  'sign-in': 'signedOut',
+  'sign-up': 'signedOut',
+  unlock: 'locked',
+  verify: 'anyone',
+  '+not-found': 'anyone',
+};
+
+function standingOf({ current, locked }: SessionState): Audience {
+  if (current) return 'signedIn';
+  return locked ? 'locked' : 'signedOut';
+}
+
+function landingFor({ role, kycStatus }: User): string {
+  return role === 'party' && kycStatus !== 'verified' ? '/identity' : '/';
+}
+
+export function RouteGuard({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const standing = standingOf(useAccess());
+  const focused = useIsFocused();
+  const audience = audiences[name.replace(/\/.*/, '')] ?? 'signedIn';
+  if (audience === 'anyone' || audience === standing) return children;
+  return focused && <Detour from={audience} />;
+}
+
+function Detour({ from }: { from: Audience }): ReactNode {
+  const { current, locked, ending } = useAccess();
+  const href = useUnstableGlobalHref();
+  const leave = useEffectEvent(() => {
+    if (router.canDismiss()) router.dismissAll();
+    if (current) {
+      router.replace(returnLink.get() ?? landingFor(current.user));
+      returnLink.set(null);
+    } else {
+      if (from === 'signedIn' && href !== '/' && ending !== 'signedOut') returnLink.set(href);
+      router.replace(locked ? '/unlock' : '/sign-in');
+    }
+  });
+  useEffect(() => leave(), []);
+  return null;
+}

@@ -1,0 +1,57 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { safeFileName } from './file-name';
+import type { Files } from './types';
+
+const SHARED = 'Shared';
+/** Ours, and those that the picker and the printer write to. */
+const TEMPORARY_FOLDERS = [SHARED, 'DocumentPicker', 'Print'];
+const A4_POINTS = { width: 595, height: 842 };
+
+function removeFolder(name: string): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}
+
+async function takeBytes(file: File): Promise<Uint8Array> {
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}
+
+export const removeTemporaryFiles: Files['removeTemporaryFiles'] = () =>
+  TEMPORARY_FOLDERS.forEach(removeFolder);
+
+export const pickFile: Files['pickFile'] = async (mediaTypes) => {
+  const picked = (await getDocumentAsync({ type: mediaTypes })).assets?.[0];
+  if (!picked) return null;
+  const copy = new File(picked.uri);
+  let bytes: Promise<Uint8Array> | undefined;
+  return {
+    name: picked.name,
+    mediaType: picked.mimeType ?? 'application/octet-stream',
+    size: copy.size,
+    read: () => (bytes ??= takeBytes(copy)),
+  };
+};
+
+export const saveFile: Files['saveFile'] = async ({ name, mediaType, bytes }) => {
+  removeFolder(SHARED);
+  const file = new File(Paths.cache, SHARED, safeFileName(name));
+  file.create({ intermediates: true });
+  file.write(bytes);
+  try {
+    await shareAsync(file.uri, { mimeType: mediaType, dialogTitle: name });
+  } finally {
+    // On Android the receiving app may still be reading, so there the file waits for the next sweep.
+    if (Platform.OS === 'ios') removeFolder(SHARED);
+  }
+};
+
+export const printHtml: Files['printHtml'] = async (html, name) => {
+  const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+  await saveFile({ name, mediaType: 'application/pdf', bytes: await takeBytes(new File(uri)) });
+};
