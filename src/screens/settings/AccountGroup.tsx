@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useSession } from '@/contexts/SessionContext';
+import { radius, space } from '@/theme';
+
+export function AccountGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  return (
+    <ListGroup>
+      <Touchable
+        accessibilityHint={t('settings.profile')}
+        onPress={() => router.push('/account/profile')}
+        style={styles.profile}
+      >
+        <Avatar name={user.fullName} size={52} />
+        <Column gap="xxs" grow>
+          <Text variant="section">{user.fullName}</Text>
+          <Text variant="note" tone="secondary">
+            {user.email}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} tone="secondary" />
+      </Touchable>
+      {user.role === 'party' && (
+        <ListRow
+          icon="id-card-outline"
+          label={t('settings.identity')}
+          onPress={() => router.push('/identity')}
+        />
+      )}
+      {user.role === 'court' && (
+        <ListRow icon="business-outline" label={t('settings.court')} detail={user.courtName} />
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.group,
+  },
+});

@@ -1,0 +1,68 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useSession } from '@/contexts/SessionContext';
+import { AccountGroup } from './AccountGroup';
+import { AppearanceGroup } from './AppearanceGroup';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const confirm = useConfirm();
+
+  async function askToSignOut(): Promise<void> {
+    const question = {
+      title: t('settings.signOutQuestion'),
+      message: t('settings.signOutEffect'),
+      confirmLabel: t('settings.signOut'),
+      destructive: true,
+    };
+    if (await confirm(question)) await signOut();
+  }
+
+  return (
+    <Screen title={t('common.settings')} header="tab" grouped>
+      <AccountGroup />
+      <ListGroup title={t('settings.security')}>
+        <ListRow
+          icon="finger-print-outline"
+          label={t('settings.fingerprint')}
+          onPress={() => router.push('/account/fingerprint')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          label={t('settings.changePassword')}
+          onPress={() => router.push('/account/password')}
+        />
+        <ListRow
+          icon="key-outline"
+          label={t('settings.newRecoveryCode')}
+          onPress={() => router.push('/account/recovery-code')}
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          label={t('settings.devices')}
+          onPress={() => router.push('/account/devices')}
+        />
+      </ListGroup>
+      <AppearanceGroup />
+      <ListGroup>
+        <ListRow
+          icon="log-out-outline"
+          label={t('settings.signOut')}
+          destructive
+          onPress={askToSignOut}
+        />
+      </ListGroup>
+      <Text variant="small" tone="secondary" centered>
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}
