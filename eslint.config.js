@@ -33,7 +33,16 @@ function layer(folder, mayImport, forbidden) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '.data', '.expo', 'android', 'ios', 'screenshots', 'test-results']),
+  globalIgnores([
+    '**/dist',
+    'public/document-assets',
+    '.data',
+    '.expo',
+    'android',
+    'ios',
+    'screenshots',
+    'test-results',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   prettier,
