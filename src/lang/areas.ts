@@ -1,3 +1,4 @@
+import { documents } from './documents';
 import { account } from './account';
 import { common } from './common';
 import { settings } from './settings';
@@ -15,4 +16,5 @@ export const areas = {
   eventState,
   anchorStatus,
   proof,
+  documents,
 };
