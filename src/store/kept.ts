@@ -1,5 +1,7 @@
 import { feedCursorSlice } from './feed-cursor';
+import { outboxSlice } from './outbox-slice';
 import { typedTextSlice } from './typed-text';
+import { unsentSlice } from './unsent-slice';
 
 /**
  * What the person made and has not sent, at `state.kept`. It is stored encrypted, outlives an
@@ -8,4 +10,6 @@ import { typedTextSlice } from './typed-text';
 export const keptReducers = {
   feedCursor: feedCursorSlice.reducer,
   typedText: typedTextSlice.reducer,
+  outbox: outboxSlice.reducer,
+  unsent: unsentSlice.reducer,
 };

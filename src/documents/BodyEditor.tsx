@@ -1,0 +1,79 @@
+import type { Body } from '@giaplai/client/contracts/content';
+import { downloadFile } from '@giaplai/client/files/download';
+import type { StoredFile } from '@giaplai/client/files/stored-file';
+import { uploadFile } from '@giaplai/client/files/upload';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { limits } from '@giaplai/core/limits';
+import { lazy, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Column } from '@/components/Stack';
+import { useDevice } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
+import { DocumentFrame } from './DocumentFrame';
+import { pack, unpack } from './dom/parcel';
+import { useLook, usesWebView, webView } from './dom/web-view';
+import type { EditorHost, EditorNotice, EditorStart } from './editor/types';
+
+const EditorDom = lazy(() => import('./editor/EditorDom'));
+
+interface BodyEditorProps extends Pick<EditorHost, 'onChange'>, Pick<EditorStart, 'flags'> {
+  contractId: string;
+  /** Its text is read once: to replace it, give the editor another key. */
+  body: Extract<Body, { format: 'written' }>;
+  onPictureStored(picture: StoredFile): void;
+}
+
+export function BodyEditor({
+  contractId,
+  body: { document, images },
+  flags,
+  onChange,
+  onPictureStored,
+}: BodyEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const look = useLook();
+  const device = useDevice();
+  const toast = useToast();
+  const [notice, setNotice] = useState<EditorNotice | null>(null);
+
+  const loadPicture: EditorHost['loadPicture'] = async (sha256) => {
+    const picture = images.find((image) => image.sha256 === sha256);
+    refuseUnless(picture, 'not_found');
+    return pack(await downloadFile(device, contractId, picture), usesWebView);
+  };
+  const storePicture: EditorHost['storePicture'] = async (picture) => {
+    try {
+      refuseUnless(images.length < limits.images, 'too_many_images');
+      const stored = await uploadFile(device, contractId, unpack(picture));
+      onPictureStored(stored);
+      return stored.sha256;
+    } catch (error) {
+      toast.error(error);
+      return undefined;
+    }
+  };
+
+  return (
+    <Column grow gap="sm">
+      {notice && (
+        <Banner
+          tone="warning"
+          message={t(`documents.${notice}`)}
+          action={{ label: t('common.close'), onPress: () => setNotice(null) }}
+        />
+      )}
+      <DocumentFrame>
+        <EditorDom
+          dom={{ ...webView, keyboardDisplayRequiresUserAction: false }}
+          look={look}
+          load={async () => ({ document, flags, pictures: images.map(({ sha256 }) => sha256) })}
+          onChange={onChange}
+          onNotice={setNotice}
+          loadPicture={loadPicture}
+          storePicture={storePicture}
+        />
+      </DocumentFrame>
+    </Column>
+  );
+}

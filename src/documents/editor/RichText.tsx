@@ -1,0 +1,110 @@
+import { bodyDocumentSchema, type BodyDocument } from '@giaplai/core/body/schema';
+import { legacyFontOf } from '@giaplai/core/text/legacy-fonts';
+import type { Editor, JSONContent } from '@tiptap/core';
+import { EditorContent, useEditor } from '@tiptap/react';
+import { IS_DOM } from 'expo/dom';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { editor as words } from '@/lang/editor';
+import { pack, unpack } from '../dom/parcel';
+import { useWords } from '../dom/Surface';
+import { bodyExtensions, newBlockId } from './extensions';
+import { tidyPastedHtml } from './paste';
+import { redrawPicture } from './picture';
+import { Toolbar } from './Toolbar';
+import type { EditorHost, EditorStart } from './types';
+
+const REPORTING_MS = 200;
+
+/** UniqueID compares ids only within the range that changed, so one can still be repeated. */
+function documentIn(editor: Editor): BodyDocument | undefined {
+  const seen = new Set<string>();
+  const withOwnIds = (node: JSONContent): JSONContent => {
+    const content = node.content?.map(withOwnIds);
+    if (node.attrs?.id === undefined) return { ...node, content };
+    const id = node.attrs.id && !seen.has(node.attrs.id) ? node.attrs.id : newBlockId();
+    seen.add(id);
+    return { ...node, content, attrs: { ...node.attrs, id } };
+  };
+  return bodyDocumentSchema.safeParse(withOwnIds(editor.getJSON())).data;
+}
+
+export function RichText({ start, host }: { start: EditorStart; host: EditorHost }): ReactNode {
+  const word = useWords(words);
+  const [pictures] = useState(
+    () => new Map<string, Uint8Array | null>(start.pictures.map((hash) => [hash, null])),
+  );
+  const has = (sha256: string): boolean => pictures.has(sha256);
+  const [extensions] = useState(() => {
+    const load = async (sha256: string): Promise<Uint8Array> => {
+      const bytes = pictures.get(sha256) ?? unpack(await host.loadPicture(sha256));
+      pictures.set(sha256, bytes);
+      return bytes;
+    };
+    return bodyExtensions({ has, load }, start.flags);
+  });
+
+  const report = useDebouncedCallback(
+    (edited: Editor) => {
+      const document = documentIn(edited);
+      if (document) host.onChange(document);
+      else if (edited.commands.undo()) host.onNotice('changeUndone');
+    },
+    REPORTING_MS,
+    { maxWait: 5 * REPORTING_MS },
+  );
+  useEffect(() => () => void report.flush(), [report]);
+
+  const insertPicture = async (file: File): Promise<void> => {
+    const drawn = await redrawPicture(file).catch(() => null);
+    if (!drawn) return host.onNotice('pictureUnreadable');
+    const { width, height, mediaType, bytes } = drawn;
+    const sha256 = await host.storePicture(pack({ name: 'picture', mediaType, bytes }, IS_DOM));
+    if (!sha256) return;
+    pictures.set(sha256, bytes);
+    editor.chain().focus().insertContent({ type: 'image', attrs: { sha256, width, height } }).run();
+  };
+
+  const editor: Editor = useEditor({
+    extensions,
+    content: start.document,
+    // Asterisks and underscores are ordinary characters in a contract.
+    enableInputRules: ['clauses'],
+    enablePasteRules: false,
+    onUpdate: (update) => report(update.editor),
+    onBlur: () => report.flush(),
+    editorProps: {
+      attributes: {
+        class: 'written',
+        role: 'textbox',
+        'aria-multiline': 'true',
+        'aria-label': word('body'),
+        'aria-placeholder': word('placeholder'),
+        lang: start.document.attrs.language,
+        // Some browsers check spelling by sending the text to a server.
+        spellcheck: 'false',
+      },
+      scrollMargin: 32,
+      transformPastedHTML(pasted) {
+        const { html, droppedPictures } = tidyPastedHtml(pasted, has);
+        if (droppedPictures > 0) host.onNotice('picturesDropped');
+        return html;
+      },
+      handlePaste(_, { clipboardData }, { content }) {
+        const text = content.textBetween(0, content.size, '\n');
+        if (legacyFontOf(text)) host.onNotice('legacyFont');
+        // Word also offers a picture of the text that was copied.
+        const file = !text.trim() && clipboardData?.files[0];
+        if (file) void insertPicture(file);
+        return !!file;
+      },
+    },
+  });
+
+  return (
+    <>
+      <Toolbar editor={editor} onPicture={insertPicture} />
+      <EditorContent editor={editor} className="scroller editor" />
+    </>
+  );
+}
