@@ -23,7 +23,7 @@ function faultFrom(error: unknown): FileFault {
 }
 
 /**
- * The files of one version or event, downloaded and decrypted afresh. It reads the manifest itself,
+ * The files of one version or event, decrypted afresh. It reads the manifest itself,
  * because opening the record as a screen does would refuse it whole without naming what differs.
  */
 export function storedFilesOf(device: Device, state: ContractState, subject: Subject): FileSource {

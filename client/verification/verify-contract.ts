@@ -1,5 +1,5 @@
 import { anchorEndpoints } from '@giaplai/core/anchors/endpoints';
-import { acts } from '@giaplai/core/contracts/acts';
+import { acts, contractIdFor } from '@giaplai/core/contracts/acts';
 import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Evidence, SignerKey } from '@giaplai/core/verification/evidence';
@@ -14,11 +14,11 @@ import { storedFilesOf } from './stored-files';
 
 /** Every key, past or present, that a party has signed for. */
 export function signerKeysOf(state: ContractState): SignerKey[] {
+  const { id, founderKey, nonce } = state.contract;
+  if (contractIdFor(founderKey, nonce) !== id) return [];
   const trust = trustIn(state);
   return state.pins
-    .filter(
-      (pin) => !pin.isReviewer && trust.isPartySigned(acts.pin(state.contract.id, pin), pin.act),
-    )
+    .filter((pin) => !pin.isReviewer && trust.isPartySigned(acts.pin(id, pin), pin.act))
     .map(({ email, signingKey }) => ({ email, signingKey }));
 }
 

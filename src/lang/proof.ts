@@ -22,10 +22,6 @@ export const proof = {
   chainNumbered: { vi: 'mạng số {{id}}', en: 'chain {{id}}' },
   retry: { vi: 'Ghi nhận lại', en: 'Retry recording' },
   verify: { vi: 'Đối chiếu', en: 'Verify' },
-  verifyOffline: {
-    vi: 'Cần kết nối để tải lại các tệp và đọc blockchain.',
-    en: 'Verifying needs a connection, to fetch the files and read the blockchain.',
-  },
   all_valid: { vi: 'Mã băm khớp', en: 'Hash matches' },
   all_differs: { vi: 'Không khớp', en: 'Does not match' },
   all_unchecked: { vi: 'Chưa đối chiếu đủ', en: 'Not fully checked' },

@@ -13,6 +13,7 @@ const audiences: Partial<Record<string, Audience>> = {
   'sign-up': 'signedOut',
   unlock: 'locked',
   verify: 'anyone',
+  check: 'anyone',
   '+not-found': 'anyone',
 };
 
