@@ -20,10 +20,10 @@ function anvilProgram(): string {
 }
 
 /** A real EVM node on the loopback address. It makes a block only when asked to. */
-export async function startAnvil(flags: string[] = [], port = 0): Promise<Anvil> {
+export async function startAnvil(flags: string[] = []): Promise<Anvil> {
   const child = spawn(
     anvilProgram(),
-    ['--host=127.0.0.1', `--port=${port}`, '--accounts=1', '--threads=1', '--no-mining', ...flags],
+    ['--host=127.0.0.1', '--port=0', '--accounts=1', '--threads=1', '--no-mining', ...flags],
     { stdio: ['ignore', 'pipe', 'inherit'] },
   );
   const kill = (): boolean => child.kill('SIGKILL');
