@@ -8,6 +8,7 @@ import { createLog } from './log';
 import { smtpMailer } from './mail/smtp-mailer';
 import type { Services } from './services';
 import type { Settings } from './settings';
+import { turnRelay } from './video/turn';
 
 export async function realServices(settings: Settings): Promise<Services> {
   const log = createLog(settings.LOG_LEVEL);
@@ -21,6 +22,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     codes: randomCodes,
     identity: ownIdentityService(settings),
+    turn: turnRelay(settings),
     chain: await connectChain(settings, log),
   };
 }

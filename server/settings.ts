@@ -4,6 +4,7 @@ import { fileSettings } from './files/settings';
 import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
+import { turnSettings } from './video/turn';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -23,6 +24,7 @@ const settingsSchema = z.object({
   ...fileSettings,
   ...mailSettings,
   ...identitySettings,
+  ...turnSettings,
   ...chainSettings,
 });
 

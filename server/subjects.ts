@@ -5,17 +5,21 @@ import { court } from './court/subject';
 import { feed } from './feed/subject';
 import { files } from './files/subject';
 import { http } from './http/subject';
+import { desk } from './identity/desk/subject';
 import { identity } from './identity/subject';
 import { mail } from './mail/subject';
 import { notices } from './notices/subject';
 import { signing } from './signing/subject';
 import type { Subject } from './subject';
+import { video } from './video/subject';
 
 const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
   http,
   mail,
   identity,
+  desk,
+  video,
   contracts,
   files,
   signing,

@@ -43,18 +43,21 @@ export const presenceSchema = z.object({
   id: idSchema,
   /** The attempt of the other side that the rest is meant for. */
   partnerId: idSchema.nullable(),
-  sdp: z
-    .string()
-    .max(32_000)
-    .regex(/^[\t\n\r -~]*$/)
-    .nullable(),
+  sdp: z.string().max(32_000).nullable(),
   candidates: z
     .array(
       z.object({
-        candidate: z.string().regex(/^[ -~]{0,400}$/),
+        candidate: z.string().max(400),
         sdpMLineIndex: z.int().nullable(),
       }),
     )
-    .max(60),
+    .max(100),
 });
 export type Presence = z.infer<typeof presenceSchema>;
+
+export const iceServerSchema = z.object({
+  urls: z.array(z.string()),
+  username: z.string(),
+  credential: z.string(),
+});
+export type IceServer = z.infer<typeof iceServerSchema>;

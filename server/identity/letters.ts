@@ -60,6 +60,6 @@ export function queueOpenedLetter({ publicUrl }: Services, { email, language }: 
     language,
     subject: words.waiting,
     paragraphs: [words.waitingBody],
-    action: { label: words.openDesk, url: `${publicUrl}/desk` },
+    action: { label: words.openDesk, url: publicUrl },
   };
 }

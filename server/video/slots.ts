@@ -53,3 +53,18 @@ export async function releaseSlot(trx: Database, sessionId: string): Promise<voi
     .where('sessionId', '=', sessionId)
     .execute();
 }
+
+/** Seats hold the callers' network addresses, which are of no use once a call is decided. */
+export async function forgetPastCalls({ db, clock }: Services): Promise<void> {
+  await db
+    .deleteFrom('videoSeats')
+    .using('kycSessions')
+    .whereRef('kycSessions.id', '=', 'sessionId')
+    .where('stage', '<>', 'call')
+    .execute();
+  await db
+    .deleteFrom('videoSlots')
+    .where('sessionId', 'is', null)
+    .where('startsAt', '<=', earliestBookableStart(clock))
+    .execute();
+}
