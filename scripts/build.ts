@@ -27,9 +27,9 @@ async function main(): Promise<void> {
     const outdir = join(projectRoot, 'dist', name);
     await rm(outdir, { recursive: true, force: true });
     await build(outdir);
-    const sourceCount = await checkRelease(outdir);
+    await checkRelease(outdir);
     if (name === 'web') await prepareForServing(outdir);
-    console.log(`Built dist/${name} from ${sourceCount} files, none of them development tooling.`);
+    console.log(`Built dist/${name} with nothing from dev/ or test/.`);
   }
 }
 

@@ -8,7 +8,7 @@ import { filesIn } from './files';
 
 export async function exportApp(outdir: string, flags: string[]): Promise<void> {
   const expo = spawnExpo(
-    ['export', `--output-dir=${outdir}`, ...flags, '--source-maps'],
+    ['export', `--output-dir=${outdir}`, ...flags, '--source-maps', 'external'],
     'inherit',
   );
   const [code] = await once(expo, 'exit');

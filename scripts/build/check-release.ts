@@ -7,7 +7,7 @@ import { filesIn } from './files';
 const tooling = /^(\/|(\.\.\/)*)(dev|test|bench|scripts)\//;
 
 /** Refuses a build that holds a file of the development tooling, or the test password. */
-export async function checkRelease(outdir: string): Promise<number> {
+export async function checkRelease(outdir: string): Promise<void> {
   const sources = new Set<string>();
   for (const map of await filesIn(outdir, /\.js\.map$/)) {
     for (const source of JSON.parse(await readFile(map, 'utf8')).sources) sources.add(source);
@@ -22,5 +22,4 @@ export async function checkRelease(outdir: string): Promise<number> {
     if ((await readFile(file)).includes(testPassword)) strays.push(`the test password, in ${file}`);
   }
   if (strays.length > 0) throw new SetupError([`${outdir} must not hold:`, ...strays].join('\n  '));
-  return sources.size;
 }

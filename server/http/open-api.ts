@@ -1,12 +1,23 @@
+import { userSchema } from '@giaplai/core/accounts/user';
 import { apiPrefix, type Endpoint } from '@giaplai/core/api/endpoint';
 import { hasJsonBody, pathFieldsOf, refusalBodySchema } from '@giaplai/core/api/transport';
+import { contractStateSchema } from '@giaplai/core/contracts/state';
 import { OpenAPIHono, type RouteConfig } from '@hono/zod-openapi';
 import type { Hono } from 'hono';
 import { z } from 'zod';
 
 type Content = NonNullable<NonNullable<RouteConfig['request']>['body']>['content'];
 
-const json = (schema: z.ZodType): Content => ({ 'application/json': { schema } });
+/** Described once and referred to, as many operations answer with them. */
+const named = new Map<z.ZodType, z.ZodType>([
+  [contractStateSchema, contractStateSchema.meta({ id: 'ContractState' })],
+  [userSchema, userSchema.meta({ id: 'User' })],
+  [refusalBodySchema, refusalBodySchema.meta({ id: 'Refusal' })],
+]);
+
+const json = (schema: z.ZodType): Content => ({
+  'application/json': { schema: named.get(schema) ?? schema },
+});
 const bytes: Content = {
   'application/octet-stream': { schema: { type: 'string', format: 'binary' } },
 };

@@ -1,3 +1,4 @@
+import { addAbortListener } from 'node:events';
 import { apiPrefix } from '@giaplai/core/api/endpoint';
 import { pathFieldPattern, pathFieldsOf } from '@giaplai/core/api/transport';
 import { Refusal } from '@giaplai/core/errors/refusal';
@@ -11,6 +12,21 @@ import { JsonText, type OpenCall, type Route } from './route';
 export interface ApiOptions {
   proxyHops: number;
   stopping: AbortSignal;
+}
+
+interface Ending {
+  signal: AbortSignal;
+  release(): void;
+}
+
+/** Not `AbortSignal.any`, which on Node 20 leaves something on the server's signal for ever. */
+function firstOf(...signals: AbortSignal[]): Ending {
+  const first = new AbortController();
+  const listeners = signals.map((signal) => addAbortListener(signal, () => first.abort()));
+  return {
+    signal: first.signal,
+    release: () => listeners.forEach((listener) => listener[Symbol.dispose]()),
+  };
 }
 
 function respond(output: unknown): Response {
@@ -34,7 +50,7 @@ export function serveApi(
   async function answer(context: Context, route: Route): Promise<Response> {
     const started = performance.now();
     const token = /^Bearer +(\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1] ?? '';
-    let signal: AbortSignal | undefined;
+    let ending: Ending | undefined;
     const read = async (): Promise<OpenCall> => ({
       ...(await readInput(context, route)),
       services,
@@ -45,12 +61,13 @@ export function serveApi(
         return clientAddress(context, options.proxyHops);
       },
       get signal() {
-        return (signal ??= AbortSignal.any([context.req.raw.signal, options.stopping]));
+        return (ending ??= firstOf(context.req.raw.signal, options.stopping)).signal;
       },
     });
     const response = await route
       .answer(services, token, read)
       .then(respond, (error) => answerError(error, context, services.log));
+    ending?.release();
     // The operation's name, never the address asked for: that holds ids and search words.
     const ms = Math.round(performance.now() - started);
     services.log.info({ operation: route.endpoint.name, status: response.status, ms }, 'request');

@@ -13,9 +13,12 @@ export function workerLogger(log: Logger): WorkerLogger {
 
 function asTask(services: Services, { name, run: perform, everyMs }: Job<never>): Task {
   return async (payload) => {
-    // Booked first, so that neither a failure nor a crash ends the series.
-    if (everyMs) await enqueue(services.db, { name }, {}, { key, delayMs: everyMs });
-    await perform(services, payload as never);
+    if (!everyMs) return perform(services, payload as never);
+    // Booked first, so that a crash does not end the series. The next run is the only retry.
+    await enqueue(services.db, { name }, {}, { key, delayMs: everyMs });
+    await perform(services, payload as never).catch((err: unknown) => {
+      services.log.error({ err, job: name }, 'scheduled job failed');
+    });
   };
 }
 

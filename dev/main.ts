@@ -1,0 +1,74 @@
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { createLog } from '@giaplai/server/log';
+import { exitOnError, SetupError } from '@giaplai/server/setup-error';
+import { startLocalChain } from './chain/local-chain';
+import { openDevData } from './dev-data';
+import { fixedSigningCode } from './fixed-signing-code';
+import { freePort } from './free-port';
+import { startInbox } from './mail/inbox';
+import { inboxPage, inboxPath } from './mail/inbox-page';
+import { buildFirstScreens, startMetro } from './metro';
+import { forwardHotReload, metroWebApp } from './metro-proxy';
+import { testPassword } from './people';
+import { seed, testLogins } from './sample/seed';
+import { startServer } from './start-server';
+
+function lanAddress(): string {
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find((network) => network?.family === 'IPv4' && !network.internal);
+  if (!found) throw new SetupError('--lan: this computer is on no network.');
+  return found.address;
+}
+
+async function main(): Promise<void> {
+  const { values: flags } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
+  // Exiting ends Metro and the chain's node too.
+  let stopServer = async (): Promise<void> => undefined;
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => {
+      setTimeout(() => process.exit(), 5000);
+      void stopServer().finally(() => process.exit());
+    });
+  }
+
+  const data = await openDevData();
+  const port = Number(process.env.PORT) || (await freePort(3000));
+  const phoneUrl = `http://${flags.lan ? lanAddress() : '127.0.0.1'}:${port}`;
+  console.log('Starting. The first build of the app takes a minute or two.');
+  const [inbox, node, metroUrl] = await Promise.all([
+    startInbox(),
+    startLocalChain({ stateFile: join(data.dataDir, 'chain.json') }),
+    process.env.WEB_APP_URL || startMetro({ serverUrl: phoneUrl, lan: flags.lan }),
+  ]);
+
+  const app = metroWebApp(metroUrl);
+  const server = await startServer({
+    ...data,
+    inbox,
+    host: flags.lan ? '0.0.0.0' : '127.0.0.1',
+    port,
+    services: { log: createLog('warn'), chain: node.chain },
+    webApp(request) {
+      const url = new URL(request.url);
+      return url.pathname === inboxPath ? inboxPage(inbox, url) : app(request);
+    },
+  });
+  stopServer = server.stop;
+  forwardHotReload(server.socket, metroUrl);
+  await Promise.all([buildFirstScreens(server.url), data.isEmpty && seed(server).then(data.keep)]);
+
+  console.log(`\nTest logins (password: ${testPassword})`);
+  for (const { email, about } of testLogins) console.log(`  ${email.padEnd(28)}${about}`);
+  console.log(`Signing code: ${fixedSigningCode}`);
+  console.log(`Mail, with sign-in codes: ${server.url}${inboxPath}`);
+  if (flags.lan)
+    console.log(
+      `In the phone's development build, open ${metroUrl.replace('localhost', lanAddress())}`,
+    );
+  console.log(`\nReady: ${server.url}`);
+}
+
+main().catch(exitOnError);

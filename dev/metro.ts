@@ -1,0 +1,48 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SetupError } from '@giaplai/server/setup-error';
+import { spawnExpo } from './expo';
+import { freePort } from './free-port';
+
+/** Resolves with Metro's address once it answers. It ends with this process. */
+export async function startMetro({
+  serverUrl,
+  lan,
+}: {
+  serverUrl: string;
+  lan: boolean;
+}): Promise<string> {
+  const port = await freePort(8081);
+  const metro = spawnExpo(
+    ['start', `--port=${port}`, lan ? '--lan' : '--localhost'],
+    ['ignore', 'ignore', 'inherit'],
+    {
+      EXPO_PUBLIC_SERVER_URL: serverUrl,
+    },
+  );
+  process.once('exit', () => metro.kill());
+
+  const url = `http://localhost:${port}`;
+  while (!(await fetch(`${url}/status`).then(Boolean, () => false))) {
+    if (metro.exitCode !== null || metro.signalCode) throw new SetupError('Metro could not start.');
+    await sleep(250);
+  }
+  return url;
+}
+
+async function load(url: URL): Promise<string> {
+  const response = await fetch(url);
+  const text = await response.text();
+  if (!response.ok) throw new SetupError(`The app does not build:\n${text.slice(0, 2000)}`);
+  return text;
+}
+
+/** Metro builds on demand: ask for the page, its scripts, and the screens that come first. */
+export async function buildFirstScreens(appUrl: string): Promise<void> {
+  const linked = (text: string, pattern: RegExp): URL[] =>
+    [...new Set(text.match(pattern))].map((path) => new URL(path, appUrl));
+
+  for (const script of linked(await load(new URL(appUrl)), /(?<=<script src=")[^"]+/g)) {
+    const screens = /(?<=")\/src\/app\/(\([^/"]+\/)*(_layout|index|sign-in)\.bundle\?[^"]+/g;
+    for (const screen of linked(await load(script), screens)) await load(screen);
+  }
+}
