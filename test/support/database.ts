@@ -30,6 +30,15 @@ async function refreshTemplate(client: pg.Client): Promise<void> {
   await client.query(`alter database ${unfinished} rename to ${template}`);
 }
 
+/** Every row of every table, the job queue's too, as text. Bytes are in hex. */
+export async function dumpDatabase(pool: pg.Pool): Promise<string> {
+  const { rows: tables } = await pool.query(`
+    select format('select t::text as line from %I.%I t', schemaname, tablename) as query
+    from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`);
+  const { rows } = await pool.query(tables.map(({ query }) => query).join(' union all '));
+  return rows.map(({ line }) => line).join('\n');
+}
+
 /** A database of the test's own, copied from a migrated template unless it is to be `empty`. */
 export async function createTestDatabase({ empty = false } = {}): Promise<TestDatabase> {
   const name = `giaplai_test_${randomBytes(6).toString('hex')}`;

@@ -19,17 +19,17 @@ let storageScript: Promise<string> | undefined;
 /** The app's own code for keeping a session, so that no test has to know how it is stored. */
 async function bundleStorage(): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [join(import.meta.dirname, '../../src/session/credentials.ts')],
+    entryPoints: [join(import.meta.dirname, '../../src/session/stored-session.ts')],
     resolveExtensions: ['.web.ts', '.ts', '.js'],
     globalName: 'storage',
     bundle: true,
     minify: true,
     write: false,
   });
-  return `${outputFiles[0]?.text}; globalThis.saveCredentials = storage.saveCredentials; null`;
+  return `${outputFiles[0]?.text}; globalThis.saveSession = storage.saveSession; null`;
 }
 
-declare const saveCredentials: (session: Session) => Promise<void>;
+declare const saveSession: (session: Session) => Promise<void>;
 
 async function storeSession(
   page: Page,
@@ -43,7 +43,7 @@ async function storeSession(
   });
   await page.goto('/health');
   await page.evaluate(await (storageScript ??= bundleStorage()));
-  await page.evaluate((session) => saveCredentials(session), { token, user, seed });
+  await page.evaluate((session) => saveSession(session), { token, user, seed });
 }
 
 /** Opens the app in a new browser profile, as one more device of the person if one is given. */

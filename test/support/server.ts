@@ -7,7 +7,7 @@ import { startInbox } from '../../dev/mail/inbox';
 import { nodePrimitives } from '../../dev/node-primitives';
 import { signUpPerson, type PersonSketch, type TestPerson } from '../../dev/people';
 import { startServer, type DevServer, type DevServerOptions } from '../../dev/start-server';
-import { createTestDatabase } from './database';
+import { createTestDatabase, dumpDatabase } from './database';
 import { hastenJobs, MovableClock, prolongSessions, runDueJobs } from './time';
 
 export interface TestServerOptions extends Pick<
@@ -25,6 +25,8 @@ export interface TestServer extends DevServer {
   /** Every line that the server has logged. */
   logs: string[];
   signUp(sketch?: PersonSketch): Promise<TestPerson>;
+  /** The whole database as text. */
+  dump(): Promise<string>;
   runDueJobs(): Promise<void>;
   /** Moves the clock and runs what falls due. People stay signed in unless `sessionsAge` is set. */
   advance(ms: number, options?: { sessionsAge?: boolean }): Promise<void>;
@@ -77,6 +79,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     clock,
     logs,
     signUp: (sketch) => signUpPerson(first, sketch),
+    dump: () => dumpDatabase(pool()),
     runDueJobs: () => runDueJobs(pool()),
     async advance(ms, { sessionsAge = false } = {}) {
       await runDueJobs(pool());
