@@ -44,7 +44,7 @@ export function redline(before: Comparable, after: Comparable): Redline {
   const blocks = byText ? compareByText(before, after) : compareByClause(before, after);
   const changeCount = numberChanges(blocks);
   const uncompared = (version: Comparable): string =>
-    'pages' in version ? version.sha256 : version.attrs.language;
+    'pages' in version ? version.sha256 : 'written';
   const withoutChanges = uncompared(before) === uncompared(after) ? 'same' : 'unseen';
   return {
     comparedBy: byText ? 'text' : 'clause',

@@ -75,7 +75,9 @@ export function compareTables(
   if (step === 'removed' || step === 'moved_from') return oneSided(before, step);
   const rows = alignRows(before, after).map((each) => compareRows(each, labels));
   stretchMergedCells(rows);
-  const restyled = `${columnShares(before)}` !== `${columnShares(after)}`;
+  const restyled =
+    before.attrs.borderless !== after.attrs.borderless ||
+    `${columnShares(before)}` !== `${columnShares(after)}`;
   const inPlace = restyled ? 'changed' : statusOfParts(rows);
   const status = step === 'kept' ? inPlace : step;
   return { type: 'table', status, changeNumber: null, block: after, rows, restyled };

@@ -49,7 +49,7 @@ export interface RedlineTable extends Marked {
   type: 'table';
   block: TableBlock;
   rows: RedlineRow[];
-  /** The widths of its columns changed. */
+  /** Its borders or the widths of its columns changed. */
   restyled: boolean;
 }
 

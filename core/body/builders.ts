@@ -59,10 +59,10 @@ export function cell(
   };
 }
 
-export function table(rows: (string | TableCell)[][]): TableBlock {
+export function table(rows: (string | TableCell)[][], { borderless = false } = {}): TableBlock {
   return {
     type: 'table',
-    attrs: { id: '' },
+    attrs: { id: '', borderless },
     content: rows.map((cells) => ({
       type: 'tableRow',
       content: cells.map((each) => (typeof each === 'string' ? cell(each) : each)),

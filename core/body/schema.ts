@@ -78,7 +78,7 @@ const rowSchema = z.object({
 
 const tableSchema = z.object({
   type: z.literal('table'),
-  attrs: z.object({ id }),
+  attrs: z.object({ id, borderless: z.boolean().default(false) }),
   content: z.array(rowSchema).refine((rows) => {
     const { columns } = tableGrid(rows);
     return columns >= 1 && columns <= maxColumns;

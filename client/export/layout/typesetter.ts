@@ -1,0 +1,73 @@
+import pdfMake from 'pdfmake';
+import type { ContentText, Style, TDocumentDefinitions, TFontDictionary } from 'pdfmake/interfaces';
+import type { FontName } from '../../pdf/font-files';
+import type { DocumentResources } from '../../pdf/resources';
+import { fontSize, margins, page } from '../page';
+
+declare module 'pdfmake' {
+  export function registerUrlProtocol(
+    protocol: string,
+    load: (url: string) => Promise<{ url: string; buffer: Uint8Array }>,
+  ): void;
+}
+
+const hangul = '\\u1100-\\u11ff\\u3130-\\u318f\\uac00-\\ud7af';
+const han =
+  '\\u2460-\\u24ff\\u2700-\\u27bf\\u2e80-\\u312f\\u3190-\\u9fff\\uf900-\\ufaff\\ufe30-\\ufe4f\\uff00-\\uffef';
+const runsByScript = new RegExp(`([${hangul}]+)|([${han}]+)|[^${hangul}${han}]+`, 'g');
+
+function family(
+  normal: FontName,
+  bold = normal,
+  italics = normal,
+  both = normal,
+): TFontDictionary[string] {
+  return {
+    normal: `font:${normal}`,
+    bold: `font:${bold}`,
+    italics: `font:${italics}`,
+    bolditalics: `font:${both}`,
+  };
+}
+
+/** Lays out one PDF. All of its text passes through `runs`, which finds the fonts that it needs. */
+export interface Typesetter {
+  runs(text: string, style?: Style): ContentText[];
+  render(definition: TDocumentDefinitions): Promise<Uint8Array>;
+}
+
+export function createTypesetter(resources: Pick<DocumentResources, 'loadFont'>): Typesetter {
+  const fonts: TFontDictionary = { serif: family('regular', 'bold', 'italic', 'bold-italic') };
+  return {
+    runs(text, style) {
+      // None of the fonts has tabs or tick boxes.
+      const drawable = text
+        .replaceAll('\t', '    ')
+        .replaceAll('☐', '[\u00a0\u00a0]')
+        .replace(/[☑☒]/g, '[x]');
+      return [...drawable.matchAll(runsByScript)].map(([run, isHangul, isHan]) => {
+        const font = isHangul ? 'hangul' : isHan ? 'han' : 'serif';
+        if (font !== 'serif') fonts[font] = family(font);
+        return { ...style, text: run, font };
+      });
+    },
+
+    async render(definition) {
+      pdfMake.setLocalAccessPolicy(() => false);
+      pdfMake.setUrlAccessPolicy((url) => url.startsWith('font:'));
+      pdfMake.registerUrlProtocol('font', async (url) => ({
+        url,
+        buffer: await resources.loadFont(url.slice('font:'.length) as FontName),
+      }));
+      pdfMake.setFonts(fonts);
+      const pdf = pdfMake.createPdf({
+        version: '1.7',
+        pageSize: page,
+        pageMargins: [margins.left, margins.top, margins.right, margins.bottom],
+        defaultStyle: { font: 'serif', fontSize, lineHeight: 1.2 },
+        ...definition,
+      });
+      return new Uint8Array(await pdf.getBuffer());
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import type { BasePdfs } from '../device';
+import { checkBasePdf } from './base/check';
+import { makeBasePdf } from './base/make';
+import type { DocumentResources } from './resources';
+
+export function createBasePdfs(resources: DocumentResources): BasePdfs {
+  return {
+    make: async (source) => (await makeBasePdf(source, resources)).bytes,
+    check: (source, pdf) => checkBasePdf(source, pdf, resources),
+  };
+}

@@ -1,0 +1,122 @@
+import {
+  PDFHexString,
+  PDFName,
+  PDFObjectCopier,
+  PDFStream,
+  type PDFContext,
+  type PDFDocument,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import pMap from 'p-map';
+import { loadPdf } from './load-pdf';
+import type { DocumentResources } from './resources';
+import { endingOf, writeRevision } from './revision';
+import { box, openSigningForm, type SigningForm } from './signing/form';
+import { addCheckedSignature, type PadesUpdate } from './signing/pades';
+import { recordLines, renderRecord, type SignerRecord } from './signing/record';
+
+/** DER files that let a signature be checked after its certificate has expired. */
+export interface ValidationData {
+  certificates: Uint8Array[];
+  /** Whole OCSPResponse messages. */
+  ocspResponses: Uint8Array[];
+  crls: Uint8Array[];
+}
+
+export interface PdfSigner extends SignerRecord {
+  /** Their position in the statement. */
+  signerIndex: number;
+  pades?: (PadesUpdate & ValidationData & { cms: Uint8Array }) | null;
+}
+
+export interface SignedPdfSource {
+  basePdf: Uint8Array;
+  /** In the order in which they signed. */
+  signers: PdfSigner[];
+}
+
+/** No later signer checks the last update. A bad one is left out, so that it cannot block the PDF. */
+async function withPadesSignatures({ basePdf, signers }: SignedPdfSource): Promise<Uint8Array> {
+  const hasher = { sha256: async (bytes: Uint8Array) => sha256(bytes) };
+  let pdf = basePdf;
+  for (const { signerIndex, pades } of signers) {
+    try {
+      if (pades) pdf = await addCheckedSignature(hasher, pdf, { ...pades, signerIndex });
+    } catch (error) {
+      if (!isRefusal(error, 'pdf_update_invalid', 'pdf_signature_too_large')) throw error;
+    }
+  }
+  return pdf;
+}
+
+function appearanceFrom(rendered: PDFDocument, context: PDFContext): PDFRef {
+  const { node } = rendered.getPage(0);
+  const copier = PDFObjectCopier.for(rendered.context, context);
+  const stream = copier.copy(node.lookup(PDFName.Contents, PDFStream));
+  const entries = context.obj({
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, box.width, box.recordHeight],
+    Resources: copier.copy(node.Resources() ?? context.obj({})),
+  });
+  for (const [key, value] of entries.entries()) stream.dict.set(key, value);
+  return context.register(stream);
+}
+
+function addSecurityStore(
+  { context, catalog, catalogRef }: SigningForm,
+  all: ValidationData[],
+): PDFRef[] {
+  if (!all.length) return [];
+  const streams = (kind: keyof ValidationData): PDFRef[] => {
+    const distinct = new Map(
+      all.flatMap((data) => data[kind]).map((file) => [bytesToHex(file), file]),
+    );
+    return [...distinct.values()].map((file) => context.register(context.stream(file)));
+  };
+  const store = {
+    Type: 'DSS',
+    Certs: streams('certificates'),
+    OCSPs: streams('ocspResponses'),
+    CRLs: streams('crls'),
+  };
+  catalog.set(PDFName.of('DSS'), context.register(context.obj(store)));
+  return [catalogRef];
+}
+
+/**
+ * The base PDF, then each certificate signer's update, then one that fills every signer's field
+ * and adds the validation data. No PAdES signature depends on when an electronic signer signed.
+ */
+export async function assembleSignedPdf(
+  source: SignedPdfSource,
+  resources: DocumentResources,
+): Promise<Uint8Array> {
+  const pdf = await withPadesSignatures(source);
+  const form = await openSigningForm(pdf);
+  const records = await pMap(
+    source.signers,
+    async (signer) => ({ signer, rendered: await loadPdf(await renderRecord(signer, resources)) }),
+    { concurrency: 1 },
+  );
+  const update = await writeRevision(form.context, endingOf(pdf), () => [
+    ...records.map(({ signer, rendered }) => {
+      const field = form.fields[signer.signerIndex];
+      refuseUnless(field, 'base_pdf_differs');
+      field.dict.set(PDFName.of('V'), PDFHexString.fromText(recordLines(signer).join('\r')));
+      field.dict.set(
+        PDFName.of('AP'),
+        form.context.obj({ N: appearanceFrom(rendered, form.context) }),
+      );
+      return field.ref;
+    }),
+    ...addSecurityStore(
+      form,
+      source.signers.flatMap(({ pades }) => pades ?? []),
+    ),
+  ]);
+  return concatBytes(pdf, update);
+}
