@@ -3,12 +3,7 @@ import { attestationSchema } from '../crypto/attestation';
 import { base64Schema, failsAs, hashSchema, idSchema, lineSchema } from '../fields';
 import { limits } from '../limits';
 import { signingSchema } from './acts';
-import {
-  encryptedKeySchema,
-  inviteLinkSchema,
-  pinSchema,
-  wrappedKeySchema,
-} from './records/access';
+import { inviteLinkSchema, pinSchema, wrappedKeySchema } from './records/access';
 import type { Inclusion } from './records/anchor';
 import { subjectFields } from './records/contract';
 import type { CertificateDetails } from './records/signature';
