@@ -26,7 +26,7 @@ export const account = {
   signIn: { vi: 'Đăng nhập', en: 'Sign in' },
   forgot: { vi: 'Quên mật khẩu?', en: 'Forgot your password?' },
   noAccount: { vi: 'Chưa có tài khoản?', en: 'New here?' },
-  checkEvidence: { vi: 'Kiểm tra gói chứng cứ', en: 'Check an evidence package' },
+  checkEvidence: { vi: 'Kiểm tra hồ sơ chứng cứ', en: 'Check an evidence package' },
 
   signUpTitle: { vi: 'Đăng ký', en: 'Sign up' },
   signUpIntro: {

@@ -1,19 +1,19 @@
 import type { Words } from './words';
 
 export const settings = {
-  profile: { vi: 'Hồ sơ', en: 'Profile' },
+  profile: { vi: 'Hồ sơ cá nhân', en: 'Profile' },
   since: { vi: 'Ngày đăng ký', en: 'Signed up' },
   identity: { vi: 'Danh tính', en: 'Identity' },
   court: { vi: 'Tòa án', en: 'Court' },
 
   security: { vi: 'Bảo mật', en: 'Security' },
-  fingerprint: { vi: 'Vân tay khóa', en: 'Key fingerprint' },
+  fingerprint: { vi: 'Mã nhận dạng khóa', en: 'Key fingerprint' },
   fingerprintIntro: {
     vi: 'Dãy ký tự này nhận diện khóa công khai của bạn. Hãy đọc cho đối tác khi gặp mặt hoặc qua điện thoại: nếu trùng với dãy họ thấy bên tên bạn, hợp đồng đang được mã hóa cho đúng người.',
     en: 'This identifies your public keys. Read it to a counterparty in person or by phone: if it matches what they see beside your name, contracts are being encrypted for the right person.',
   },
   fingerprintPublic: {
-    vi: 'Vân tay khóa không phải bí mật, và giống nhau trên mọi thiết bị của bạn.',
+    vi: 'Mã nhận dạng khóa không phải bí mật, và giống nhau trên mọi thiết bị của bạn.',
     en: 'It is not a secret, and it is the same on all your devices.',
   },
   changePassword: { vi: 'Đổi mật khẩu', en: 'Change password' },
