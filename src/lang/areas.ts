@@ -1,7 +1,10 @@
+import { desk } from './desk';
 import { documents } from './documents';
 import { account } from './account';
 import { common } from './common';
+import { identity, kyc } from './identity';
 import { settings } from './settings';
+import { video } from './video';
 import { anchorStatus, contractType, eventState, role, status } from './vocabulary';
 import { proof } from './proof';
 
@@ -17,4 +20,8 @@ export const areas = {
   anchorStatus,
   proof,
   documents,
+  kyc,
+  identity,
+  video,
+  desk,
 };
