@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
 import { Alert } from 'react-native';
-import { i18n } from '@/lang/i18n';
+import { deviceLanguage, i18n } from '@/lang/i18n';
 import { AppRoot } from '@/navigation/AppRoot';
 import { returnLink } from '@/platform/return-link';
 import { saveSession } from '@/session/stored-session';
@@ -17,7 +17,7 @@ let href = '';
 export async function openApp(api: MemoryApi, person: Session | null = null, path = '/') {
   if (person) await saveSession(person);
   returnLink.set(null);
-  await i18n.changeLanguage(phone.language);
+  await i18n.changeLanguage(deviceLanguage());
   function RootLayout() {
     href = useUnstableGlobalHref();
     return <AppRoot api={api} crypto={api.crypto} deviceName="Test phone" />;

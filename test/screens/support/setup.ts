@@ -96,3 +96,6 @@ beforeEach(async () => {
     .forEach((entry) => entry.delete());
   jest.spyOn(Alert, 'alert').mockReset();
 });
+
+// The store tells its subscribers on the next frame, which must come before Jest tears down.
+afterAll(() => new Promise((done) => requestAnimationFrame(done)));
