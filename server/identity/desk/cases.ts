@@ -62,6 +62,8 @@ export async function readCase({
   const holder = openHolder(services, session);
   const slot = await slotOf(db, id);
   const captures = await listCaptures(db, id);
+  // The portrait beside the face, then the turns as they were asked for.
+  const order = ['front', 'ahead', 'back', ...(challenge?.poses.slice(1) ?? [])];
   return {
     ...(await asKycSession(db, session)),
     ...people,
@@ -72,9 +74,7 @@ export async function readCase({
     otherAccounts: holder
       ? (await historyOfNumber(services, userId, holder.idNumber)).otherAccounts
       : [],
-    captures: ['front', 'back', ...(challenge?.poses ?? ['ahead'])].flatMap((wanted) =>
-      captures.filter(({ kind }) => kind === wanted),
-    ),
+    captures: order.flatMap((wanted) => captures.filter(({ kind }) => kind === wanted)),
     views: await listViews(db, id),
     call: slot
       ? {
