@@ -7,6 +7,16 @@ import { settings } from './settings';
 import { video } from './video';
 import { anchorStatus, contractType, eventState, role, status } from './vocabulary';
 import { proof } from './proof';
+import { contract } from './contract';
+import { contracts } from './contracts';
+import { court } from './court';
+import { eventAction, eventCaution, eventEffect, eventGist, eventPrompt } from './event-types';
+import { events } from './events';
+import { history, inbox } from './inbox';
+import { nextStep } from './next-step';
+import { party } from './party';
+import { electronic, sign } from './sign';
+import { signature } from './signature';
 
 /** A text is named `area.key`. */
 export const areas = {
@@ -24,4 +34,20 @@ export const areas = {
   identity,
   video,
   desk,
+  contract,
+  contracts,
+  court,
+  eventAction,
+  eventCaution,
+  eventEffect,
+  eventGist,
+  eventPrompt,
+  events,
+  history,
+  inbox,
+  nextStep,
+  party,
+  electronic,
+  sign,
+  signature,
 };

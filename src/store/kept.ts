@@ -1,3 +1,4 @@
+import { eventDraftsSlice } from './event-drafts';
 import { feedCursorSlice } from './feed-cursor';
 import { outboxSlice } from './outbox-slice';
 import { typedTextSlice } from './typed-text';
@@ -12,4 +13,5 @@ export const keptReducers = {
   typedText: typedTextSlice.reducer,
   outbox: outboxSlice.reducer,
   unsent: unsentSlice.reducer,
+  eventDrafts: eventDraftsSlice.reducer,
 };
