@@ -8,6 +8,7 @@ import { createLog } from './log';
 import { smtpMailer } from './mail/smtp-mailer';
 import type { Services } from './services';
 import type { Settings } from './settings';
+import { smsGateway } from './sms/settings';
 import { turnRelay } from './video/turn';
 
 export async function realServices(settings: Settings): Promise<Services> {
@@ -20,6 +21,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     secret: settings.SERVER_SECRET,
     files: await openFolderStore(settings.FILES_DIR),
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    sms: smsGateway(settings),
     codes: randomCodes,
     identity: ownIdentityService(settings),
     turn: turnRelay(settings),

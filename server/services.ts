@@ -7,6 +7,7 @@ import type { Database } from './database/connect';
 import type { FileStore } from './files/file-store';
 import type { IdentityService } from './identity/identity-service';
 import type { Mailer } from './mail/mailer';
+import type { SmsGateway } from './sms/gateway';
 import type { TurnRelay } from './video/turn';
 
 /** All that the server needs from outside. Whoever starts it chooses what stands behind each. */
@@ -22,6 +23,7 @@ export interface Services {
   secret: string;
   files: FileStore;
   mail: Mailer;
+  sms?: SmsGateway;
   codes: Codes;
   identity: IdentityService;
   /** Without one, a call connects only where the two devices can reach each other. */

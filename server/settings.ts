@@ -4,6 +4,7 @@ import { fileSettings } from './files/settings';
 import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
+import { smsSettings } from './sms/settings';
 import { turnSettings } from './video/turn';
 
 const settingsSchema = z.object({
@@ -23,6 +24,7 @@ const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...fileSettings,
   ...mailSettings,
+  ...smsSettings,
   ...identitySettings,
   ...turnSettings,
   ...chainSettings,

@@ -10,6 +10,7 @@ import { identity } from './identity/subject';
 import { mail } from './mail/subject';
 import { notices } from './notices/subject';
 import { signing } from './signing/subject';
+import { sms } from './sms/subject';
 import type { Subject } from './subject';
 import { video } from './video/subject';
 
@@ -17,6 +18,7 @@ const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
   http,
   mail,
+  sms,
   identity,
   desk,
   video,

@@ -107,4 +107,24 @@ export const identityErrors = {
     en: 'You can join from 10 minutes before the call.',
   },
   call_ended: { status: 410, vi: 'Cuộc gọi đã kết thúc.', en: 'The call has ended.' },
+  phone_invalid: {
+    status: 422,
+    vi: 'Nhập số di động Việt Nam, ví dụ 0912 345 678.',
+    en: 'Enter a Vietnamese mobile number, such as 0912 345 678.',
+  },
+  phone_required: {
+    status: 409,
+    vi: 'Hãy xác minh số điện thoại trong Cài đặt để nhận mã qua SMS.',
+    en: 'Verify a phone number in Settings to get codes by SMS.',
+  },
+  sms_code_wrong: {
+    status: 422,
+    vi: 'Mã không đúng hoặc đã hết hạn.',
+    en: 'The code is wrong or has expired.',
+  },
+  sms_not_offered: {
+    status: 409,
+    vi: 'Hệ thống này không gửi SMS.',
+    en: 'This server does not send SMS.',
+  },
 } as const satisfies ErrorDefinitions;

@@ -9,6 +9,7 @@ import { httpMigration } from '../http/migration';
 import { identityMigration } from '../identity/migration';
 import { noticesMigration } from '../notices/migration';
 import { signingMigration } from '../signing/migration';
+import { smsMigration } from '../sms/migration';
 import { videoMigration } from '../video/migration';
 
 /** SQL scripts, each run once, in the order of their names. */
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '027-anchors': anchorsMigration,
   '040-identity': identityMigration,
   '041-video': videoMigration,
+  '042-sms': smsMigration,
 };

@@ -8,6 +8,7 @@ import type { HttpTables } from '../http/tables';
 import type { IdentityTables } from '../identity/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { SigningTables } from '../signing/tables';
+import type { SmsTables } from '../sms/tables';
 import type { VideoTables } from '../video/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   HttpTables &
   IdentityTables &
   VideoTables &
+  SmsTables &
   ContractTables &
   AnchorTables &
   FileTables &

@@ -1,0 +1,3 @@
+export interface SmsTables {
+  smsCodes: { userId: string; purpose: 'phone' | 'signIn'; codeHash: Buffer; expiresAt: string };
+}
