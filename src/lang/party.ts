@@ -12,12 +12,6 @@ export const party = {
   key_changed: { vi: 'Đã đổi khóa', en: 'Keys changed' },
   must_verify: { vi: 'Cần xác minh để đọc', en: 'Must verify to read' },
   noAccount: { vi: 'Chưa có tài khoản', en: 'No account yet' },
-  none: { vi: 'Chưa xác minh', en: 'Not verified' },
-  pending: { vi: 'Đang chờ xác minh', en: 'Verification pending' },
-  verified: { vi: 'Đã xác minh', en: 'Verified' },
-  rejected: { vi: 'Xác minh không thành công', en: 'Verification failed' },
-  ekyc: { vi: 'eKYC', en: 'eKYC' },
-  video: { vi: 'cuộc gọi video', en: 'Video KYC' },
   identity: { vi: 'Danh tính', en: 'Identity' },
   checked: {
     vi: 'Giáp Lai đã kiểm tra bằng {{method}} ngày {{date}}',

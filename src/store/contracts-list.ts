@@ -33,7 +33,7 @@ const listsApi = serverApi.injectEndpoints({
         () =>
         async ({ api }, signal): Promise<Overview> => {
           const [awaiting, all] = await Promise.all([
-            api.call(contractEndpoints.list, { only: 'needs_action', limit: 99 }, { signal }),
+            api.call(contractEndpoints.list, { only: 'needs_action', limit: 100 }, { signal }),
             api.call(contractEndpoints.list, { limit: 1 }, { signal }),
           ]);
           return { awaitingMe: awaiting.items, latest: all.items[0] ?? null };
@@ -53,7 +53,8 @@ export function useContractList({ tab, ...narrowing }: ContractFilter): Paged<Co
 }
 
 export function useContractOverview(): { data?: Overview; isLoading: boolean } {
-  return useLive('lists', listsApi.useContractOverviewQuery(undefined));
+  const query = listsApi.useContractOverviewQuery(undefined);
+  return useLive('lists', query);
 }
 
 export const dropFromLists =

@@ -23,20 +23,23 @@ const noticesApi = serverApi.injectEndpoints({
         ({ api }) =>
           api.call(noticeEndpoints.unread, {}),
     }),
-    deliveries: build.infiniteQuery<
-      Page<Delivery>,
-      { contractId: string; eventId: string },
-      string
-    >({
-      infiniteQueryOptions: byCursor,
+    deliveries: build.query<Delivery[], { contractId: string; eventId: string }>({
       query:
-        ({ queryArg, pageParam }) =>
-        ({ api }) =>
-          api.call(noticeEndpoints.deliveries, {
-            ...queryArg,
-            cursor: pageParam || undefined,
-            limit: 200,
-          }),
+        (event) =>
+        async ({ api }) => {
+          const all: Delivery[] = [];
+          let cursor: string | undefined;
+          do {
+            const page = await api.call(noticeEndpoints.deliveries, {
+              ...event,
+              cursor,
+              limit: 200,
+            });
+            all.push(...page.items);
+            cursor = page.next ?? undefined;
+          } while (cursor);
+          return all;
+        },
     }),
   }),
 });
@@ -52,8 +55,12 @@ export function useUnreadCount(): number {
   return useLive(skip ? null : 'notices', query).data?.unread ?? 0;
 }
 
-export function useDeliveries(contractId: string, eventId: string): Paged<Delivery> {
-  return paged(useLive(contractId, noticesApi.useDeliveriesInfiniteQuery({ contractId, eventId })));
+export function useDeliveries(
+  contractId: string,
+  eventId: string,
+): { data?: Delivery[]; error?: unknown; refetch(): unknown } {
+  const query = noticesApi.useDeliveriesQuery({ contractId, eventId });
+  return useLive(contractId, query);
 }
 
 export function useOpenNotices(): (which: InputOf<typeof noticeEndpoints.open>) => Promise<void> {

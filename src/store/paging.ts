@@ -11,6 +11,7 @@ interface PagedQuery<Item> {
   currentData?: InfiniteData<Page<Item>, string>;
   error?: unknown;
   isFetching: boolean;
+  isFetchingNextPage: boolean;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
   refetch(): unknown;
@@ -33,7 +34,12 @@ export function paged<Item>(query: PagedQuery<Item>): Paged<Item> {
     error: isFetching ? undefined : error,
     isFetching,
     hasMore: hasNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && query.fetchNextPage()),
+    async loadMore() {
+      if (!hasNextPage) return;
+      // Asked during a refresh, the first call only waits for that refresh.
+      if (isFetching && !query.isFetchingNextPage) await query.fetchNextPage();
+      await query.fetchNextPage();
+    },
     refetch: () => query.refetch(),
   };
 }

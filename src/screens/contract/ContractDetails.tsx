@@ -1,0 +1,42 @@
+import type { Situation } from '@giaplai/core/contracts/obstacles';
+import type { ReactNode } from 'react';
+import { Column } from '@/components/Stack';
+import { EventsSection } from '@/screens/events/EventsSection';
+import { ChangedKeys } from './ChangedKeys';
+import { ContractVerdict } from './ContractVerdict';
+import { DocumentsSection } from './DocumentsSection';
+import { EvidenceSection } from './EvidenceSection';
+import { NextStepCard } from './NextStepCard';
+import { NotarisationBanner } from './NotarisationBanner';
+import { OtherActions } from './OtherActions';
+import { PartiesSection } from './PartiesSection';
+import { SignaturesSection } from './SignaturesSection';
+import { StatusTimeline } from './StatusTimeline';
+import { TermsSection } from './TermsSection';
+
+/** For a contract that has been sent. A draft has no version yet, and opens in the editor. */
+export function ContractDetails({ situation }: { situation: Situation }): ReactNode {
+  const { state } = situation;
+  if (state.contract.status === 'draft') return null;
+  return (
+    <>
+      <ContractVerdict situation={situation} />
+      <Column gap="sm">
+        <NextStepCard situation={situation} />
+        <ChangedKeys state={state} />
+        <NotarisationBanner type={state.contract.type} />
+      </Column>
+      <EventsSection situation={situation} />
+      <PartiesSection situation={situation} />
+      <DocumentsSection situation={situation} />
+      <TermsSection state={state} />
+      <SignaturesSection
+        state={state}
+        signatures={state.signatures.filter(({ eventId }) => !eventId)}
+      />
+      <EvidenceSection state={state} />
+      <StatusTimeline contract={state.contract} />
+      <OtherActions situation={situation} />
+    </>
+  );
+}

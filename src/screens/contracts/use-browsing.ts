@@ -1,0 +1,62 @@
+import { tabOf, type ContractSummary, type Tab } from '@giaplai/core/contracts/summary';
+import { tidyLine } from '@giaplai/core/fields';
+import { useEffect, useState } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import { useContractList, useContractOverview, type Overview } from '@/store/contracts-list';
+import type { Paged } from '@/store/paging';
+import type { Filters } from './filters';
+
+const TYPING_PAUSE_MS = 250;
+const LONGEST_SEARCH = 200;
+
+export interface Browsing {
+  list: Paged<ContractSummary>;
+  overview: Overview | undefined;
+  /** Undefined where the list spans all tabs: in a search, and for a court reviewer. */
+  tab: Tab | undefined;
+  text: string;
+  filters: Filters;
+  isSearch: boolean;
+  setTab(tab: Tab): void;
+  setText(text: string): void;
+  setFilters(filters: Filters): void;
+}
+
+/** Where something awaits this user, or else where the latest change was. */
+function openingTab({ awaitingMe: [awaited], latest }: Overview): Tab | undefined {
+  const contract = awaited ?? latest;
+  return contract ? tabOf(contract) : undefined;
+}
+
+export function useBrowsing(): Browsing {
+  const hasTabs = useSession().user.role !== 'court';
+  const { data: overview, isLoading } = useContractOverview();
+  const [chosenTab, setTab] = useState<Tab>();
+  const [text, setText] = useState('');
+  const [search, setSearch] = useState<string>();
+  const [filters, setFilters] = useState<Filters>({});
+
+  const suggested = overview && openingTab(overview);
+  if (!chosenTab && suggested) setTab(suggested);
+
+  useEffect(() => {
+    const words = tidyLine(text).slice(0, LONGEST_SEARCH) || undefined;
+    const pause = setTimeout(() => setSearch(words), words ? TYPING_PAUSE_MS : 0);
+    return () => clearTimeout(pause);
+  }, [text]);
+
+  const isSearch = !!search || Object.values(filters).some(Boolean);
+  const tab = hasTabs && !isSearch ? (chosenTab ?? 'drafts') : undefined;
+  const list = useContractList({ tab, search, ...filters });
+  return {
+    list: isLoading ? { ...list, items: undefined } : list,
+    overview,
+    tab,
+    text,
+    filters,
+    isSearch,
+    setTab,
+    setText,
+    setFilters,
+  };
+}

@@ -1,0 +1,99 @@
+import { nameOf, signersOf, statementOf } from '@giaplai/core/contracts/lookups';
+import type { Situation } from '@giaplai/core/contracts/obstacles';
+import type { Signature } from '@giaplai/core/contracts/records/signature';
+import { summaryFor } from '@giaplai/core/contracts/summary';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CardRow } from '@/components/CardRow';
+import { ListGroup } from '@/components/ListGroup';
+import { goBack } from '@/components/ScreenHeader';
+import { Column, Row } from '@/components/Stack';
+import { Verdict } from '@/components/Verdict';
+import { useFormat } from '@/hooks/use-format';
+import { useVocabulary } from '@/hooks/use-vocabulary';
+import { ContractStatus } from '@/screens/contract/ContractStatus';
+import { ProofRow } from '@/screens/contract/ProofRow';
+import { SignatureMark } from '@/screens/contract/SignatureMark';
+import { yetToSign } from '@/screens/events/event-facts';
+import { EventStatus } from '@/screens/events/EventRow';
+import { eventDraftsSlice } from '@/store/event-drafts';
+import { useAppDispatch } from '@/store/hooks';
+import { SignFrame } from './SignFrame';
+
+export function SignResult({
+  situation: { state, actor },
+  signature,
+}: {
+  situation: Situation;
+  signature: Signature;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const vocabulary = useVocabulary();
+  const dispatch = useAppDispatch();
+  const { contract } = state;
+  const { eventId } = signature;
+  useEffect(() => {
+    if (eventId) dispatch(eventDraftsSlice.actions.signed(eventId));
+  }, [dispatch, eventId]);
+
+  const event = state.events.find(({ id }) => id === eventId);
+  const anchor = state.anchors.find((candidate) => candidate.eventId === eventId);
+  const awaited = event
+    ? yetToSign(state, event)
+    : signersOf(state).filter(({ signedAt }) => !signedAt && contract.baseStatus === 'signing');
+  return (
+    <SignFrame
+      contract={contract}
+      subtitle={event && contract.title}
+      width="narrow"
+      footer={
+        <Button label={t('common.done')} onPress={() => goBack(`/contracts/${contract.id}`)} />
+      }
+    >
+      <Verdict
+        tone="success"
+        title={t('sign.signed')}
+        subject={event ? vocabulary.eventType(event.type) : contract.title}
+      />
+      <Column gap="sm">
+        <Card>
+          <CardRow label={t('sign.outcome')}>
+            <Row wrap gap="xs">
+              {event ? (
+                <EventStatus state={state} event={event} />
+              ) : (
+                <ContractStatus contract={summaryFor(state, actor)} />
+              )}
+            </Row>
+          </CardRow>
+          <CardRow
+            label={t('events.waitingFor')}
+            value={awaited.map((signer) => nameOf(state, signer)).join(', ')}
+          />
+        </Card>
+        {anchor && (
+          <ListGroup>
+            <ProofRow anchor={anchor} />
+          </ListGroup>
+        )}
+        <Card>
+          <SignatureMark state={state} signature={signature} />
+          <CardRow
+            label={t('signature.signedAt')}
+            value={format.evidenceTime(signature.signedAt)}
+          />
+          <CardRow label={t('signature.method')} value={t(`signature.${signature.method}`)} />
+          <CardRow
+            mono
+            copyable
+            label={t('signature.hash')}
+            value={statementOf(state, signature).bodySha256}
+          />
+        </Card>
+      </Column>
+    </SignFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { CardRow } from '@/components/CardRow';
+import { ListGroup } from '@/components/ListGroup';
+import { Text } from '@/components/Text';
+import { BodyView } from '@/documents/BodyView';
+import { FileRow } from '@/documents/FileRow';
+import { MoneyRow } from '@/screens/contract/MoneyRow';
+import { useOpenedVersion } from '@/store/contracts-content';
+import { SigningDesk } from './SigningDesk';
+import { Unopened } from './Unopened';
+
+export function VersionSigning({
+  situation,
+  versionId,
+}: {
+  situation: Situation;
+  versionId: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { contract } = situation.state;
+  const version = useOpenedVersion(situation.state, versionId);
+  if (!version.data) return <Unopened contract={contract} content={version} />;
+
+  const { statement, terms, body, basePdf, attachments } = version.data;
+  return (
+    <SigningDesk
+      situation={situation}
+      target={{ versionId }}
+      statement={statement}
+      obstacle={obstacleTo.sign(situation)}
+      document={
+        <BodyView
+          contractId={contract.id}
+          body={basePdf ? { format: 'pdf', file: basePdf } : body}
+        />
+      }
+      summary={
+        <>
+          <Card>
+            <CardRow label={t('sign.subject')} value={terms.title}>
+              <Text variant="note" tone="secondary">
+                {[t('contract.version', { number: statement.versionNumber }), terms.number]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            </CardRow>
+            <MoneyRow label={t('contract.value')} value={terms.valueVnd} />
+          </Card>
+          {attachments.length > 0 && (
+            <ListGroup>
+              {attachments.map((file) => (
+                <FileRow key={file.id} contractId={contract.id} file={file} />
+              ))}
+            </ListGroup>
+          )}
+        </>
+      }
+    />
+  );
+}
