@@ -1,3 +1,9 @@
+import { compare } from './compare';
+import { negotiation } from './negotiation';
+import { parties } from './parties';
+import { compose } from './compose';
+import { capacity } from './capacity';
+import { terms } from './terms';
 import { desk } from './desk';
 import { documents } from './documents';
 import { account } from './account';
@@ -50,4 +56,10 @@ export const areas = {
   electronic,
   sign,
   signature,
+  terms,
+  capacity,
+  compose,
+  parties,
+  negotiation,
+  compare,
 };
