@@ -3,6 +3,7 @@ import { anchorErrors } from './anchors';
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
 import { documentErrors } from './documents';
+import { draftingErrors } from './drafting';
 import { eventErrors } from './events';
 import { generalErrors } from './general';
 import { identityErrors } from './identity';
@@ -17,6 +18,7 @@ export const errorCatalogue = {
   ...contractErrors,
   ...courtErrors,
   ...documentErrors,
+  ...draftingErrors,
   ...eventErrors,
   ...identityErrors,
   ...sealingErrors,
