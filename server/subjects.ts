@@ -12,6 +12,7 @@ import { notices } from './notices/subject';
 import { signing } from './signing/subject';
 import { sms } from './sms/subject';
 import type { Subject } from './subject';
+import { templates } from './templates/subject';
 import { video } from './video/subject';
 
 const features: Subject[] = [
@@ -29,6 +30,7 @@ const features: Subject[] = [
   notices,
   court,
   anchors,
+  templates,
 ];
 
 export const subjects: Subject[] = [accounts(features), ...features];

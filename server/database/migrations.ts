@@ -10,6 +10,7 @@ import { identityMigration } from '../identity/migration';
 import { noticesMigration } from '../notices/migration';
 import { signingMigration } from '../signing/migration';
 import { smsMigration } from '../sms/migration';
+import { templatesMigration } from '../templates/migration';
 import { videoMigration } from '../video/migration';
 
 /** SQL scripts, each run once, in the order of their names. */
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '040-identity': identityMigration,
   '041-video': videoMigration,
   '042-sms': smsMigration,
+  '050-templates': templatesMigration,
 };

@@ -9,6 +9,7 @@ import type { IdentityTables } from '../identity/tables';
 import type { NoticeTables } from '../notices/tables';
 import type { SigningTables } from '../signing/tables';
 import type { SmsTables } from '../sms/tables';
+import type { TemplateTables } from '../templates/tables';
 import type { VideoTables } from '../video/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
@@ -20,6 +21,7 @@ export type Tables = AccountTables &
   ContractTables &
   AnchorTables &
   FileTables &
+  TemplateTables &
   SigningTables &
   FeedTables &
   NoticeTables &

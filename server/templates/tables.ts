@@ -1,0 +1,9 @@
+export interface TemplateTables {
+  templates: {
+    userId: string;
+    id: string;
+    sealedName: string;
+    sealedContent: string;
+    createdAt: string;
+  };
+}
