@@ -8,6 +8,8 @@ import { emailSchema } from '@giaplai/core/fields';
 import type { Language } from '@giaplai/core/language';
 import { issueTicket } from '@giaplai/server/accounts/sign-up';
 import { instant } from '@giaplai/server/clock';
+import { rememberNumbers } from '@giaplai/server/identity/id-numbers';
+import { madeUpIdNumber } from './identity/made-up-holder';
 import type { DevServer } from './start-server';
 
 export const testPassword = 'giap lai demo';
@@ -61,6 +63,7 @@ export async function signUpPerson(
     language,
   });
   if (verified) {
+    await rememberNumbers(services, session.user.id, { idNumber: madeUpIdNumber(email) });
     session.user = await db
       .updateTable('users')
       .set({ kycStatus: 'verified', kycMethod: verified, kycVerifiedAt: now })

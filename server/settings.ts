@@ -7,6 +7,8 @@ import { SetupError } from './setup-error';
 import { smsSettings } from './sms/settings';
 import { turnSettings } from './video/turn';
 
+const secureOrigin = /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:|$)/;
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PUBLIC_URL: z
@@ -16,7 +18,8 @@ const settingsSchema = z.object({
       abort: true,
     })
     .refine((text) => new URL(text).pathname === '/', 'must have no path')
-    .transform((text) => new URL(text).origin),
+    .transform((text) => new URL(text).origin)
+    .refine((origin) => secureOrigin.test(origin), 'must use https, or browsers cannot make keys'),
   SERVER_SECRET: z.string().min(32, 'must be at least 32 random characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
@@ -29,6 +32,8 @@ const settingsSchema = z.object({
   ...turnSettings,
   ...chainSettings,
 });
+
+export const settingNames = Object.keys(settingsSchema.shape);
 
 export type Settings = z.output<typeof settingsSchema>;
 
