@@ -17,10 +17,12 @@ import type { EditorHost, EditorNotice, EditorStart } from './editor/types';
 
 const EditorDom = lazy(() => import('./editor/EditorDom'));
 
+export type WrittenBody = Extract<Body, { format: 'written' }>;
+
 interface BodyEditorProps extends Pick<EditorHost, 'onChange'>, Pick<EditorStart, 'flags'> {
   contractId: string;
   /** Its text is read once: to replace it, give the editor another key. */
-  body: Extract<Body, { format: 'written' }>;
+  body: WrittenBody;
   onPictureStored(picture: StoredFile): void;
 }
 

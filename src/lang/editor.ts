@@ -37,6 +37,7 @@ export const editor = {
   mergeRight: { vi: 'Gộp ô bên phải', en: 'Merge right' },
   mergeDown: { vi: 'Gộp ô bên dưới', en: 'Merge down' },
   splitCell: { vi: 'Tách ô', en: 'Split cell' },
+  borders: { vi: 'Đường kẻ', en: 'Borders' },
   deleteRow: { vi: 'Xóa hàng', en: 'Delete row' },
   deleteColumn: { vi: 'Xóa cột', en: 'Delete column' },
   deleteTable: { vi: 'Xóa bảng', en: 'Delete table' },

@@ -7,6 +7,7 @@ import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { PreferencesProvider } from '@/contexts/PreferencesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { ToastProvider } from '@/contexts/ToastContext';
+import { DocumentEngineHost } from '@/documents/engine/DocumentEngineHost';
 import { connection } from '@/platform/connection';
 import { RootStack } from './RootStack';
 
@@ -24,6 +25,7 @@ export function AppRoot(visitor: Visitor): ReactNode {
           </ToastProvider>
         </SessionProvider>
       </PreferencesProvider>
+      <DocumentEngineHost />
     </GestureHandlerRootView>
   );
 }

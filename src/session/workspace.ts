@@ -4,6 +4,7 @@ import { keysFromSeed } from '@giaplai/client/keys/account-keys';
 import type { User } from '@giaplai/core/accounts/user';
 import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { concatBytes } from '@noble/hashes/utils.js';
+import { basePdfs } from '@/documents/engine/base-pdfs';
 import { connection } from '@/platform/connection';
 import { openShelf } from '@/platform/shelf';
 import { serverApi } from '@/store/server-api';
@@ -44,6 +45,7 @@ export async function openWorkspace(
     crypto,
     user: { id: user.id, email: user.email },
     keys,
+    basePdfs,
     knownKeys: await loadKnownKeys(keepsData ? sealedStorage(crypto, key, pins) : null, user.id),
   };
   const { store, persistor } = await createAppStore(

@@ -62,6 +62,10 @@
   vertical-align: top;
 }
 
+.written [data-borderless] :is(td, th) {
+  border-color: transparent;
+}
+
 /* Justified lines have wide gaps on a phone. */
 @container (min-width: 560px) {
   .written {

@@ -95,6 +95,9 @@
 .editor img.missing {
   background: var(--border);
 }
+.editor .written [data-borderless] :is(td, th) {
+  border: 1px dashed var(--border);
+}
 .editor .selectedCell {
   background: var(--primaryFill);
 }

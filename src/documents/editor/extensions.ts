@@ -73,6 +73,16 @@ const Alignment = TextAlign.extend({
   ],
 });
 
+const RuledTable = Table.extend({
+  addAttributes: () => ({
+    borderless: {
+      default: false,
+      parseHTML: (table) => table.hasAttribute('data-borderless'),
+      renderHTML: ({ borderless }) => (borderless ? { 'data-borderless': 'true' } : {}),
+    },
+  }),
+});
+
 const plainMark = (name: string, tag: string): Mark =>
   Mark.create({ name, parseHTML: () => [{ tag }], renderHTML: () => [tag, 0] });
 
@@ -99,7 +109,7 @@ export function bodyExtensions(pictures: PictureSource, flags: [string, string][
     pictureNode(pictures),
     plainMark('superscript', 'sup'),
     plainMark('subscript', 'sub'),
-    Table,
+    RuledTable,
     TableRow,
     TableCell.extend({ content: cellContent }),
     TableHeader.extend({ content: cellContent }),

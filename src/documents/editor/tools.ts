@@ -59,6 +59,16 @@ export const tableTools: ToolAction[] = [
   { name: 'mergeRight', apply: (chain) => chain.command(selectWithNext('horiz')).mergeCells() },
   { name: 'mergeDown', apply: (chain) => chain.command(selectWithNext('vert')).mergeCells() },
   { name: 'splitCell', apply: (chain) => chain.splitCell() },
+  {
+    name: 'borders',
+    apply: (chain) =>
+      chain.command(({ editor, commands }) =>
+        commands.updateAttributes('table', {
+          borderless: !editor.getAttributes('table').borderless,
+        }),
+      ),
+    isOn: (editor) => !editor.getAttributes('table').borderless,
+  },
   { name: 'deleteRow', apply: (chain) => chain.deleteRow() },
   { name: 'deleteColumn', apply: (chain) => chain.deleteColumn() },
   { name: 'deleteTable', apply: (chain) => chain.deleteTable() },

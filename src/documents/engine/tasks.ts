@@ -1,29 +1,38 @@
+import type { BasePdfSource } from '@giaplai/client/device';
 import { exportDocx } from '@giaplai/client/export/docx';
 import { exportPdf } from '@giaplai/client/export/pdf';
 import { importFile } from '@giaplai/client/import/import-file';
+import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
 import { pageTexts } from '@giaplai/client/pdf/page-texts';
 import type { DocumentResources } from '@giaplai/client/pdf/resources';
+import { assembleSignedPdf, type SignedPdfSource } from '@giaplai/client/pdf/signed-pdf';
 import { Refusal } from '@giaplai/core/errors/refusal';
-import { assetUrl, loadPdfJs } from '../dom/assets';
+import { assetUrl, preparePdfjs } from '../dom/assets';
 
 async function loadFont(name: string): Promise<Uint8Array> {
   // Unlike `fetch`, this also reads the file: addresses of a phone build.
-  const { fetchData } = (await loadPdfJs()).library;
+  const { fetchData } = (await preparePdfjs()).library;
   return fetchData(assetUrl(`fonts/${name}.ttf`), 'bytes').catch(() =>
     Promise.reject(new Refusal('unreachable')),
   );
 }
 
 async function resourcesFor(appUrl: string): Promise<DocumentResources> {
-  return { appUrl, loadFont, pdfjs: (await loadPdfJs()).options };
+  return { appUrl, loadFont, pdfjs: (await preparePdfjs()).options };
 }
 
 /** All the heavy document work. Arguments and results are JSON and bytes. */
 export const tasks = {
   importFile: async (bytes: Uint8Array, { password }: { password?: string }) =>
-    importFile({ bytes }, { password, pdfjs: (await loadPdfJs()).options }),
-  pageTexts: async (bytes: Uint8Array) => pageTexts(bytes, (await loadPdfJs()).options),
+    importFile({ bytes }, { password, pdfjs: (await preparePdfjs()).options }),
+  pageTexts: async (bytes: Uint8Array) => pageTexts(bytes, (await preparePdfjs()).options),
   exportDocx,
   exportPdf: async (body: Parameters<typeof exportPdf>[0], title: string, appUrl: string) =>
     exportPdf(body, title, await resourcesFor(appUrl)),
+  makeBasePdf: async (source: BasePdfSource, appUrl: string) =>
+    createBasePdfs(await resourcesFor(appUrl)).make(source),
+  checkBasePdf: async (source: BasePdfSource, pdf: Uint8Array, appUrl: string) =>
+    createBasePdfs(await resourcesFor(appUrl)).check(source, pdf),
+  assembleSignedPdf: async (source: SignedPdfSource, appUrl: string) =>
+    assembleSignedPdf(source, await resourcesFor(appUrl)),
 } satisfies Record<string, (...args: never[]) => unknown>;

@@ -2,7 +2,7 @@ import { openPdf } from '@giaplai/client/pdf/open-pdf';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useRef, type ReactNode } from 'react';
 import { viewer } from '@/lang/viewer';
-import { loadPdfJs } from '../dom/assets';
+import { preparePdfjs } from '../dom/assets';
 import { Glyph } from '../dom/Glyph';
 import { useWords } from '../dom/Surface';
 import { PdfPage, shapeOf } from './PdfPage';
@@ -20,7 +20,7 @@ export interface OpenedPdf {
 
 /** Reads the first page only, so that a long file opens as fast as a short one. */
 export async function openForViewing(bytes: Uint8Array): Promise<OpenedPdf> {
-  const pdf = await openPdf(bytes, (await loadPdfJs()).options);
+  const pdf = await openPdf(bytes, (await preparePdfjs()).options);
   return { format: 'pdf', pdf, firstShape: shapeOf(await pdf.getPage(1)) };
 }
 

@@ -62,7 +62,7 @@ export function RedlineBody({ redline, selected }: Marks & { redline: Redline })
           ) : (
             <>
               <Captions part={part} />
-              <Table>
+              <Table block={part.block}>
                 {part.rows.map((row, y) => (
                   <tr key={y} data-status={row.status} {...placeOf(row)}>
                     {row.cells.map(({ cell, blocks }, x) => (

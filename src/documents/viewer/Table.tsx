@@ -1,13 +1,13 @@
-import type { TableCell } from '@giaplai/core/body/schema';
+import type { TableBlock, TableCell } from '@giaplai/core/body/schema';
 import type { ReactNode } from 'react';
 import { viewer } from '@/lang/viewer';
 import { useWords } from '../dom/Surface';
 
-export function Table({ children }: { children: ReactNode }): ReactNode {
+export function Table({ block, children }: { block: TableBlock; children: ReactNode }): ReactNode {
   const word = useWords(viewer);
   return (
     <div className="tableWrapper" role="group" aria-label={word('table')} tabIndex={0}>
-      <table>
+      <table data-borderless={block.attrs.borderless || undefined}>
         <tbody>{children}</tbody>
       </table>
     </div>

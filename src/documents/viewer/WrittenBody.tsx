@@ -119,7 +119,7 @@ export function WrittenBody({
     <article className="written" lang={document.attrs.language} translate="no">
       {document.content.map((block) =>
         block.type === 'table' ? (
-          <Table key={block.attrs.id}>
+          <Table key={block.attrs.id} block={block}>
             {block.content.map((row, y) => (
               <tr key={y}>
                 {row.content.map((cell, x) => (

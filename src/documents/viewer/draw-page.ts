@@ -1,5 +1,5 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
-import { loadPdfJs } from '../dom/assets';
+import { preparePdfjs } from '../dom/assets';
 
 /** Half of what Safari allows one canvas. */
 const MAX_PIXELS = 8_000_000;
@@ -11,7 +11,7 @@ export async function drawPage(
   target: HTMLElement,
   signal: AbortSignal,
 ): Promise<void> {
-  const { AnnotationMode, TextLayer } = (await loadPdfJs()).library;
+  const { AnnotationMode, TextLayer } = (await preparePdfjs()).library;
   if (signal.aborted) return;
   const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const density = Math.min(

@@ -1,0 +1,155 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
+import { ActionError } from '@/components/ActionError';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Screen, type ScreenProps } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Column, Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { AttachmentsField } from '@/documents/AttachmentsField';
+import type { Action } from '@/hooks/use-action';
+import { useOnline } from '@/hooks/use-online';
+import { useWide } from '@/hooks/use-wide';
+import { layout, space } from '@/theme';
+import { BodyField } from './BodyField';
+import { BodyPane } from './BodyPane';
+import { MergeNotice } from './MergeNotice';
+import { PartiesField } from './PartiesField';
+import { FurtherTerms, TermsFields } from './TermsFields';
+import { useBodySource } from './use-body-source';
+import type { Desk } from './use-desk';
+
+interface ComposerProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'backTo'> {
+  desk: Desk;
+  ownerEmail?: string;
+  startsInText?: boolean;
+  notice?: ReactNode;
+  send: { label: string; note: string; action: Action; disabled?: boolean };
+  discard?: { label: string; action: Action };
+}
+
+/** The form with the text beside it, or on a phone one step behind it. */
+export function Composer({
+  desk,
+  ownerEmail,
+  startsInText = false,
+  notice,
+  send,
+  discard,
+  ...heading
+}: ComposerProps): ReactNode {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const online = useOnline();
+  const source = useBodySource(desk);
+  const [attaching, setAttaching] = useState(false);
+  const [wantsText, setWantsText] = useState(startsInText);
+  const inText = wantsText && !wide;
+  const toForm = (): void => setWantsText(false);
+  useEffect(() => {
+    if (!inText || startsInText || Platform.OS !== 'android') return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      setWantsText(false);
+      return true;
+    }).remove;
+  }, [inText, startsInText]);
+
+  const uploading = attaching || source.reading.busy || source.adopting.busy;
+  const sendButton = (
+    <Button
+      label={send.label}
+      icon="paper-plane-outline"
+      compact={wide}
+      busy={send.action.busy}
+      disabled={!online || uploading || send.disabled}
+      onPress={send.action.run}
+    />
+  );
+  const sendError = <ActionError action={send.action} />;
+  return (
+    <Screen
+      {...heading}
+      scroll={false}
+      width={wide ? 'wide' : 'column'}
+      onBack={inText && !startsInText ? toForm : undefined}
+      actions={
+        inText ? (
+          <Button
+            label={t(startsInText ? 'common.continue' : 'common.done')}
+            compact
+            onPress={toForm}
+          />
+        ) : (
+          <>
+            {discard && (
+              <IconButton icon="trash-outline" label={discard.label} onPress={discard.action.run} />
+            )}
+            {wide && sendButton}
+          </>
+        )
+      }
+      pinned={
+        <>
+          {notice}
+          <MergeNotice desk={desk} />
+          {discard && <ActionError action={discard.action} />}
+          {wide && sendError}
+        </>
+      }
+      footer={
+        !wide &&
+        !inText && (
+          <>
+            {sendError}
+            {sendButton}
+          </>
+        )
+      }
+    >
+      <Row grow align="stretch" gap="xl" style={send.action.busy && styles.frozen}>
+        {/* Hidden and not removed, so that uploads go on and the form stays where it was. */}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.form, wide && styles.beside, inText && styles.hidden]}
+          contentContainerStyle={styles.fields}
+        >
+          <TermsFields control={desk.form.control} />
+          <PartiesField desk={desk} ownerEmail={ownerEmail} />
+          <BodyField
+            desk={desk}
+            source={source}
+            onOpen={wide ? undefined : () => setWantsText(true)}
+          />
+          <Section title={t('terms.attachments')} icon="attach">
+            <AttachmentsField
+              contractId={desk.work.contractId}
+              files={desk.work.attachments}
+              onChange={(attachments) => desk.change({ attachments })}
+              onBusyChange={setAttaching}
+            />
+          </Section>
+          <FurtherTerms control={desk.form.control} />
+          <Text variant="note" tone="secondary">
+            {send.note}
+          </Text>
+        </ScrollView>
+        {(wide || inText) && (
+          <Column grow style={styles.text}>
+            <BodyPane desk={desk} />
+          </Column>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1, marginHorizontal: -layout.gutter },
+  beside: { maxWidth: layout.narrow },
+  hidden: { display: 'none' },
+  frozen: { pointerEvents: 'none' },
+  fields: { gap: space.xl, padding: layout.gutter, paddingTop: space.sm },
+  text: { paddingVertical: space.sm },
+});

@@ -1,0 +1,115 @@
+import { adoptIds } from '@giaplai/client/redline/adopt-ids';
+import { currentVersion, personOf } from '@giaplai/core/contracts/lookups';
+import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { goBack } from '@/components/ScreenHeader';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useAction } from '@/hooks/use-action';
+import { useFormat } from '@/hooks/use-format';
+import { useSubmit } from '@/hooks/use-submit';
+import { signalChange } from '@/store/feed-signals';
+import { Composer } from './Composer';
+import { useDesk } from './use-desk';
+import { demandSendable, useProposal } from './use-proposal';
+import { useRevisionWarning } from './use-revision-warning';
+import { isUnchanged, type Work } from './work';
+
+/** `fresh` follows the current version, which can change while the user is writing. */
+export function RevisionComposer({
+  situation,
+  fresh,
+}: {
+  situation: Situation;
+  fresh: Work;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const desk = useDesk(fresh);
+  const { state } = situation;
+  const propose = useProposal(fresh.contractId);
+  const warning = useRevisionWarning(state);
+  const negotiation = `/contracts/${fresh.contractId}/negotiate` as const;
+  const latest = currentVersion(state);
+  const obstacle = obstacleTo.revise(situation);
+
+  const sending = useSubmit(
+    desk.form,
+    async (terms) => {
+      const work = desk.current();
+      const { parties, attachments, base } = work;
+      const [before, edited] = [base.content.body, work.body];
+      // A clause that was cut and pasted gets its id back, and with it its comments.
+      const body =
+        before.format === 'written' && edited.format === 'written'
+          ? { ...edited, document: adoptIds(before.document, edited.document, desk.newBlockId) }
+          : edited;
+      const content = { terms, parties, body, attachments };
+      demandSendable(content);
+      refuseUnless(!isUnchanged(work), 'revision_unchanged');
+      if (warning.undoesSomething && !(await confirm(warning.question))) return;
+      await propose(base.id, content).finally(() => signalChange(fresh.contractId));
+      desk.close();
+      toast.show(t('compose.revisionSent'));
+      router.dismissTo(negotiation);
+    },
+    { deadline_past: 'deadline' },
+  );
+  const discarding = useAction(async () => {
+    const question = {
+      title: t('compose.discardTitle'),
+      message: t('compose.discardMessage'),
+      confirmLabel: t('compose.discard'),
+      destructive: true,
+    };
+    if (!isUnchanged(desk.current()) && !(await confirm(question))) return;
+    desk.close();
+    goBack(negotiation);
+  });
+
+  const isBehind = fresh.base.id !== desk.work.base.id && !sending.busy;
+  const merge = (): void => {
+    sending.reset();
+    desk.rebase(fresh.base);
+  };
+  const arrival = t('compose.versionArrived', {
+    name: personOf(state, latest.authorId)?.fullName,
+    number: latest.number,
+  });
+  return (
+    <Composer
+      desk={desk}
+      title={t('compose.proposeRevision')}
+      subtitle={state.contract.title}
+      backTo={negotiation}
+      ownerEmail={personOf(state, state.contract.ownerId)?.email}
+      startsInText={fresh.body.format === 'written'}
+      notice={
+        obstacle ? (
+          <Banner tone="warning" message={format.error(obstacle)} />
+        ) : (
+          isBehind && (
+            <Banner
+              tone="warning"
+              message={arrival}
+              action={{ label: t('compose.merge'), onPress: merge }}
+            />
+          )
+        )
+      }
+      send={{
+        label: t('compose.sendRevision'),
+        note: warning.question.message,
+        action: sending,
+        disabled: isBehind || !!obstacle,
+      }}
+      discard={{ label: t('compose.discard'), action: discarding }}
+    />
+  );
+}
