@@ -58,7 +58,7 @@ export async function signInTurn(
       continue;
     }
     const { serial, der, signDigest } = await throwAwayCertificate(fullName);
-    const prepared = await preparePadesUpdate(webPrimitives, pdf, signerIndex, new Date());
+    const prepared = await preparePadesUpdate(webPrimitives(crypto), pdf, signerIndex, new Date());
     const pades = {
       ...prepared,
       cms: signDigest(prepared.digest),
@@ -66,7 +66,7 @@ export async function signInTurn(
       ocspResponses: [],
       crls: [],
     };
-    pdf = await addCheckedSignature(webPrimitives, pdf, { ...pades, signerIndex });
+    pdf = await addCheckedSignature(webPrimitives(crypto), pdf, { ...pades, signerIndex });
     signers.push({
       ...record,
       certificate: { subject: fullName, issuer: fullName, serial },

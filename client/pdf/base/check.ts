@@ -58,6 +58,8 @@ export async function checkBasePdf(
   const footer = new RegExp(`${squeezed(footerNote(source))}(\\d+/\\d+)?$`);
   const wordingOf = async (bytes: Uint8Array): Promise<string> => {
     const texts = await withPdf(bytes, resources.pdfjs, (opened) => textsOfPages(opened, first));
+    // Two devices may know the app by different addresses.
+    texts.push(texts.pop()?.replace(/^https?:\/\/[\w.:[\]-]+(?=\/\s*check\/)/m, '') ?? '');
     return texts.map((text) => squeezed(text).replace(footer, '')).join('');
   };
   refuseUnless((await wordingOf(pdf)) === (await wordingOf(expected.bytes)), 'base_pdf_differs');
