@@ -2,13 +2,21 @@ import type { Database } from '../database/connect';
 import { enqueue } from '../jobs/job';
 
 export const anchorJobName = 'advance-anchors';
+const job = { name: anchorJobName };
 
-/** Call it in the transaction that makes an anchor pending. */
-export function wakeAnchorWorker(db: Database, delayMs = 0): Promise<void> {
-  return enqueue(db, { name: anchorJobName }, {}, { key: 'wake', delayMs });
+/**
+ * Call it in the transaction that makes an anchor pending. The job has no key: a shared one would
+ * make signers queue for its row, and keep it from the worker for as long as they do.
+ */
+export function wakeAnchorWorker(db: Database): Promise<void> {
+  return enqueue(db, job, {});
 }
 
-/** Under its own key, so that a long wait never replaces a call to wake. */
 export function bookNextTurn(db: Database, delayMs: number): Promise<void> {
-  return enqueue(db, { name: anchorJobName }, {}, { key: 'next', delayMs });
+  return enqueue(db, job, {}, { key: 'next', delayMs });
+}
+
+/** The turn under way may have looked before the newest anchor was there. */
+export function bookMissedTurn(db: Database, delayMs: number): Promise<void> {
+  return enqueue(db, job, {}, { key: 'missed', delayMs, keepTime: true });
 }

@@ -6,7 +6,7 @@ import { attemptIfDue } from './attempts';
 import { ChainFault } from './chain';
 import { followOpenBatch } from './follow-batch';
 import { confirmAnchors, failOverdueAnchors } from './tell-contracts';
-import { bookNextTurn, wakeAnchorWorker } from './wake';
+import { bookMissedTurn, bookNextTurn } from './wake';
 
 /** The sweep picks up whatever a crash or a lost job left behind. */
 export const sweepEveryMs = MINUTE;
@@ -36,7 +36,7 @@ export function advanceAnchors(services: Services): Promise<boolean> {
     const { rows } = await sql<{ locked: boolean }>`
       select pg_try_advisory_xact_lock(hashtext('giaplai anchors')) as locked`.execute(turn);
     if (!rows[0]?.locked) {
-      await wakeAnchorWorker(turn, services.chain.pollMs);
+      await bookMissedTurn(turn, services.chain.pollMs);
       return false;
     }
     const waitMs = await workOnChain(services);
