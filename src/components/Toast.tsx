@@ -18,7 +18,7 @@ export function Toast({ message, failed }: ToastProps): ReactNode {
   const { top } = useSafeAreaInsets();
   useAnnouncement(message);
   return (
-    <View style={[styles.layer, { top: top + space.md }]}>
+    <View style={[styles.layer, { top: top + space.sm }]}>
       <Row
         accessible
         role="alert"
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: layout.dialog,
+    width: '100%',
+    maxWidth: layout.narrow,
     borderRadius: radius.row,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

@@ -28,7 +28,7 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Touchabl
       style={({ pressed, hovered }) => [
         { minHeight: layout.touchTarget },
         style,
-        hovered && { opacity: opacity.hovered },
+        hovered && !rest.disabled && { opacity: opacity.hovered },
         pressed && { opacity: opacity.pressed },
       ]}
       {...(Platform.OS === 'web' && { onKeyDown })}

@@ -3,25 +3,12 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { areas } from './areas';
-import type { Words } from './words';
-
-type Areas = typeof areas;
-type Translation = { [Area in keyof Areas]: Record<keyof Areas[Area], string> };
+import { wordsIn, type Translated } from './words';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Translation };
+    resources: { translation: Translated<typeof areas> };
   }
-}
-
-function resourcesIn(language: Language): { translation: object } {
-  const pick = (words: Words): object =>
-    Object.fromEntries(Object.entries(words).map(([key, texts]) => [key, texts[language]]));
-  return {
-    translation: Object.fromEntries(
-      Object.entries(areas).map(([area, words]) => [area, pick(words)]),
-    ),
-  };
 }
 
 /** The first of the device's languages that the app speaks, or else Vietnamese. */
@@ -40,7 +27,10 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
   fallbackLng: 'vi',
-  resources: { vi: resourcesIn('vi'), en: resourcesIn('en') },
+  resources: {
+    vi: { translation: wordsIn(areas, 'vi') },
+    en: { translation: wordsIn(areas, 'en') },
+  },
   initAsync: false,
   // React never treats these texts as markup.
   interpolation: { escapeValue: false },

@@ -1,12 +1,13 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useAccess } from '@/contexts/SessionContext';
 import { usePalette } from '@/hooks/use-palette';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { Background } from './Background';
 import { RouteGuard } from './RouteGuard';
+import { ScreenBoundary } from './ScreenBoundary';
 
 export function RootStack(): ReactNode {
   const dark = usePreferences().scheme === 'dark';
@@ -15,13 +16,16 @@ export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
   const base = dark ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background, card: tabBar, primary: text, text, border };
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <ThemeProvider value={{ ...base, colors }}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ route, children }) => (
-          <RouteGuard name={route.name}>{children}</RouteGuard>
+          <RouteGuard name={route.name}>
+            <ScreenBoundary>{children}</ScreenBoundary>
+          </RouteGuard>
         )}
       />
       {current && <Background key={current.token} />}

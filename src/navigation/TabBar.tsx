@@ -26,7 +26,10 @@ export function TabBar({ tabs, current, upright, onChoose }: TabBarProps): React
   return (
     <View
       role="navigation"
-      style={[{ backgroundColor: palette.tabBar, paddingBottom: bottom }, upright && styles.rail]}
+      style={[
+        { backgroundColor: palette.tabBar, borderColor: palette.indicator, paddingBottom: bottom },
+        upright ? styles.rail : styles.bar,
+      ]}
     >
       {upright && <AppMark size={44} />}
       <View role="tablist" style={upright ? styles.stacked : styles.abreast}>
@@ -67,7 +70,14 @@ export function TabBar({ tabs, current, upright, onChoose }: TabBarProps): React
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 96, alignItems: 'center', gap: space.xl, paddingTop: space.xl },
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  rail: {
+    width: 96,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    alignItems: 'center',
+    gap: space.xl,
+    paddingTop: space.xl,
+  },
   stacked: { alignSelf: 'stretch', gap: space.xs },
   abreast: { flexDirection: 'row' },
   equal: { flex: 1 },

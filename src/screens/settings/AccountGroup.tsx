@@ -10,6 +10,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/contexts/SessionContext';
+import { KycBadge } from '@/screens/identity/KycBadge';
 import { radius, space } from '@/theme';
 
 export function AccountGroup(): ReactNode {
@@ -35,6 +36,7 @@ export function AccountGroup(): ReactNode {
         <ListRow
           icon="id-card-outline"
           label={t('settings.identity')}
+          value={<KycBadge status={user.kycStatus} />}
           onPress={() => router.push('/identity')}
         />
       )}
