@@ -1,7 +1,7 @@
 import type { Failure } from '@/lang/failure';
 import type { tasks } from './tasks';
 
-type Tasks = typeof tasks;
+export type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;
 
 /** Runs in a web view on phones, where Hermes would be too slow, and in the page in a browser. */

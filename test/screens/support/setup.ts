@@ -19,6 +19,18 @@ jest.mock('react-native-webview', () => ({
   default: 'WebView',
   WebView: 'WebView',
 }));
+jest.mock('@/documents/engine/EngineDom', () => ({
+  __esModule: true,
+  default: require('./web-views').EngineDom,
+}));
+jest.mock('@/documents/viewer/ViewerDom', () => ({
+  __esModule: true,
+  default: require('./web-views').ViewerDom,
+}));
+jest.mock('@/documents/editor/EditorDom', () => ({
+  __esModule: true,
+  default: require('./web-views').EditorDom,
+}));
 jest.mock('react-native-quick-crypto', () => ({ ...require('node:crypto'), install() {} }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
