@@ -1,0 +1,8 @@
+import type { Shots } from './shot';
+import { account } from './shots/account';
+import { drafting } from './shots/drafting';
+
+export const shotsByArea: Record<string, Shots> = {
+  account,
+  drafting,
+};
