@@ -3,6 +3,7 @@ import { negotiation } from './negotiation';
 import { parties } from './parties';
 import { compose } from './compose';
 import { capacity } from './capacity';
+import { phone } from './phone';
 import { terms } from './terms';
 import { desk } from './desk';
 import { documents } from './documents';
@@ -62,4 +63,5 @@ export const areas = {
   parties,
   negotiation,
   compare,
+  phone,
 };
