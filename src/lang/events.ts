@@ -5,8 +5,8 @@ export const events = {
   one: { vi: 'Sự kiện', en: 'Event' },
   record: { vi: 'Ghi nhận sự kiện', en: 'Record an event' },
   recordHint: {
-    vi: 'Phụ lục, tạm ngừng, chấm dứt, khiếu nại…',
-    en: 'Appendix, suspension, termination, claim…',
+    vi: 'Phụ lục, chấm dứt, khiếu nại…',
+    en: 'Appendix, termination, claim…',
   },
   agreedKinds: { vi: 'Cần mọi người ký đồng ý', en: 'Needs every signer' },
   ownKinds: { vi: 'Chỉ cần bạn ký', en: 'Needs only you' },

@@ -3,14 +3,15 @@ import type { Words } from './words';
 export const sign = {
   title: { vi: 'Ký kết', en: 'Sign' },
   panes: { vi: 'Phần đang xem', en: 'View' },
-  document: { vi: 'Nội dung', en: 'Document' },
-  signature: { vi: 'Ký tên', en: 'Signature' },
+  document: { vi: 'Đọc toàn văn', en: 'Full text' },
+  summary: { vi: 'Tóm tắt', en: 'Summary' },
   subject: { vi: 'Bạn đang ký', en: 'You are signing' },
   signer: { vi: 'Với tư cách', en: 'Signing as' },
   // The wording that `signingConsent` names. Changing its meaning needs a new name there.
-  consent: {
-    vi: 'Tôi đã đọc nội dung này và đồng ý giao kết, sửa đổi và thực hiện Hợp đồng bằng phương tiện điện tử trên Giáp Lai. Tôi công nhận chữ ký số, hoặc hình chữ ký kèm mã OTP của tôi, là sự chấp thuận có giá trị ràng buộc.',
-    en: 'I have read this, and agree to conclude, amend and perform the contract by electronic means on Giáp Lai. I accept my digital signature, or my drawn signature with a one-time code, as binding approval.',
+  consent: { vi: 'Tôi đã đọc và đồng ý với nội dung này', en: 'I have read this and agree to it' },
+  consentTerms: {
+    vi: 'Tôi đồng ý giao kết, sửa đổi và thực hiện Hợp đồng bằng phương tiện điện tử trên Giáp Lai. Tôi công nhận chữ ký số, hoặc hình chữ ký kèm mã OTP của tôi, là sự chấp thuận có giá trị ràng buộc.',
+    en: 'I agree to conclude, amend and perform the contract by electronic means on Giáp Lai. I accept my digital signature, or my drawn signature with a one-time code, as binding approval.',
   },
   consentMissing: {
     vi: 'Vui lòng đánh dấu ô đồng ý trước khi ký.',
@@ -33,14 +34,15 @@ export const sign = {
 } as const satisfies Words;
 
 export const electronic = {
-  title: { vi: 'Ký điện tử (xác nhận bằng OTP)', en: 'Electronic signature' },
+  title: { vi: 'Vẽ chữ ký', en: 'Electronic signature' },
   nature: {
     vi: 'Đây là hình thức xác nhận điện tử theo thỏa thuận của các bên, không phải chữ ký số. Một số giao dịch bắt buộc phải dùng chữ ký số.',
     en: 'This is a form of electronic confirmation that the parties agree on, not a digital signature. Some transactions require a digital signature.',
   },
   draw: { vi: 'Vẽ chữ ký tại đây', en: 'Draw your signature here' },
   redraw: { vi: 'Vẽ lại', en: 'Redraw' },
-  start: { vi: 'Ký bằng mã OTP', en: 'Sign with a one-time code' },
+  start: { vi: 'Ký điện tử (xác nhận bằng OTP)', en: 'Sign electronically' },
+  sendCode: { vi: 'Gửi mã OTP', en: 'Send me a code' },
   codeTitle: { vi: 'Xác nhận chữ ký', en: 'Confirm your signature' },
   codeSent: {
     vi: 'Mã OTP đã được gửi tới {{address}} và có giá trị trong {{minutes}} phút.',

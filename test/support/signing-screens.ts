@@ -28,9 +28,10 @@ export async function drawSignature(page: Page) {
 }
 
 export async function askForCode(page: Page) {
-  await drawSignature(page);
   await page.getByRole('checkbox', { name: /I have read this/ }).check();
-  await button(page, 'Sign with a one-time code').click();
+  await button(page, 'Sign electronically').click();
+  await drawSignature(page);
+  await button(page, 'Send me a code').click();
 }
 
 export async function enterCode(page: Page, code = fixedSigningCode) {

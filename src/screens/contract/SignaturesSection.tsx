@@ -3,7 +3,10 @@ import type { ContractState } from '@giaplai/core/contracts/state';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,7 +14,7 @@ import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { radius, space } from '@/theme';
 import { SignatureMark } from './SignatureMark';
-import { SignatureSheet } from './SignatureSheet';
+import { SignatureRows } from './SignatureRows';
 
 export function SignaturesSection({
   state,
@@ -50,7 +53,14 @@ export function SignaturesSection({
           </Touchable>
         ))}
       </Row>
-      {open && <SignatureSheet state={state} signature={open} onClose={() => setOpenId(null)} />}
+      {open && (
+        <Sheet visible title={t('signature.details')} onClose={() => setOpenId(null)}>
+          {open.replacedAt && <Banner tone="warning" message={t('signature.replaced')} />}
+          <Card>
+            <SignatureRows state={state} signature={open} />
+          </Card>
+        </Sheet>
+      )}
     </Section>
   );
 }

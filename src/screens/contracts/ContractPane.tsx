@@ -37,5 +37,5 @@ export function ContractPane({ contractId }: { contractId: string | undefined })
 
 const styles = StyleSheet.create({
   pane: { borderLeftWidth: StyleSheet.hairlineWidth },
-  content: { flexGrow: 1, gap: space.xl, paddingLeft: space.lg, paddingBottom: space.xl },
+  content: { flexGrow: 1, gap: space.xl, paddingLeft: space.lg, paddingVertical: space.lg },
 });

@@ -5,7 +5,7 @@ import type { EventType } from '@giaplai/core/contracts/statements';
 import type { Look } from '@/screens/contract/standing';
 
 export const eventTypeLooks: Record<EventType, Look> = {
-  appendix: { tone: 'success', icon: 'document-attach-outline' },
+  appendix: { tone: 'success', icon: 'documents-outline' },
   suspension: { tone: 'warning', icon: 'pause-circle-outline' },
   resume: { tone: 'success', icon: 'play-circle-outline' },
   termination: { tone: 'neutral', icon: 'stop-circle-outline' },

@@ -1,4 +1,4 @@
-import { nameOf, signersOf, statementOf } from '@giaplai/core/contracts/lookups';
+import { nameOf, signersOf } from '@giaplai/core/contracts/lookups';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import { summaryFor } from '@giaplai/core/contracts/summary';
@@ -11,11 +11,10 @@ import { ListGroup } from '@/components/ListGroup';
 import { goBack } from '@/components/ScreenHeader';
 import { Column, Row } from '@/components/Stack';
 import { Verdict } from '@/components/Verdict';
-import { useFormat } from '@/hooks/use-format';
 import { useVocabulary } from '@/hooks/use-vocabulary';
 import { ContractStatus } from '@/screens/contract/ContractStatus';
 import { ProofRow } from '@/screens/contract/ProofRow';
-import { SignatureMark } from '@/screens/contract/SignatureMark';
+import { SignatureRows } from '@/screens/contract/SignatureRows';
 import { yetToSign } from '@/screens/events/event-facts';
 import { EventStatus } from '@/screens/events/EventRow';
 import { eventDraftsSlice } from '@/store/event-drafts';
@@ -30,7 +29,6 @@ export function SignResult({
   signature: Signature;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const vocabulary = useVocabulary();
   const dispatch = useAppDispatch();
   const { contract } = state;
@@ -80,18 +78,7 @@ export function SignResult({
           </ListGroup>
         )}
         <Card>
-          <SignatureMark state={state} signature={signature} />
-          <CardRow
-            label={t('signature.signedAt')}
-            value={format.evidenceTime(signature.signedAt)}
-          />
-          <CardRow label={t('signature.method')} value={t(`signature.${signature.method}`)} />
-          <CardRow
-            mono
-            copyable
-            label={t('signature.hash')}
-            value={statementOf(state, signature).bodySha256}
-          />
+          <SignatureRows state={state} signature={signature} />
         </Card>
       </Column>
     </SignFrame>

@@ -1,13 +1,15 @@
 import type { SigningTarget } from '@giaplai/client/signing/signable';
 import type { Obstacle, Situation } from '@giaplai/core/contracts/obstacles';
 import type { Statement } from '@giaplai/core/contracts/statements';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
+import { Checkbox } from '@/components/Checkbox';
+import { FieldMessage } from '@/components/Field';
 import { Segments } from '@/components/Segments';
-import { Column, Row } from '@/components/Stack';
+import { Row } from '@/components/Stack';
 import { useWide } from '@/hooks/use-wide';
 import { CapacityRow } from '@/screens/contract/CapacityRow';
 import { NotarisationBanner } from '@/screens/contract/NotarisationBanner';
@@ -16,10 +18,10 @@ import { useSigningLock } from '@/store/signing-lock';
 import { layout, space } from '@/theme';
 import { ElectronicMethod } from './electronic/ElectronicMethod';
 import { LockCountdown } from './LockCountdown';
+import type { MethodProps } from './method';
 import { SignFrame } from './SignFrame';
-import { useConsent } from './use-consent';
 
-const panes = ['signature', 'document'] as const;
+const panes = ['summary', 'document'] as const;
 type Pane = (typeof panes)[number];
 
 interface SigningDeskProps {
@@ -28,7 +30,7 @@ interface SigningDeskProps {
   statement: Statement;
   obstacle: Obstacle;
   summary: ReactNode;
-  /** Beside the signature at a desk, and one tap away on a phone. */
+  /** Beside the summary at a desk, and one tap away on a phone. */
   document?: ReactNode;
 }
 
@@ -42,15 +44,19 @@ export function SigningDesk({
 }: SigningDeskProps): ReactNode {
   const { t } = useTranslation();
   const isSideBySide = useWide() && !!document;
-  const consent = useConsent();
   const lock = useSigningLock();
+  const scroller = useRef<ScrollView>(null);
   // Null until a pane is chosen, so that a phone fetches the document only when asked.
   const [pane, setPane] = useState<Pane | null>(null);
-  const [isScrollHeld, setScrollHeld] = useState(false);
+  const [hasConsented, setConsented] = useState(false);
+  const [reminders, setReminders] = useState(0);
+  useEffect(() => {
+    if (reminders > 0) scroller.current?.scrollToEnd({ animated: false });
+  }, [reminders]);
 
   if (lock.endsAt) {
     return (
-      <SignFrame contract={state.contract}>
+      <SignFrame contract={state.contract} width="narrow">
         <LockCountdown
           key={lock.endsAt}
           endsAt={lock.endsAt}
@@ -59,19 +65,40 @@ export function SigningDesk({
       </SignFrame>
     );
   }
+
+  const method: MethodProps = {
+    state,
+    target,
+    onLocked: lock.setSecondsLeft,
+    demandConsent() {
+      if (hasConsented) return true;
+      setPane(pane && 'summary');
+      setReminders(reminders + 1);
+      return false;
+    },
+  };
+  const methods = obstacle ? (
+    <ObstacleBanner obstacle={obstacle} />
+  ) : (
+    <>
+      <FieldMessage error={reminders > 0 && !hasConsented ? t('sign.consentMissing') : null} />
+      <ElectronicMethod {...method} />
+    </>
+  );
   const isReading = !isSideBySide && pane === 'document';
   return (
     <SignFrame
       contract={state.contract}
       scroll={false}
       width={isSideBySide ? 'wide' : 'column'}
+      footer={<View style={[styles.methods, isSideBySide && styles.narrow]}>{methods}</View>}
       pinned={
         document &&
         !isSideBySide && (
           <Segments<Pane>
             label={t('sign.panes')}
             options={panes.map((value) => ({ value, label: t(`sign.${value}`) }))}
-            value={pane ?? 'signature'}
+            value={pane ?? 'summary'}
             onChange={setPane}
           />
         )
@@ -84,27 +111,22 @@ export function SigningDesk({
           </View>
         )}
         <ScrollView
-          scrollEnabled={!isScrollHeld}
-          keyboardShouldPersistTaps="handled"
-          style={[styles.form, isSideBySide && styles.narrow, isReading && styles.hidden]}
+          ref={scroller}
+          style={[styles.summary, isSideBySide && styles.narrow, isReading && styles.hidden]}
           contentContainerStyle={styles.content}
         >
-          <Column gap="sm">
-            <ObstacleBanner obstacle={obstacle} />
-            {summary}
-            <Card>
-              <CapacityRow label={t('sign.signer')} statement={statement} signer={actor} />
-              <CardRow mono copyable label={t('signature.hash')} value={statement.bodySha256} />
-            </Card>
-            <NotarisationBanner type={state.contract.type} />
-          </Column>
+          {summary}
+          <Card>
+            <CapacityRow label={t('sign.signer')} statement={statement} signer={actor} />
+            <CardRow mono copyable label={t('signature.hash')} value={statement.bodySha256} />
+          </Card>
+          <NotarisationBanner type={state.contract.type} />
           {!obstacle && (
-            <ElectronicMethod
-              state={state}
-              target={target}
-              consent={consent}
-              onScrollHeld={setScrollHeld}
-              onLocked={lock.setSecondsLeft}
+            <Checkbox
+              label={t('sign.consent')}
+              hint={t('sign.consentTerms')}
+              value={hasConsented}
+              onChange={setConsented}
             />
           )}
         </ScrollView>
@@ -115,8 +137,9 @@ export function SigningDesk({
 
 const styles = StyleSheet.create({
   document: { flex: 1, paddingBottom: space.sm },
-  form: { flex: 1 },
+  summary: { flex: 1 },
+  methods: { width: '100%', alignSelf: 'flex-end', gap: space.sm },
   narrow: { maxWidth: layout.narrow },
-  content: { gap: space.lg, paddingBottom: space.xl },
+  content: { gap: space.sm, paddingBottom: space.sm },
   hidden: { display: 'none' },
 });

@@ -1,38 +1,32 @@
 import { signElectronically } from '@giaplai/client/signing/electronic';
 import { prepareSignable } from '@giaplai/client/signing/signable';
-import { isRefusal, parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
-import { drawingSchema } from '@giaplai/core/signing/drawing';
+import { isRefusal } from '@giaplai/core/errors/refusal';
 import { signingEndpoints } from '@giaplai/core/signing/endpoints';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
-import { FieldMessage } from '@/components/Field';
-import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/contexts/SessionContext';
-import { useAction } from '@/hooks/use-action';
-import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
 import { haptics } from '@/platform/haptics';
 import { useContractChange } from '@/store/contracts';
 import type { MethodProps } from '../method';
-import { CodeSheet } from './CodeSheet';
-import { SignaturePad } from './SignaturePad';
-import { drawingOf, looksLikeSignature, type Stroke } from './strokes';
+import { CodeStep } from './CodeStep';
+import { DrawStep } from './DrawStep';
+import { drawingOf, type Stroke } from './strokes';
 
 export function ElectronicMethod({
   state,
   target,
-  consent,
-  onScrollHeld,
+  demandConsent,
   onLocked,
 }: MethodProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const device = useDevice();
   const online = useOnline();
   const change = useContractChange();
+  const [isOpen, setOpen] = useState(false);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [sentTo, setSentTo] = useState<string | null>(null);
 
@@ -47,61 +41,40 @@ export function ElectronicMethod({
       .catch(noteLock);
     setSentTo(sent.sentTo);
   };
-  const start = useAction(async () => {
-    const hasConsented = consent.demand();
-    refuseUnless(looksLikeSignature(strokes), 'drawing_required');
-    parseOrRefuse(drawingSchema, drawingOf(strokes));
-    if (hasConsented) await sendCode();
-  });
   const sign = async (code: string): Promise<void> => {
     await change(() =>
       signElectronically(device, state, target, { drawing: drawingOf(strokes), code }),
     ).catch(noteLock);
     haptics.success();
   };
+  const redraw = (): void => {
+    setStrokes([]);
+    setSentTo(null);
+  };
 
-  const lacksDrawing = start.error?.code === 'drawing_required';
-  const padError = lacksDrawing && !looksLikeSignature(strokes) ? format.error(start.error) : null;
   return (
-    <Section
-      title={t('electronic.title')}
-      icon="pencil-outline"
-      action={
-        <Button
-          compact
-          variant="plain"
-          label={t('electronic.redraw')}
-          disabled={strokes.length === 0}
-          onPress={() => setStrokes([])}
-        />
-      }
-    >
-      <SignaturePad
-        strokes={strokes}
-        error={padError}
-        onChange={setStrokes}
-        onDrawing={onScrollHeld}
-      />
-      <FieldMessage error={padError} />
-      <Text variant="note" tone="secondary">
-        {t('electronic.nature')}
-      </Text>
-      {consent.box}
-      {!lacksDrawing && <ActionError action={start} />}
+    <>
       <Button
+        icon="pencil"
         label={t('electronic.start')}
-        busy={start.busy}
         disabled={!online}
-        onPress={start.run}
+        onPress={() => setOpen(demandConsent())}
       />
-      {sentTo && (
-        <CodeSheet
-          sentTo={sentTo}
-          onConfirm={sign}
-          onResend={sendCode}
-          onClose={() => setSentTo(null)}
-        />
-      )}
-    </Section>
+      <Sheet
+        visible={isOpen}
+        title={t(sentTo ? 'electronic.codeTitle' : 'electronic.title')}
+        onClose={() => setOpen(false)}
+        // The footer does not scroll, so a stroke can never move the page.
+        footer={!sentTo && <DrawStep strokes={strokes} onChange={setStrokes} onDrawn={sendCode} />}
+      >
+        {sentTo ? (
+          <CodeStep sentTo={sentTo} onConfirm={sign} onResend={sendCode} onRedraw={redraw} />
+        ) : (
+          <Text variant="note" tone="secondary">
+            {t('electronic.nature')}
+          </Text>
+        )}
+      </Sheet>
+    </>
   );
 }

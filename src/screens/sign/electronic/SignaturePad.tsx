@@ -11,17 +11,11 @@ interface SignaturePadProps {
   strokes: Stroke[];
   error: string | null;
   onChange: Dispatch<SetStateAction<Stroke[]>>;
-  onDrawing(isDrawing: boolean): void;
 }
 
 const within = (value: number, limit: number): number => Math.min(Math.max(value, 0), limit);
 
-export function SignaturePad({
-  strokes,
-  error,
-  onChange,
-  onDrawing,
-}: SignaturePadProps): ReactNode {
+export function SignaturePad({ strokes, error, onChange }: SignaturePadProps): ReactNode {
   const { t } = useTranslation();
   const box = useFieldBox({ error });
   const [width, setWidth] = useState<number>(sheet.width);
@@ -31,12 +25,9 @@ export function SignaturePad({
     within(nativeEvent.locationX * scale, sheet.width),
     within(nativeEvent.locationY * scale, sheet.height),
   ];
-  const begin = (event: GestureResponderEvent): boolean => {
+  const begin = (event: GestureResponderEvent): void => {
     const point = pointOf(event);
-    onDrawing(true);
     onChange((drawn) => [...drawn, [point]]);
-    // On Android, true keeps the page from taking the touch over to scroll.
-    return true;
   };
   const extend = (event: GestureResponderEvent): void => {
     const point = pointOf(event);
@@ -54,8 +45,6 @@ export function SignaturePad({
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={extend}
-      onResponderRelease={() => onDrawing(false)}
-      onResponderTerminate={() => onDrawing(false)}
     >
       <View style={[styles.layer, styles.guide]}>
         <Text variant="note" centered style={styles.line}>
@@ -72,7 +61,6 @@ export function SignaturePad({
 const styles = StyleSheet.create({
   pad: {
     width: '100%',
-    maxWidth: 520,
     aspectRatio: sheet.width / sheet.height,
     backgroundColor: brand.paper,
     ...Platform.select<object>({

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
-import { Sheet } from '@/components/Sheet';
+import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/use-action';
@@ -16,14 +16,14 @@ import { failureOf } from '@/lang/failure';
 
 const codeFaults = ['code_format', 'signing_code_wrong', 'signing_code_expired'];
 
-interface CodeSheetProps {
+interface CodeStepProps {
   sentTo: string;
   onConfirm(code: string): Promise<unknown>;
   onResend(): Promise<unknown>;
-  onClose(): void;
+  onRedraw(): void;
 }
 
-export function CodeSheet({ sentTo, onConfirm, onResend, onClose }: CodeSheetProps): ReactNode {
+export function CodeStep({ sentTo, onConfirm, onResend, onRedraw }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
@@ -47,20 +47,7 @@ export function CodeSheet({ sentTo, onConfirm, onResend, onClose }: CodeSheetPro
   const isCodeAtFault = !!confirm.error && codeFaults.includes(confirm.error.code);
 
   return (
-    <Sheet
-      visible
-      title={t('electronic.codeTitle')}
-      onClose={() => confirm.busy || onClose()}
-      footer={
-        <Button
-          label={t(confirm.busy ? 'electronic.signing' : 'electronic.confirm')}
-          busy={confirm.busy}
-          disabled={!online}
-          hint={online ? null : t('common.offline')}
-          onPress={confirm.run}
-        />
-      }
-    >
+    <>
       <Text>
         {t('electronic.codeSent', { address: sentTo, minutes: signingCodeRules.validMinutes })}
       </Text>
@@ -75,14 +62,29 @@ export function CodeSheet({ sentTo, onConfirm, onResend, onClose }: CodeSheetPro
       {!isCodeAtFault && <ActionError action={confirm} />}
       <ActionError action={resend} />
       <Button
-        compact
-        variant="plain"
-        icon="refresh"
-        label={t('electronic.resend')}
-        busy={resend.busy}
-        disabled={!online || confirm.busy}
-        onPress={resend.run}
+        label={t(confirm.busy ? 'electronic.signing' : 'electronic.confirm')}
+        busy={confirm.busy}
+        disabled={!online}
+        hint={online ? null : t('common.offline')}
+        onPress={confirm.run}
       />
-    </Sheet>
+      <Row wrap justify="space-between">
+        <Button
+          compact
+          variant="plain"
+          label={t('electronic.resend')}
+          busy={resend.busy}
+          disabled={!online || confirm.busy}
+          onPress={resend.run}
+        />
+        <Button
+          compact
+          variant="plain"
+          label={t('electronic.redraw')}
+          disabled={confirm.busy}
+          onPress={onRedraw}
+        />
+      </Row>
+    </>
   );
 }
