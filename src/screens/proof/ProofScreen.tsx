@@ -1,5 +1,5 @@
 import type { Situation } from '@giaplai/core/contracts/obstacles';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
@@ -40,7 +40,11 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
   const [view, setView] = useState<(typeof views)[number]>('data');
   const recordName = useRecordName(state);
   const { verify, verification } = useVerification(state);
-  const chosenId = useLocalSearchParams<{ anchor?: string }>().anchor;
+  const linkedId = useLocalSearchParams<{ anchor?: string }>().anchor;
+  // The alert about a failed anchor leads here.
+  const [chosenId, setChosenId] = useState(
+    linkedId ?? anchors.find(({ status }) => status === 'failed')?.id,
+  );
   const anchor =
     anchors.find(({ id }) => id === chosenId) ??
     anchors.find(({ eventId }) => !eventId) ??
@@ -104,7 +108,7 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
           shown={anchor}
           verification={verification}
           onChoose={({ id }) => {
-            router.setParams({ anchor: id });
+            setChosenId(id);
             showVerdict();
           }}
         />
