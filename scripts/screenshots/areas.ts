@@ -1,8 +1,10 @@
 import type { Shots } from './shot';
 import { account } from './shots/account';
+import { contracts } from './shots/contracts';
 import { drafting } from './shots/drafting';
 
 export const shotsByArea: Record<string, Shots> = {
   account,
+  contracts,
   drafting,
 };

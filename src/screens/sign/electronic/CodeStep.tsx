@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { CodeField } from '@/components/CodeField';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useSession } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
@@ -19,7 +20,7 @@ const codeFaults = ['code_format', 'signing_code_wrong', 'signing_code_expired']
 interface CodeStepProps {
   sentTo: string;
   onConfirm(code: string): Promise<unknown>;
-  onResend(): Promise<unknown>;
+  onResend(channel?: 'sms'): Promise<unknown>;
   onRedraw(): void;
 }
 
@@ -28,6 +29,7 @@ export function CodeStep({ sentTo, onConfirm, onResend, onRedraw }: CodeStepProp
   const format = useFormat();
   const toast = useToast();
   const online = useOnline();
+  const { phone } = useSession().user;
   const [code, setCode] = useState('');
   const confirm = useAction(async () => {
     try {
@@ -38,8 +40,8 @@ export function CodeStep({ sentTo, onConfirm, onResend, onRedraw }: CodeStepProp
       throw error;
     }
   });
-  const resend = useAction(async () => {
-    await onResend();
+  const resend = useAction(async (channel?: 'sms') => {
+    await onResend(channel);
     setCode('');
     confirm.reset();
     toast.show(t('electronic.resent'));
@@ -77,6 +79,15 @@ export function CodeStep({ sentTo, onConfirm, onResend, onRedraw }: CodeStepProp
           disabled={!online || confirm.busy}
           onPress={resend.run}
         />
+        {phone && (
+          <Button
+            compact
+            variant="plain"
+            label={t('phone.bySms')}
+            disabled={!online || confirm.busy || resend.busy}
+            onPress={() => resend.run('sms')}
+          />
+        )}
         <Button
           compact
           variant="plain"

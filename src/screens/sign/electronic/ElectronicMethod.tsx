@@ -34,10 +34,10 @@ export function ElectronicMethod({
     if (isRefusal(error, 'signing_locked')) onLocked(Number(error.details.secondsLeft));
     throw error;
   };
-  const sendCode = async (): Promise<void> => {
+  const sendCode = async (channel?: 'sms'): Promise<void> => {
     const { statement } = await prepareSignable(device, state, target);
     const sent = await device.api
-      .call(signingEndpoints.sendCode, { contractId: statement.contractId, statement })
+      .call(signingEndpoints.sendCode, { contractId: statement.contractId, statement, channel })
       .catch(noteLock);
     setSentTo(sent.sentTo);
   };
