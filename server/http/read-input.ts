@@ -12,8 +12,8 @@ const NO_BYTES = new Uint8Array();
 
 async function readBody(context: Context, maxSize: number): Promise<Uint8Array> {
   const onError = (): never => {
-    // A body that was cut off half read leaves the connection unfit for another request.
-    if (context.req.raw.bodyUsed) context.header('Connection', 'close');
+    // A body of no declared length is left half read, so the connection cannot be used again.
+    if (!context.req.header('content-length')) context.header('Connection', 'close');
     throw new Refusal('request_too_large');
   };
   await bodyLimit({ maxSize, onError })(context, async () => undefined);
