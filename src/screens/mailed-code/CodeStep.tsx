@@ -25,9 +25,11 @@ interface CodeStepProps {
   email: string;
   onProved(proof: LockedSession | ProvedAddress): unknown;
   onBack(): void;
+  /** Other ways to get the code. */
+  children?: ReactNode;
 }
 
-export function CodeStep({ email, onProved, onBack }: CodeStepProps): ReactNode {
+export function CodeStep({ email, onProved, onBack, children }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const visitor = useVisitor();
   const toast = useToast();
@@ -68,6 +70,7 @@ export function CodeStep({ email, onProved, onBack }: CodeStepProps): ReactNode 
         onPress={resend.run}
       />
       <ActionError action={resend} />
+      {children}
     </StepScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { NewKeysSession } from '@giaplai/client/accounts/session';
 import type { ProvedAddress } from '@giaplai/core/accounts/endpoints';
 import { useState, type ReactNode } from 'react';
 import { useAccess } from '@/contexts/SessionContext';
+import { SmsSignInButton } from '@/screens/identity/SmsSignInButton';
 import { RecoveryCodeSteps } from '@/screens/recovery-code/RecoveryCodeSteps';
 import type { Errand } from '@/session/session-keeper';
 import { AddressStep } from './AddressStep';
@@ -39,7 +40,9 @@ export function MailedCodeScreen({ errand }: { errand: Errand }): ReactNode {
         onProved={(proof) =>
           proof.kind === 'new' ? setProved(proof) : keeper.awaitUnlock(proof, errand)
         }
-      />
+      >
+        {errand === 'signIn' && <SmsSignInButton email={email} />}
+      </CodeStep>
     );
   }
   return (
