@@ -30,8 +30,16 @@ export async function inviteReviewer(
     createdAt: instant(clock),
   } as const;
   await db.transaction().execute(async (trx) => {
-    const taken = await trx.selectFrom('users').select('id').where('email', '=', email).execute();
-    refuseUnless(taken.length === 0, 'reviewer_address_taken');
+    const taken = await trx
+      .selectFrom('users')
+      .select('courtName')
+      .where('email', '=', email)
+      .execute();
+    // A reviewer who has lost their keys needs a fresh invitation to make new ones.
+    refuseUnless(
+      taken.every((user) => user.courtName === court.name),
+      'reviewer_address_taken',
+    );
     await trx
       .insertInto('staffInvitations')
       .values(invitation)

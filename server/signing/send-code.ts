@@ -1,10 +1,11 @@
 import type { OutputOf } from '@giaplai/core/api/endpoint';
-import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { Refusal } from '@giaplai/core/errors/refusal';
 import type { signingEndpoints } from '@giaplai/core/signing/endpoints';
 import { readContract } from '../contracts/read';
 import { refundAttempt, spendAttempt } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { sendLetter } from '../mail/send';
+import { smsLineTo } from '../sms/sms-line';
 import { codeLetter } from './code-letter';
 import { storeCode, unusedCodes } from './codes';
 import { refuseIfLocked, signingLockOf } from './lock';
@@ -20,12 +21,13 @@ export async function sendSigningCode({
   const state = await readContract(services, user, contractId);
   demandSignable({ state, actor: user, now: services.clock.now() }, statement);
   refuseIfLocked(await signingLockOf(services, user.id));
-  refuseUnless(channel === 'email', 'invalid_input');
+  const sms = channel === 'sms' ? smsLineTo(services, user) : null;
   await spendAttempt(services, unusedCodes, user.id);
 
   const code = services.codes.signingCode();
   try {
-    await sendLetter(services, codeLetter(user, state.contract.title, statement, code));
+    if (sms) await sms.sendCode('signing', code);
+    else await sendLetter(services, codeLetter(user, state.contract.title, statement, code));
   } catch (err) {
     services.log.warn({ err }, 'signing code not sent');
     await refundAttempt(services, unusedCodes, user.id);
@@ -33,5 +35,5 @@ export async function sendSigningCode({
   }
   // Stored only now, so that a resend that fails leaves the earlier code working.
   const expiresAt = await storeCode(services, { userId: user.id, statement, code });
-  return { sentTo: user.email, expiresAt };
+  return { sentTo: sms?.number ?? user.email, expiresAt };
 }
