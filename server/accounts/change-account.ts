@@ -8,7 +8,7 @@ import { PROOF_MS } from './sessions';
 interface HeldAccount {
   trx: Database;
   user: User;
-  /** Whether this session has only just begun, with a mailed code. */
+  /** Whether this session has only just begun, with a mailed code. A swapped SIM must not do. */
   isAddressProved: boolean;
 }
 
@@ -31,7 +31,7 @@ export function changeAccount<Result>(
       .executeTakeFirst();
     refuseUnless(user && session, 'unauthenticated');
     const isAddressProved =
-      session.begunWithCode && session.createdAt > instant(services.clock, -PROOF_MS);
+      session.begunWith === 'mail' && session.createdAt > instant(services.clock, -PROOF_MS);
     return change({ trx, user, isAddressProved });
   });
 }

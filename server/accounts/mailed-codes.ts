@@ -12,6 +12,7 @@ import type { OpenCall } from '../http/route';
 import { sendLetter } from '../mail/send';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
+import { spendSmsSignInCode } from '../sms/sign-in';
 import { codeLetter } from './letters';
 import { countAttempt, signInLimits } from './limits';
 import { beginSession } from './sessions';
@@ -66,7 +67,8 @@ export async function verifyCode(
     .where('codeHash', '=', hashCode(services, email, code))
     .where('expiresAt', '>', instant(clock))
     .executeTakeFirst();
-  refuseUnless(numDeletedRows, 'mailed_code_wrong');
+  const isMailed = numDeletedRows > 0;
+  refuseUnless(isMailed || (await spendSmsSignInCode(services, email, code)), 'mailed_code_wrong');
   await refund();
 
   const account = await db
@@ -81,7 +83,7 @@ export async function verifyCode(
   const session = await beginSession(services, db, {
     userId: user.id,
     deviceName,
-    begunWithCode: true,
+    begunWith: isMailed ? 'mail' : 'sms',
   });
   return { kind: 'locked', ...session, user, seedUnderRecoveryCode };
 }

@@ -76,7 +76,7 @@ export async function signIn(
     const { token } = await beginSession(services, trx, {
       userId: user.id,
       deviceName,
-      begunWithCode: false,
+      begunWith: 'password',
     });
     return { token, user, seedUnderPassword: checked.seedUnderPassword };
   });

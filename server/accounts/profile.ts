@@ -1,6 +1,7 @@
 import type { accountEndpoints } from '@giaplai/core/accounts/endpoints';
 import type { User } from '@giaplai/core/accounts/user';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { announceAccountChange } from '../contracts/account-changes';
 import type { Database } from '../database/connect';
 import type { Call } from '../http/route';
 import { changeAccount } from './change-account';
@@ -21,6 +22,7 @@ export function updateProfile(call: Call<typeof accountEndpoints.updateProfile>)
     const { fullName = user.fullName, language = user.language } = call.input;
     refuseUnless(fullName === user.fullName || !(await isNameLocked(trx, user)), 'name_locked');
     await trx.updateTable('users').set({ fullName, language }).where('id', '=', user.id).execute();
+    if (fullName !== user.fullName) await announceAccountChange(trx, user.id);
     return { ...user, fullName, language };
   });
 }

@@ -6,6 +6,7 @@ import type { Database } from '../database/connect';
 import type { Call } from '../http/route';
 import type { Services } from '../services';
 import { hashToken } from './authenticate';
+import type { WayIn } from './tables';
 
 /** How long a mailed code goes on counting as proof of the address. */
 export const PROOF_MS = HOUR;
@@ -18,24 +19,25 @@ export function randomToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-/** A session begun with a mailed code is locked, and short-lived until it is unlocked. */
+/** A session begun with a code is locked, and short-lived until it is unlocked. */
 export async function beginSession(
   { clock }: Services,
   db: Database,
-  session: { userId: string; deviceName: string; begunWithCode: boolean },
+  session: { userId: string; deviceName: string; begunWith: WayIn },
 ): Promise<{ token: string; sessionId: string }> {
   const token = randomToken();
   const sessionId = randomUUID();
+  const unlocked = session.begunWith === 'password';
   await db
     .insertInto('sessions')
     .values({
       ...session,
       id: sessionId,
       tokenHash: hashToken(token),
-      unlocked: !session.begunWithCode,
+      unlocked,
       createdAt: instant(clock),
       lastSeenAt: instant(clock),
-      expiresAt: instant(clock, session.begunWithCode ? PROOF_MS : IDLE_MS),
+      expiresAt: instant(clock, unlocked ? IDLE_MS : PROOF_MS),
     })
     .execute();
   return { token, sessionId };

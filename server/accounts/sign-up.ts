@@ -74,7 +74,7 @@ export async function signUp(
     const { token } = await beginSession(services, trx, {
       userId: user.id,
       deviceName,
-      begunWithCode: false,
+      begunWith: 'password',
     });
     return { token, user };
   });

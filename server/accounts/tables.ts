@@ -9,6 +9,8 @@ export interface SealedSeeds {
   seedUnderRecoveryCode: string;
 }
 
+export type WayIn = 'password' | 'mail' | 'sms';
+
 export interface AccountTables {
   /** Holds nothing secret: a whole row is a `User`. */
   users: User;
@@ -22,7 +24,7 @@ export interface AccountTables {
     deviceName: string;
     /** Whether the device has shown that it can use the account key. */
     unlocked: boolean;
-    begunWithCode: Generated<boolean>;
+    begunWith: Generated<WayIn>;
     createdAt: string;
     lastSeenAt: string;
     expiresAt: string;

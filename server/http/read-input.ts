@@ -11,12 +11,14 @@ const PART_BYTES = limits.partBytes + envelopeOverheadBytes;
 const NO_BYTES = new Uint8Array();
 
 async function readBody(context: Context, maxSize: number): Promise<Uint8Array> {
-  const onError = (): never => {
-    // A body of no declared length is left half read, so the connection cannot be used again.
-    if (!context.req.header('content-length')) context.header('Connection', 'close');
+  const cutOff = (): never => {
+    // The rest of the body is left unread, so the connection cannot be used again.
+    context.header('Connection', 'close');
     throw new Refusal('request_too_large');
   };
-  await bodyLimit({ maxSize, onError })(context, async () => undefined);
+  const length = context.req.header('content-length');
+  if (length) refuseUnless(Number(length) <= maxSize, 'request_too_large');
+  else await bodyLimit({ maxSize, onError: cutOff })(context, async () => undefined);
   return new Uint8Array(await context.req.arrayBuffer());
 }
 

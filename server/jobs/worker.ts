@@ -36,6 +36,8 @@ export async function startWorker(
     concurrency: 4,
     noHandleSignals: true,
     parsedCronItems: [],
+    // Only with these does stopping wait until finished jobs are marked as such.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(jobs.map((job) => [job.name, asTask(services, job)])),
   });
   return () => runner.stop();

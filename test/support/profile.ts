@@ -39,7 +39,7 @@ async function storeSession(
   const { token } = await beginSession(services, db, {
     userId: user.id,
     deviceName: 'Chromium',
-    begunWithCode: false,
+    begunWith: 'password',
   });
   await page.goto('/health');
   await page.evaluate(await (storageScript ??= bundleStorage()));
@@ -61,6 +61,8 @@ export async function openProfile(
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
     ...options,
   });
+  // Held open and silent: Metro's page reloads when these close, and on an edit if they work.
+  if (process.env.WEB_APP_URL) await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const page = await context.newPage();
   if (person) await storeSession(page, server, person);
   await page.goto(path);
