@@ -2,13 +2,12 @@ import { canonicalBytes } from '@giaplai/core/crypto/canonical';
 import { fromPem } from '@giaplai/core/crypto/public-keys';
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { AEAD_AES_256_GCM, KDF_HKDF_SHA256, KEM_DHKEM_X25519_HKDF_SHA256 } from '@panva/hpke-noble';
 import { base64 } from '@scure/base';
-import { CipherSuite } from 'hpke';
 import type { AccountKeys } from './account-keys';
 
 const FORMAT = 1;
-const suite = new CipherSuite(KEM_DHKEM_X25519_HKDF_SHA256, KDF_HKDF_SHA256, AEAD_AES_256_GCM);
+/** On demand, because the sign-in page has no use for it. */
+const loadSuite = () => import('./hpke-suite');
 
 /** The version, event or draft that a content key opens. */
 export interface KeyPlace {
@@ -24,6 +23,7 @@ export async function wrapKey(
   publicKey: string,
   place: KeyPlace,
 ): Promise<string> {
+  const { suite } = await loadSuite();
   const recipient = await suite.DeserializePublicKey(fromPem(publicKey));
   const sealed = await suite.Seal(recipient, contentKey, { info: infoFor(place) });
   return base64.encode(
@@ -38,6 +38,7 @@ export async function unwrapKey(
 ): Promise<Uint8Array> {
   const bytes = base64.decode(encryptedKey);
   refuseUnless(bytes[0] === FORMAT, 'format_unknown');
+  const { suite } = await loadSuite();
   const pair = {
     privateKey: await suite.DeserializePrivateKey(keys.unwrappingSecret),
     publicKey: await suite.DeserializePublicKey(fromPem(keys.publicKey)),
