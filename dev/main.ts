@@ -1,12 +1,14 @@
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { OwnChecker } from '@giaplai/server/identity/checker/own-checker';
 import { createLog } from '@giaplai/server/log';
 import { exitOnError, SetupError } from '@giaplai/server/setup-error';
 import { startLocalChain } from './chain/local-chain';
 import { openDevData } from './dev-data';
 import { fixedSigningCode } from './fixed-signing-code';
 import { freePort } from './free-port';
+import { devIdentity } from './identity/stand-in-checker';
 import { startInbox } from './mail/inbox';
 import { inboxPage, inboxPath } from './mail/inbox-page';
 import { buildFirstScreens, startMetro } from './metro';
@@ -24,7 +26,9 @@ function lanAddress(): string {
 }
 
 async function main(): Promise<void> {
-  const { values: flags } = parseArgs({ options: { lan: { type: 'boolean', default: false } } });
+  const { values: flags } = parseArgs({
+    options: { lan: { type: 'boolean', default: false }, 'real-identity': { type: 'boolean' } },
+  });
   // Exiting ends Metro and the chain's node too.
   let stopServer = async (): Promise<void> => undefined;
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -44,13 +48,16 @@ async function main(): Promise<void> {
     process.env.WEB_APP_URL || startMetro({ serverUrl: phoneUrl, lan: flags.lan }),
   ]);
 
+  const identity = devIdentity(
+    flags['real-identity'] ? { checker: new OwnChecker(), autoApprove: false } : {},
+  );
   const app = metroWebApp(metroUrl);
   const server = await startServer({
     ...data,
     inbox,
     host: flags.lan ? '0.0.0.0' : '127.0.0.1',
     port,
-    services: { log: createLog('warn'), chain: node.chain },
+    services: { log: createLog('warn'), chain: node.chain, identity },
     webApp(request) {
       const url = new URL(request.url);
       return url.pathname === inboxPath ? inboxPage(inbox, url) : app(request);

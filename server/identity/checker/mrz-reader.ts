@@ -22,7 +22,8 @@ function fillerOf([, second = []]: Cell[][]): Cell | null {
 
 export async function loadMrzReader(): Promise<(picture: Grey) => Promise<Mrz | null>> {
   const { code, langPath } = createRequire(import.meta.url)('@tesseract.js-data/eng');
-  const tesseract = await createWorker(code, OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  // The older engine reads one character at a time. The newer one adds and drops digits.
+  const tesseract = await createWorker(code, OEM.TESSERACT_ONLY, { langPath, cacheMethod: 'none' });
   await tesseract.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     user_defined_dpi: '300',

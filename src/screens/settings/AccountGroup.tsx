@@ -1,3 +1,4 @@
+import { formatPhone } from '@giaplai/core/identity/phone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,12 @@ import { Touchable } from '@/components/Touchable';
 import { useSession } from '@/contexts/SessionContext';
 import { KycBadge } from '@/screens/identity/KycBadge';
 import { radius, space } from '@/theme';
+import { useSmsOffer } from '../identity/use-sms-offer';
 
 export function AccountGroup(): ReactNode {
   const { t } = useTranslation();
   const { user } = useSession();
+  const hasPhoneRow = (useSmsOffer() && user.role === 'party') || user.phone !== null;
   return (
     <ListGroup>
       <Touchable
@@ -38,6 +41,14 @@ export function AccountGroup(): ReactNode {
           label={t('settings.identity')}
           value={<KycBadge status={user.kycStatus} />}
           onPress={() => router.push('/identity')}
+        />
+      )}
+      {hasPhoneRow && (
+        <ListRow
+          icon="call-outline"
+          label={t('phone.title')}
+          value={user.phone ? formatPhone(user.phone) : t('phone.none')}
+          onPress={() => router.push('/identity/phone')}
         />
       )}
       {user.role === 'court' && (
