@@ -2,9 +2,11 @@ import type { Shots } from './shot';
 import { account } from './shots/account';
 import { contracts } from './shots/contracts';
 import { drafting } from './shots/drafting';
+import { identity } from './shots/identity';
 
 export const shotsByArea: Record<string, Shots> = {
   account,
   contracts,
   drafting,
+  identity,
 };
