@@ -10,7 +10,7 @@ export async function exportPdf(
 ): Promise<Uint8Array> {
   const typesetter = createTypesetter(resources);
   return typesetter.render({
-    ...(await layOutBody(body, typesetter)),
+    ...layOutBody(body, typesetter),
     info: { title, creator: 'Giáp Lai' },
     footer: pageFooter(),
   });

@@ -1,4 +1,5 @@
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { base64 } from '@scure/base';
 import { pictureTypeOf } from '../import/sniff';
 
 /** A body's picture files by their hash. */
@@ -13,4 +14,9 @@ export function pictureFile(
   const type = pictureTypeOf(data);
   refuseUnless(type, 'image_damaged');
   return { type, data };
+}
+
+export function pictureUrl(images: Images, sha256: string): string {
+  const { type, data } = pictureFile(images, sha256);
+  return `data:image/${type === 'png' ? 'png' : 'jpeg'};base64,${base64.encode(data)}`;
 }

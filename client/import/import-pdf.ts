@@ -2,7 +2,8 @@ import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { isRefusal, Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { lastPositionOf } from '../pdf/bytes';
-import { loadPdf, savePdf } from '../pdf/load-pdf';
+import { decryptPdf } from '../pdf/decrypt';
+import { savePdf } from '../pdf/load-pdf';
 import { withPdf } from '../pdf/open-pdf';
 import { pageTexts, textsOfPages } from '../pdf/page-texts';
 import type { PdfjsOptions } from '../pdf/resources';
@@ -40,7 +41,7 @@ function read(
     refuseUnless(pages.length > 0, 'pdf_damaged');
     const counts = {
       pdf_restricted: (await pdf.getPermissions()) !== null,
-      pdf_signed: info.IsSignaturesPresent,
+      pdf_signed: lastPositionOf(bytes, '/ByteRange') >= 0,
       pages_without_text: pages.filter((text) => !text.trim()).length,
     };
     return { pages, counts };
@@ -55,7 +56,7 @@ async function unlock(
   const { pages, counts } = await read(locked, { ...pdfjs, password });
   let bytes: Uint8Array;
   try {
-    bytes = await savePdf(await loadPdf(locked, password), true);
+    bytes = await savePdf(await decryptPdf(locked, password), true);
     refuseUnless(isSameJson(await pageTexts(bytes, pdfjs), pages), 'pdf_damaged');
   } catch {
     throw new Refusal('pdf_protection_unsupported');

@@ -26,6 +26,10 @@ export interface ImportedWord {
 const countOf = (root: Tag | undefined, ...names: string[]): number =>
   names.flatMap((name) => findAll(root, name)).length;
 
+const saysMoreThanPageNumber = ({ root }: Part): boolean =>
+  countOf(root, 'drawing', 'pict') > 0 ||
+  findAll(root, 't').some(({ text }) => /\p{L}/u.test(text));
+
 function startReading(part: Part, counts: NoteCounts): Reading {
   const rootOf = (type: string): Tag | undefined => part.related(type)[0]?.root;
   const note = (code: NoteCode): void => {
@@ -64,9 +68,7 @@ export function importWord(bytes: Uint8Array): ImportedWord {
   const counts: NoteCounts = {
     tracked_changes: countOf(body, 'ins', 'del', 'moveTo', 'rPrChange', 'pPrChange'),
     comments: countOf(body, 'commentReference'),
-    headers: [...part.related('header'), ...part.related('footer')].some(({ root }) =>
-      countOf(root, 't', 'drawing', 'pict'),
-    ),
+    headers: [...part.related('header'), ...part.related('footer')].some(saysMoreThanPageNumber),
   };
   const reading = startReading(part, counts);
   const document = readBody(body, reading);

@@ -10,8 +10,8 @@ const wording = {
     en: 'The file has owner restrictions and is kept as it is.',
   },
   pdf_signed: {
-    vi: 'Tệp có sẵn chữ ký hoặc ô ký. Chúng được giữ nguyên và chưa được kiểm tra.',
-    en: 'The file already has signatures or signature fields. They are kept, and have not been checked.',
+    vi: 'Tệp đã có chữ ký số. Chữ ký đó được giữ nguyên và chưa được kiểm tra.',
+    en: 'The file already has digital signatures. They are kept, and have not been checked.',
   },
   pages_without_text: {
     vi: 'Trang chỉ có hình ảnh ({count}) sẽ không so sánh được giữa các phiên bản.',

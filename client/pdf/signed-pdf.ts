@@ -11,7 +11,6 @@ import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import pMap from 'p-map';
-import { loadPdf } from './load-pdf';
 import type { DocumentResources } from './resources';
 import { endingOf, writeRevision } from './revision';
 import { box, openSigningForm, type SigningForm } from './signing/form';
@@ -99,7 +98,7 @@ export async function assembleSignedPdf(
   const form = await openSigningForm(pdf);
   const records = await pMap(
     source.signers,
-    async (signer) => ({ signer, rendered: await loadPdf(await renderRecord(signer, resources)) }),
+    async (signer) => ({ signer, rendered: await renderRecord(signer, resources) }),
     { concurrency: 1 },
   );
   const update = await writeRevision(form.context, endingOf(pdf), () => [

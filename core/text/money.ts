@@ -38,9 +38,10 @@ function sumOfUnits(text: string): number | undefined {
     sum += scaled(whole, fraction, next);
     [rest, zeros, hadFraction] = [rest.slice(read.length), next, fraction !== ''];
   }
+  if (rest === text) return undefined;
   if (!rest) return sum;
   // "1tr50" is said for both 1.050.000 and 1.500.000.
-  const isFraction = rest !== text && !hadFraction && /^(\d|\d[1-9]|\d{3})$/.test(rest);
+  const isFraction = !hadFraction && /^(\d|\d[1-9]|\d{3})$/.test(rest);
   return isFraction ? sum + scaled('0', rest, zeros) : undefined;
 }
 

@@ -5,8 +5,7 @@ import { footnotesOf } from '@giaplai/core/body/plain-text';
 import type { BodyDocument, LeafBlock } from '@giaplai/core/body/schema';
 import type { Content, ContentText, Decoration, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { fontSize, indentStep, paragraphGap, textHeight, textWidth, titleSize } from '../page';
-import type { Images } from '../pictures';
-import { pictureUrl } from './picture-url';
+import { pictureUrl, type Images } from '../pictures';
 import { layOutTable } from './table';
 import type { Typesetter } from './typesetter';
 
@@ -17,10 +16,10 @@ export interface WrittenBody {
 
 const pointsPerPixel = 0.75;
 
-export async function layOutBody(
+export function layOutBody(
   { document, images }: WrittenBody,
   { runs }: Typesetter,
-): Promise<Pick<TDocumentDefinitions, 'content' | 'images' | 'language'>> {
+): Pick<TDocumentDefinitions, 'content' | 'images' | 'language'> {
   const labels = labelsOf(document);
   let footnoteCount = 0;
 
@@ -85,7 +84,6 @@ export async function layOutBody(
     content.push({ text: runs(`[${at + 1}] ${text}`), fontSize: 10, marginTop: at ? 2 : 18 }),
   );
 
-  const urls: Record<string, string> = {};
-  for (const hash of imageHashesOf(document)) urls[hash] = await pictureUrl(images, hash);
-  return { content, images: urls, language: document.attrs.language };
+  const urls = imageHashesOf(document).map((hash) => [hash, pictureUrl(images, hash)]);
+  return { content, images: Object.fromEntries(urls), language: document.attrs.language };
 }

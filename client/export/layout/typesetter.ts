@@ -1,3 +1,4 @@
+import { Refusal } from '@giaplai/core/errors/refusal';
 import pdfMake from 'pdfmake';
 import type { ContentText, Style, TDocumentDefinitions, TFontDictionary } from 'pdfmake/interfaces';
 import type { FontName } from '../../pdf/font-files';
@@ -30,14 +31,40 @@ function family(
   };
 }
 
+/** pdfmake's settings are global, so nothing may be awaited between making them and using them. */
+async function typeset(
+  definition: TDocumentDefinitions,
+  files: Map<string, Uint8Array>,
+): Promise<Uint8Array> {
+  pdfMake.setLocalAccessPolicy(() => false);
+  pdfMake.setUrlAccessPolicy((url) => files.has(url));
+  pdfMake.registerUrlProtocol('font', async (url) => ({
+    url,
+    buffer: files.get(url) as Uint8Array,
+  }));
+  pdfMake.setFonts({
+    regular: family('regular', 'bold', 'italic', 'bold-italic'),
+    ...(files.has('font:han') && { han: family('han') }),
+    ...(files.has('font:hangul') && { hangul: family('hangul') }),
+  });
+  const pdf = pdfMake.createPdf({
+    version: '1.7',
+    pageSize: page,
+    pageMargins: [margins.left, margins.top, margins.right, margins.bottom],
+    defaultStyle: { font: 'regular', fontSize, lineHeight: 1.2 },
+    ...definition,
+  });
+  return new Uint8Array(await pdf.getBuffer());
+}
+
 /** Lays out one PDF. All of its text passes through `runs`, which finds the fonts that it needs. */
 export interface Typesetter {
   runs(text: string, style?: Style): ContentText[];
   render(definition: TDocumentDefinitions): Promise<Uint8Array>;
 }
 
-export function createTypesetter(resources: Pick<DocumentResources, 'loadFont'>): Typesetter {
-  const fonts: TFontDictionary = { serif: family('regular', 'bold', 'italic', 'bold-italic') };
+export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont'>): Typesetter {
+  const needed = new Set<FontName>(['regular', 'bold', 'italic', 'bold-italic']);
   return {
     runs(text, style) {
       // None of the fonts has tabs or tick boxes.
@@ -46,28 +73,28 @@ export function createTypesetter(resources: Pick<DocumentResources, 'loadFont'>)
         .replaceAll('☐', '[\u00a0\u00a0]')
         .replace(/[☑☒]/g, '[x]');
       return [...drawable.matchAll(runsByScript)].map(([run, isHangul, isHan]) => {
-        const font = isHangul ? 'hangul' : isHan ? 'han' : 'serif';
-        if (font !== 'serif') fonts[font] = family(font);
+        const font = isHangul ? 'hangul' : isHan ? 'han' : 'regular';
+        needed.add(font);
         return { ...style, text: run, font };
       });
     },
 
     async render(definition) {
-      pdfMake.setLocalAccessPolicy(() => false);
-      pdfMake.setUrlAccessPolicy((url) => url.startsWith('font:'));
-      pdfMake.registerUrlProtocol('font', async (url) => ({
-        url,
-        buffer: await resources.loadFont(url.slice('font:'.length) as FontName),
-      }));
-      pdfMake.setFonts(fonts);
-      const pdf = pdfMake.createPdf({
-        version: '1.7',
-        pageSize: page,
-        pageMargins: [margins.left, margins.top, margins.right, margins.bottom],
-        defaultStyle: { font: 'serif', fontSize, lineHeight: 1.2 },
-        ...definition,
-      });
-      return new Uint8Array(await pdf.getBuffer());
+      const loading = [...needed].map(
+        async (name) => [`font:${name}`, await loadFont(name)] as const,
+      );
+      const files = new Map(await Promise.all(loading));
+      try {
+        return await typeset(definition, files);
+      } catch (error) {
+        // Its errors do not say whether a picture was the cause.
+        const { images = {} } = definition;
+        const content = Object.keys(images).map((image) => ({ image, width: 1, height: 1 }));
+        throw await typeset({ images, content }, files).then(
+          () => error,
+          () => new Refusal('image_damaged'),
+        );
+      }
     },
   };
 }

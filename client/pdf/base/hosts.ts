@@ -2,6 +2,7 @@ import { PDFBool, PDFDict, PDFDocument, PDFHexString, PDFName, PDFString } from 
 import { limits } from '@giaplai/core/limits';
 import type { LoadedBody } from '../../device';
 import { spellsAt } from '../bytes';
+import { decryptPdf } from '../decrypt';
 import { loadPdf } from '../load-pdf';
 import { addReadingCopy, coverFor } from './cover';
 
@@ -66,7 +67,7 @@ async function extend(original: Uint8Array): Promise<Host | null> {
 
 async function coverWithCopy(original: Uint8Array): Promise<Host | null> {
   if (original.length > limits.storedFileBytes * 0.45) return null;
-  const source = await loadPdf(original, '');
+  const source = await decryptPdf(original);
   if (hasUndrawnValues(source)) return null;
   const document = await coverFor(original);
   addReadingCopy(document, source);

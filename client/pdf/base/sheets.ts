@@ -47,7 +47,7 @@ export async function layOutSheets(
   resources: DocumentResources,
 ): Promise<Sheets> {
   const typesetter = createTypesetter(resources);
-  const body = source.body.format === 'written' ? await layOutBody(source.body, typesetter) : null;
+  const body = source.body.format === 'written' ? layOutBody(source.body, typesetter) : null;
   const notice = isCover ? attachmentNotice(originalName) : [];
   const stack = signaturePage(source.statement, notice, resources.appUrl, typesetter);
   const bytes = await typesetter.render({

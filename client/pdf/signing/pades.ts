@@ -34,10 +34,9 @@ const lockedFlag = 128;
 /** As wide as any real offset, so that filling in the byte ranges moves nothing. */
 const unknownOffset = 9_999_999_999;
 
-/** A tick. Who signed and when is written above it, from their record, once all have signed. */
+/** Who signed and when is written above it, from their record, once all have signed. */
 function stripAppearance(context: PDFContext): PDFRef {
-  const drawing = `1 0 0 1 ${box.width / 2 - 22} 0 cm 0.02 0.47 0.34 RG 0.02 0.47 0.34 rg
-1.5 w 0 8 m 3 5 l 9 12 l S BT /Label 9 Tf 14 5 Td (PAdES) Tj ET`;
+  const drawing = `BT /Label 9 Tf ${box.width / 2 - 14} 5 Td (PAdES) Tj ET`;
   return context.register(
     context.stream(drawing, {
       Type: 'XObject',

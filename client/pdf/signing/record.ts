@@ -1,8 +1,10 @@
+import type { PDFDocument } from '@cantoo/pdf-lib';
 import { dateInVietnam, startOfDate } from '@giaplai/core/calendar';
 import type { CertificateDetails } from '@giaplai/core/contracts/records/signature';
 import type { Drawing } from '@giaplai/core/signing/drawing';
 import type { Content } from 'pdfmake/interfaces';
 import { createTypesetter } from '../../export/layout/typesetter';
+import { loadPdf } from '../load-pdf';
 import type { DocumentResources } from '../resources';
 import { box } from './form';
 
@@ -36,35 +38,33 @@ export function recordLines({ signer, signedAt, certificate }: SignerRecord): st
   return [signer.fullName, `Ký ngày / Signed: ${timeInVietnam(signedAt)}`, ...method];
 }
 
-/** A one-page PDF of the size of a signer's field. */
-export async function renderRecord(
+function pictureOf({ width, height, path }: Drawing): Content {
+  const svg = `<svg viewBox="0 0 ${width} ${height}"><path d="${path}" fill="#1b3a94"/></svg>`;
+  return { svg, fit: [box.width - 8, drawingHeight] };
+}
+
+/** A page of the size of a signer's field. Long names and certificate details shrink to fit it. */
+export function renderRecord(
   record: SignerRecord,
   resources: DocumentResources,
-): Promise<Uint8Array> {
+): Promise<PDFDocument> {
   const { runs, render } = createTypesetter(resources);
   const [name = '', ...details] = recordLines(record);
-  // Long names and certificate subjects shrink to fit.
-  const length = 2 * name.length + details.join().length;
-  const scale = Math.min(1, Math.sqrt((record.drawing ? 175 : 330) / length));
-  const renderWith = (picture: Content[]): Promise<Uint8Array> =>
-    render({
-      pageSize: { width: box.width, height: box.recordHeight },
-      pageMargins: [4, record.drawing ? 4 : 14, 4, 0],
-      content: {
-        stack: [
-          ...picture,
-          { text: runs(name), bold: true, fontSize: 12 * scale, marginBottom: 2 },
-          ...details.map((line) => ({ text: runs(line), fontSize: 9 * scale })),
-        ],
-        alignment: 'center',
-        lineHeight: 1.05,
-      },
-    });
-  if (!record.drawing) return renderWith([]);
-  const { width, height, path } = record.drawing;
-  const svg = `<svg viewBox="0 0 ${width} ${height}"><path d="${path}" fill="#1b3a94"/></svg>`;
+  const renderWith = async (drawing?: Drawing | null, fontSize = 9): Promise<PDFDocument> => {
+    const stack = [
+      ...(drawing ? [pictureOf(drawing)] : []),
+      { text: runs(name), bold: true, fontSize: (fontSize * 4) / 3, marginBottom: 2 },
+      ...details.map((line) => ({ text: runs(line) })),
+    ];
+    const pdf = await loadPdf(
+      await render({
+        pageSize: { width: box.width, height: box.recordHeight },
+        pageMargins: [4, drawing ? 8 : 14, 4, 0],
+        content: { stack, fontSize, alignment: 'center', lineHeight: 1.05 },
+      }),
+    );
+    return pdf.getPageCount() > 1 && fontSize > 3 ? renderWith(drawing, fontSize * 0.85) : pdf;
+  };
   // Its signer has signed, so a drawing that cannot be drawn must not hold up the PDF.
-  return renderWith([{ svg, fit: [box.width - 8, drawingHeight * scale] }]).catch(() =>
-    renderWith([]),
-  );
+  return renderWith(record.drawing).catch(() => renderWith(null));
 }

@@ -1,0 +1,202 @@
+import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import type { BasePdfSource } from '@giaplai/client/device';
+import { exportPdf } from '@giaplai/client/export/pdf';
+import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
+import { loadPdf } from '@giaplai/client/pdf/load-pdf';
+import { withPdf } from '@giaplai/client/pdf/open-pdf';
+import { pageTexts } from '@giaplai/client/pdf/page-texts';
+import { assembleSignedPdf } from '@giaplai/client/pdf/signed-pdf';
+import { addCheckedSignature } from '@giaplai/client/pdf/signing/pades';
+import { renderRecord } from '@giaplai/client/pdf/signing/record';
+import { webPrimitives } from '@giaplai/client/web-primitives';
+import { article, bodyOf, cell, clause, footnote, image, table } from '@giaplai/core/body/builders';
+import type { Block } from '@giaplai/core/body/schema';
+import { describe, expect, test, vi } from 'vitest';
+import { nodeResources } from '../../../dev/documents/resources';
+import { signInTurn, trialSource } from '../../../dev/documents/trial-signing';
+import { pdfOf, png, pngHash } from './files';
+
+const resources = nodeResources();
+const { make, check } = createBasePdfs(resources);
+const textOf = async (pdf: Uint8Array) => (await pageTexts(pdf, resources.pdfjs)).join('\n');
+const written = (...blocks: (string | Block)[]) =>
+  ({ format: 'written', document: bodyOf(blocks), images: { [pngHash]: png } }) as const;
+
+/** An incremental update that paints over the first page. */
+async function paintedOver(pdf: Uint8Array) {
+  const document = await PDFDocument.load(pdf, { forIncrementalUpdate: true });
+  document.getPage(0).drawRectangle({ x: 50, y: 690, width: 200, height: 30 });
+  return document.save();
+}
+
+describe('a written body as a PDF', () => {
+  test('has its numbers, tables and footnotes, and loads no font that it does not need', async () => {
+    const loadFont = vi.fn(resources.loadFont);
+    const body = written(
+      article('Giá'),
+      clause(['Những 1.500.000 ₫', footnote('Đã gồm thuế')]),
+      table([['Gạo', '☒']]),
+    );
+    const text = await textOf(await exportPdf(body, 'Mua gạo', { ...resources, loadFont }));
+    expect(text.replace(/\s+/g, ' ')).toBe(
+      'Điều 1. Giá 1. Những 1.500.000 ₫[1] Gạo [x] [1] Đã gồm thuế 1/1',
+    );
+    expect(loadFont.mock.calls.flat()).not.toContain('han');
+  });
+
+  test('loses nothing of a clause or a merged cell longer than a page, or of the widest table', async () => {
+    const long = 'q '.repeat(4000);
+    const widest = table([Array.from({ length: 63 }, () => 'q')]);
+    const body = written(
+      article('Dài'),
+      long,
+      table([[cell(long, { rowspan: 2 }), 'q'], [long]]),
+      widest,
+      'q'.repeat(500),
+    );
+    expect((await textOf(await exportPdf(body, '', resources))).match(/q/g)).toHaveLength(12_564);
+  });
+
+  test('is refused when a picture is damaged', async () => {
+    const body = { ...written(image(pngHash, 9, 9)), images: { [pngHash]: png.with(44, 0xff) } };
+    await expect(exportPdf(body, '', resources)).rejects.toMatchObject({ code: 'image_damaged' });
+  });
+});
+
+describe.each([
+  ['a written body', async (price: string) => written(price, image(pngHash, 9, 9))],
+  ['a PDF', async (price: string) => ({ format: 'pdf', bytes: await pdfOf([price]) }) as const],
+  [
+    'a compressed PDF',
+    async (price: string) =>
+      ({ format: 'pdf', bytes: await pdfOf([price], { useObjectStreams: true }) }) as const,
+  ],
+  [
+    'a PDF that needs a cover',
+    async (price: string) =>
+      ({ format: 'pdf', bytes: new Uint8Array([10, ...(await pdfOf([price]))]) }) as const,
+  ],
+])('the base PDF of %s', async (_, bodyWith) => {
+  const source = trialSource(await bodyWith('Price 100'));
+  const basePdf = await make(source);
+
+  test('is accepted from a device that wrote other bytes for the same content', async () => {
+    const other = await createBasePdfs(nodeResources('http://127.0.0.1:8080')).make(source);
+    expect(Buffer.compare(other, basePdf)).not.toBe(0);
+    await expect(check(source, other)).resolves.toBeUndefined();
+  });
+
+  test('is refused with another text, other signers or a page painted over', async () => {
+    const signers = [...source.statement.signers].reverse();
+    for (const forged of [
+      await make({ ...source, body: await bodyWith('Price 900') }),
+      await make({ ...source, statement: { ...source.statement, signers } }),
+      await paintedOver(basePdf),
+      png,
+    ])
+      await expect(check(source, forged)).rejects.toMatchObject({ code: 'base_pdf_differs' });
+  });
+});
+
+test('a base PDF with a picture that the body lacks is refused', async () => {
+  const source = trialSource(written('Giá'));
+  const forged = await make({ ...source, body: written('Giá', image(pngHash, 99, 99)) });
+  await expect(check(source, forged)).rejects.toMatchObject({ code: 'base_pdf_differs' });
+});
+
+test('fifty signers with the longest names each get a field on a page, clear of the others', async () => {
+  const long = 'Công ty Trách nhiệm hữu hạn '.repeat(8);
+  const signers = Array.from({ length: 50 }, (_, at) => ({
+    email: `signer${at}@example.test`,
+    side: at % 2 ? 'A' : 'B',
+    ...(at % 3 === 0 && {
+      organisation: long.slice(0, 200),
+      name: 'W'.repeat(120),
+      jobTitle: long.slice(0, 120),
+    }),
+  }));
+  const pdf = await loadPdf(await make(trialSource(written('Giá'), signers)));
+  const boxes = pdf
+    .getForm()
+    .getFields()
+    .flatMap((field) => field.acroField.getWidgets())
+    .map((widget) => ({ page: widget.P(), ...widget.getRectangle() }));
+  expect(boxes).toHaveLength(50);
+  for (const { page, x, y, width, height } of boxes) {
+    expect(x > 0 && y > 50 && x + width < 595 && y + height < 800).toBe(true);
+    expect(
+      boxes.filter(
+        (other) =>
+          other.page === page && Math.abs(other.x - x) < width && Math.abs(other.y - y) < height,
+      ),
+    ).toHaveLength(1);
+  }
+});
+
+describe('signing', async () => {
+  const original = await pdfOf(['Price 100']);
+  const source: BasePdfSource = trialSource({ format: 'pdf', bytes: original });
+  const basePdf = await make(source);
+  const signers = await signInTurn(source, basePdf);
+  const first = { ...signers[0]!.pades!, signerIndex: 0 };
+  const altering = Buffer.concat([
+    first.update,
+    (await paintedOver(basePdf)).subarray(basePdf.length),
+  ]);
+
+  test.each([
+    ['also alters a page', { update: altering }],
+    ['fills another signer’s field', { signerIndex: 1 }],
+    ['is not what its digest covers', { digest: '0'.repeat(64) }],
+    ['is no update at all', { update: png }],
+  ])('the next device refuses an update that %s', async (_, fault) => {
+    await expect(
+      addCheckedSignature(webPrimitives(crypto), basePdf, { ...first, ...fault }),
+    ).rejects.toMatchObject({
+      code: 'pdf_update_invalid',
+    });
+  });
+
+  test('the signed PDF begins with the original and ends with the validation data', async () => {
+    const signed = await assembleSignedPdf({ basePdf, signers }, resources);
+    expect(Buffer.compare(signed.subarray(0, original.length), original)).toBe(0);
+    const store = (await loadPdf(signed)).catalog.lookup(PDFName.of('DSS'), PDFDict);
+    expect(String(store.get(PDFName.of('Certs'))).match(/ R/g)).toHaveLength(2);
+  });
+
+  test('a bad update from the last signer is left out, and does not block the PDF', async () => {
+    const last = { ...signers[2]!, pades: { ...signers[2]!.pades!, update: altering } };
+    const signed = await assembleSignedPdf({ basePdf, signers: signers.with(2, last) }, resources);
+    const fields = await withPdf(signed, resources.pdfjs, (pdf) => pdf.getFieldObjects());
+    expect(Object.keys(fields!).filter((name) => name.endsWith('pades'))).toEqual([
+      expect.stringContaining('signer-1'),
+    ]);
+  });
+
+  test('Field report: Signing time is seven hours off (signed PDF)', async () => {
+    const signer = { ...signers[1]!, signedAt: '2027-02-28T17:30:00.000Z' };
+    const signed = await assembleSignedPdf({ basePdf, signers: [signer] }, resources);
+    expect(await textOf(signed)).toContain('01/03/2027 00:30:00 (UTC+7)');
+  });
+
+  test.each(['M1 1Q2-.,3 4 5ZZ', `M0 0L${'9'.repeat(400)} 1Z`])(
+    'the odd drawing %# still gives a record',
+    async (path) => {
+      const record = { ...signers[1]!, drawing: { width: 1, height: 4000, path } };
+      expect(await textOf(await (await renderRecord(record, resources)).save())).toContain(
+        'Lê Thị Hòa',
+      );
+    },
+  );
+
+  test('the longest name and certificate details fit their field', async () => {
+    const long = 'CÔNG TY TRÁCH NHIỆM HỮU HẠN MỘT THÀNH VIÊN '.repeat(8);
+    const signer = { fullName: long.slice(0, 120) };
+    const certificate = { subject: long, issuer: long, serial: 'f'.repeat(40) };
+    for (const record of [
+      { ...signers[0]!, signer, certificate },
+      { ...signers[1]!, signer },
+    ])
+      expect((await renderRecord(record, resources)).getPageCount()).toBe(1);
+  });
+});
