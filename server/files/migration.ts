@@ -14,6 +14,7 @@ export const filesMigration = `
   create index on files (expires_at) where expires_at is not null;
   create trigger evidence_is_kept before update or delete on files for each row
     when (old.held_by = 'record') execute function refuse_change();
+  create trigger never_emptied before truncate on files execute function refuse_change();
 
   create table file_parts (
     contract_id uuid not null,

@@ -1,21 +1,31 @@
+import type { Person } from '@giaplai/core/accounts/user';
 import type { Page } from '@giaplai/core/api/page';
 import { mostUnreadCounted, type noticeEndpoints } from '@giaplai/core/notices/endpoints';
 import { noticeSchema, type Notice } from '@giaplai/core/notices/notice';
 import { instant } from '../clock';
 import { pageByPosition, positionBefore } from '../contracts/paging';
-import type { Database } from '../database/connect';
 import { publish } from '../feed/publish';
 import type { Call } from '../http/route';
+import type { Services } from '../services';
+
+/** A reviewer keeps nothing of a contract, not even its title, once their access has ended. */
+function inboxOf({ db, clock }: Pick<Services, 'db' | 'clock'>, user: Person) {
+  const granted = db
+    .selectFrom('listRows')
+    .select('contractId')
+    .where('userId', '=', user.id)
+    .where('readableUntil', '>', instant(clock));
+  const own = db.selectFrom('notices').where('userId', '=', user.id);
+  return user.role === 'court' ? own.where('contractId', 'in', granted) : own;
+}
 
 export async function listNotices({
   services,
   user,
   input: { cursor, limit },
 }: Call<typeof noticeEndpoints.list>): Promise<Page<Notice>> {
-  const rows = await services.db
-    .selectFrom('notices')
+  const rows = await inboxOf(services, user)
     .select([...noticeSchema.keyof().options, 'position'])
-    .where('userId', '=', user.id)
     .where('position', '<', positionBefore(cursor))
     .orderBy('position', 'desc')
     .limit(limit + 1)
@@ -23,11 +33,13 @@ export async function listNotices({
   return pageByPosition(rows, limit);
 }
 
-export async function countUnread(db: Database, userId: string): Promise<{ unread: number }> {
-  const unread = await db
-    .selectFrom('notices')
+export async function countUnread(
+  services: Pick<Services, 'db' | 'clock'>,
+  user: Person,
+): Promise<{ unread: number }> {
+  const unread = await inboxOf(services, user)
     .select('userId')
-    .where((where) => where.and({ userId, openedAt: null }))
+    .where('openedAt', 'is', null)
     .limit(mostUnreadCounted)
     .execute();
   return { unread: unread.length };
@@ -35,9 +47,10 @@ export async function countUnread(db: Database, userId: string): Promise<{ unrea
 
 export function openNotices({
   services: { db, clock },
-  user: { id: userId },
+  user,
   input: { noticeId, contractId },
 }: Call<typeof noticeEndpoints.open>): Promise<{ unread: number }> {
+  const userId = user.id;
   return db.transaction().execute(async (trx) => {
     const { numUpdatedRows } = await trx
       .updateTable('notices')
@@ -45,6 +58,6 @@ export function openNotices({
       .where((where) => where.and({ userId, openedAt: null, id: noticeId, contractId }))
       .executeTakeFirst();
     if (numUpdatedRows > 0) await publish(trx, [{ userId, topic: 'notices' }]);
-    return countUnread(trx, userId);
+    return countUnread({ db: trx, clock }, user);
   });
 }

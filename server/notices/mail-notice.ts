@@ -11,15 +11,14 @@ export const mailNoticeJob = defineJob<{ noticeId: string }>(
       .selectFrom('notices')
       .leftJoin('users', 'users.id', 'notices.userId')
       .selectAll('notices')
-      .select('users.language')
+      .select(['users.role', 'users.language'])
       .where('notices.id', '=', noticeId)
       .executeTakeFirstOrThrow();
     if (notice.mailStatus === 'sent') return;
 
-    const recipient = { to: notice.recipientEmail, language: notice.language };
     const record = db.updateTable('notices').where('id', '=', noticeId);
     try {
-      await sendLetter(services, noticeLetter(notice, recipient, publicUrl));
+      await sendLetter(services, noticeLetter(notice, publicUrl));
     } catch (error) {
       // The parties see the failure until one of the queue's later tries succeeds.
       await record.set({ mailStatus: 'failed' }).execute();

@@ -8,7 +8,7 @@ import { mailNoticeJob } from './mail-notice';
 export const notices: Subject = {
   routes: [
     route(noticeEndpoints.list, listNotices),
-    route(noticeEndpoints.unread, ({ services, user }) => countUnread(services.db, user.id)),
+    route(noticeEndpoints.unread, ({ services, user }) => countUnread(services, user)),
     route(noticeEndpoints.open, openNotices),
     route(noticeEndpoints.deliveries, listDeliveries),
   ],
