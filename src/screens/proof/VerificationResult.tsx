@@ -43,7 +43,7 @@ export function VerificationResult({
   function nameOf(places: number[]): string | undefined {
     if (recordNames.length === 1) return undefined;
     if (places.length > 3) return t('proof.inRecords', { number: places.length });
-    return places.map((place) => `${place + 1}. ${recordNames[place]}`).join('; ');
+    return places.map((place) => `${place + 1}. ${recordNames[place]}`).join('\n');
   }
 
   return (
