@@ -11,7 +11,7 @@ import { freePort } from './free-port';
 import { devIdentity } from './identity/stand-in-checker';
 import { startInbox } from './mail/inbox';
 import { inboxPage, inboxPath } from './mail/inbox-page';
-import { buildFirstScreens, startMetro } from './metro';
+import { buildApp, startMetro } from './metro';
 import { forwardHotReload, metroWebApp } from './metro-proxy';
 import { testPassword } from './people';
 import { seed, testLogins } from './sample/seed';
@@ -65,7 +65,7 @@ async function main(): Promise<void> {
   });
   stopServer = server.stop;
   forwardHotReload(server.socket, metroUrl);
-  await Promise.all([buildFirstScreens(server.url), data.isEmpty && seed(server).then(data.keep)]);
+  await Promise.all([buildApp(server.url), data.isEmpty && seed(server).then(data.keep)]);
 
   console.log(`\nTest logins (password: ${testPassword})`);
   for (const { email, about } of testLogins) console.log(`  ${email.padEnd(28)}${about}`);

@@ -36,13 +36,9 @@ async function load(url: URL): Promise<string> {
   return text;
 }
 
-/** Metro builds on demand: ask for the page, its scripts, and the screens that come first. */
-export async function buildFirstScreens(appUrl: string): Promise<void> {
-  const linked = (text: string, pattern: RegExp): URL[] =>
-    [...new Set(text.match(pattern))].map((path) => new URL(path, appUrl));
-
-  for (const script of linked(await load(new URL(appUrl)), /(?<=<script src=")[^"]+/g)) {
-    const screens = /(?<=")\/src\/app\/(\([^/"]+\/)*(_layout|index|sign-in)\.bundle\?[^"]+/g;
-    for (const screen of linked(await load(script), screens)) await load(screen);
-  }
+/** Metro builds on demand, so ask for the page and its scripts as a browser would. */
+export async function buildApp(appUrl: string): Promise<void> {
+  const page = await load(new URL(appUrl));
+  for (const script of page.match(/(?<=<script src=")[^"]+/g) ?? [])
+    await load(new URL(script, appUrl));
 }
