@@ -9,6 +9,7 @@ import type { Language } from '@giaplai/core/language';
 import { issueTicket } from '@giaplai/server/accounts/sign-up';
 import { instant } from '@giaplai/server/clock';
 import { rememberNumbers } from '@giaplai/server/identity/id-numbers';
+import { nodeBasePdfs } from './documents/base-pdfs';
 import { madeUpIdNumber } from './identity/made-up-holder';
 import type { DevServer } from './start-server';
 
@@ -71,5 +72,6 @@ export async function signUpPerson(
       .returningAll()
       .executeTakeFirstOrThrow();
   }
-  return { ...session, ...deviceFor(server, session), password };
+  const basePdfs = nodeBasePdfs(services.publicUrl);
+  return { ...session, ...deviceFor(server, session), basePdfs, password };
 }

@@ -16,6 +16,8 @@ export interface TestServerOptions extends Pick<
 > {
   /** Stretches passwords at their full cost, as is needed to sign in with them in a browser. */
   realScrypt?: boolean;
+  /** Has devices make and check base PDFs, which takes time. On by default with a web app. */
+  basePdfs?: boolean;
 }
 
 export interface TestServer extends DevServer {
@@ -78,7 +80,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     dataDir,
     clock,
     logs,
-    signUp: (sketch) => signUpPerson(first, sketch),
+    async signUp(sketch) {
+      const person = await signUpPerson(first, sketch);
+      return (options.basePdfs ?? options.webApp) ? person : { ...person, basePdfs: undefined };
+    },
     dump: () => dumpDatabase(pool()),
     runDueJobs: () => runDueJobs(pool()),
     async advance(ms, { sessionsAge = false } = {}) {

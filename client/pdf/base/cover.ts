@@ -3,6 +3,7 @@ import {
   PDFDocument,
   PDFName,
   PDFObjectCopier,
+  PDFStream,
   PDFString,
   type PDFObject,
 } from '@cantoo/pdf-lib';
@@ -30,6 +31,13 @@ export async function coverFor(original: Uint8Array): Promise<PDFDocument> {
   return cover;
 }
 
+/** An unticked box often has no appearance, and readers give a stamp without one a default. */
+function isDrawn(annotation: PDFDict): boolean {
+  const normal = annotation.lookupMaybe(PDFName.of('AP'), PDFDict)?.lookup(PDFName.of('N'));
+  const state = annotation.lookupMaybe(PDFName.of('AS'), PDFName);
+  return (normal instanceof PDFDict && state ? normal.lookup(state) : normal) instanceof PDFStream;
+}
+
 /** Copies how each page looks. Filled fields and earlier signatures become mere pictures of themselves. */
 export function addReadingCopy(cover: PDFDocument, original: PDFDocument): void {
   const copier = PDFObjectCopier.for(original.context, cover.context);
@@ -49,7 +57,7 @@ export function addReadingCopy(cover: PDFDocument, original: PDFDocument): void 
     copyInto(page, pageKeys, (key) => node.getInheritableAttribute(key));
     const stamps = (node.Annots()?.asArray() ?? []).flatMap((ref) => {
       const annotation = original.context.lookup(ref);
-      if (!(annotation instanceof PDFDict && annotation.has(PDFName.of('AP')))) return [];
+      if (!(annotation instanceof PDFDict && isDrawn(annotation))) return [];
       const stamp = cover.context.obj({ Type: 'Annot', Subtype: 'Stamp' });
       copyInto(stamp, stampKeys, (key) => annotation.get(key));
       return cover.context.register(stamp);

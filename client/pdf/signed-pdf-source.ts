@@ -1,0 +1,46 @@
+import { acts } from '@giaplai/core/contracts/acts';
+import { currentVersion, signaturesOn } from '@giaplai/core/contracts/lookups';
+import type { Signature } from '@giaplai/core/contracts/records/signature';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import pMap from 'p-map';
+import { openVersion } from '../contracts/open-version';
+import { trustIn } from '../contracts/trust';
+import type { Device } from '../device';
+import { downloadFile } from '../files/download';
+import type { TransferOptions } from '../files/stored-file';
+import { openDrawing } from '../signing/electronic';
+import type { PdfSigner, SignedPdfSource } from './signed-pdf';
+
+export interface SignedPdfOptions extends TransferOptions {
+  /** Fetches a certificate signer's update, CMS and validation data. */
+  openPades?(signature: Signature): Promise<PdfSigner['pades']>;
+}
+
+/** The current version's base PDF and the signatures on it so far. Null if it has no base PDF. */
+export async function loadSignedPdfSource(
+  device: Device,
+  state: ContractState,
+  { openPades, ...transfer }: SignedPdfOptions = {},
+): Promise<SignedPdfSource | null> {
+  const { statement, basePdf: file } = await openVersion(device, state, currentVersion(state).id);
+  if (!file) return null;
+
+  const openSigner = async (signature: Signature): Promise<PdfSigner> => {
+    const { signer, signedAt, certificate, signing, act } = signature;
+    const signerIndex = statement.signers.findIndex(({ email }) => email === signer.email);
+    refuseUnless(
+      signerIndex >= 0 && trustIn(state).isPartySigned(acts.sign(statement, signing), act),
+      'content_altered',
+    );
+    const record = { signerIndex, signer, signedAt, certificate };
+    if (signing.method === 'electronic')
+      return { ...record, drawing: await openDrawing(device, state, signature) };
+    return { ...record, pades: signing.pdf && (await openPades?.(signature)) };
+  };
+  const [basePdf, signers] = await Promise.all([
+    downloadFile(device, statement.contractId, file, transfer),
+    pMap(signaturesOn(state, statement.versionId), openSigner, { concurrency: 3 }),
+  ]);
+  return { basePdf, signers };
+}
