@@ -1,7 +1,6 @@
 import { consentIn } from '@giaplai/client/identity/ekyc';
 import { addDays, dateInVietnam } from '@giaplai/core/calendar';
 import { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
-import { identityEndpoints } from '@giaplai/core/identity/endpoints';
 import { videoEndpoints } from '@giaplai/core/identity/video-endpoints';
 import { OwnChecker } from '@giaplai/server/identity/checker/own-checker';
 import { madeUpHolder } from '../../../dev/identity/made-up-holder';
