@@ -109,5 +109,5 @@ beforeEach(async () => {
   jest.spyOn(Alert, 'alert').mockReset();
 });
 
-// The store tells its subscribers on the next frame, which must come before Jest tears down.
-afterAll(() => new Promise((done) => requestAnimationFrame(done)));
+// The preset's frames ask Jest for the time, which fails the run if the store's last one comes late.
+globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(Date.now()), 0);
