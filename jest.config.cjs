@@ -22,6 +22,9 @@ function phone(platform) {
     ([, [name]]) => name === 'babel-jest',
   );
   const babel = ['babel-jest', { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
+  // So that a test loads only the screens that it opens.
+  const lazily = ['@babel/plugin-transform-modules-commonjs', { lazy: true }];
+  const onFirstUse = ['babel-jest', { ...options, plugins: [lazily] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -30,7 +33,7 @@ function phone(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     resolver: '<rootDir>/test/screens/support/resolver.cjs',
-    transform: { [pattern]: babel, '\\.mjs$': babel },
+    transform: { 'main-part\\.ts$': onFirstUse, [pattern]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiled.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -8,7 +8,7 @@ import { AES, CipherParams, CTR, Hex, NoPadding, WordArray } from 'crypto-es';
 const TAG_BYTES = 32;
 
 /** An AES-256 key, a nonce and an HMAC key, in that order. */
-export const ctrHmacMaterialBytes = 32 + 12 + 32;
+export const materialBytes = 32 + 12 + 32;
 
 const keyOf = (material: Uint8Array): WordArray => WordArray.create(material.slice(0, 32));
 const settingsOf = (material: Uint8Array): Parameters<typeof AES.encrypt>[2] => ({
@@ -22,7 +22,7 @@ const settingsOf = (material: Uint8Array): Parameters<typeof AES.encrypt>[2] => 
 const tagOf = (material: Uint8Array, context: Uint8Array, ciphertext: Uint8Array): Uint8Array =>
   hmac.create(sha256, material.slice(44)).update(sha256(context)).update(ciphertext).digest();
 
-export function encryptCtrHmac(
+export function encrypt(
   material: Uint8Array,
   context: Uint8Array,
   plaintext: Uint8Array,
@@ -32,11 +32,7 @@ export function encryptCtrHmac(
   return concatBytes(ciphertext, tagOf(material, context, ciphertext));
 }
 
-export function decryptCtrHmac(
-  material: Uint8Array,
-  context: Uint8Array,
-  sealed: Uint8Array,
-): Uint8Array {
+export function decrypt(material: Uint8Array, context: Uint8Array, sealed: Uint8Array): Uint8Array {
   const ciphertext = sealed.subarray(0, -TAG_BYTES);
   if (!equalBytes(sealed.subarray(-TAG_BYTES), tagOf(material, context, ciphertext))) {
     throw new Error('The tag does not match');

@@ -4,7 +4,6 @@ import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { ctrHmacMaterialBytes, decryptCtrHmac, encryptCtrHmac } from './ctr-hmac';
 
 const FORMAT = 1;
 const SALT_BYTES = 32;
@@ -46,6 +45,10 @@ function gcmInput(key: Uint8Array, salt: Uint8Array, place: Place): GcmInput {
   };
 }
 
+/** Only written bodies use crypto-es, so the sign-in page goes without it. */
+const ctrHmacFor = ({ purpose }: Place) =>
+  purpose === 'written-body' ? import('./ctr-hmac') : null;
+
 /** Format number, salt, ciphertext, tag. The fresh salt gives each envelope its own key and nonce. */
 export async function sealEnvelope(
   crypto: Primitives,
@@ -54,10 +57,10 @@ export async function sealEnvelope(
   plaintext: Uint8Array,
 ): Promise<Uint8Array> {
   const salt = crypto.randomBytes(SALT_BYTES);
-  const sealed =
-    place.purpose === 'written-body'
-      ? encryptCtrHmac(derive(key, salt, place, ctrHmacMaterialBytes), contextOf(place), plaintext)
-      : await crypto.encryptGcm(gcmInput(key, salt, place), plaintext);
+  const ctr = await ctrHmacFor(place);
+  const sealed = ctr
+    ? ctr.encrypt(derive(key, salt, place, ctr.materialBytes), contextOf(place), plaintext)
+    : await crypto.encryptGcm(gcmInput(key, salt, place), plaintext);
   return concatBytes(Uint8Array.of(FORMAT), salt, sealed);
 }
 
@@ -71,9 +74,10 @@ export async function openEnvelope(
   refuseUnless(envelope[0] === FORMAT, 'format_unknown');
   const salt = envelope.subarray(1, 1 + SALT_BYTES);
   const sealed = envelope.subarray(1 + SALT_BYTES);
+  const ctr = await ctrHmacFor(place);
   try {
-    return place.purpose === 'written-body'
-      ? decryptCtrHmac(derive(key, salt, place, ctrHmacMaterialBytes), contextOf(place), sealed)
+    return ctr
+      ? ctr.decrypt(derive(key, salt, place, ctr.materialBytes), contextOf(place), sealed)
       : await crypto.decryptGcm(gcmInput(key, salt, place), sealed);
   } catch {
     throw new Refusal('content_altered');

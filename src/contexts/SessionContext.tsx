@@ -1,6 +1,5 @@
 import type { Visitor } from '@giaplai/client/accounts/session';
 import type { Device } from '@giaplai/client/device';
-import { configureStore } from '@reduxjs/toolkit';
 import {
   createContext,
   use,
@@ -18,9 +17,6 @@ type Access = SessionState & { keeper: SessionKeeper };
 
 const SessionContext = createContext<Access | null>(null);
 
-/** Holds the place of a user's store, so that signing in does not remount the navigator. */
-const emptyStore = configureStore({ reducer: () => null, devTools: false });
-
 export function SessionProvider({
   visitor,
   children,
@@ -31,12 +27,13 @@ export function SessionProvider({
   useEffect(() => {
     keeper.restore().catch(console.warn);
   }, [keeper]);
-  if (!access) return null;
-  return (
-    <SessionContext value={access}>
-      <StoreProvider store={access.current?.store ?? emptyStore}>{children}</StoreProvider>
-    </SessionContext>
-  );
+  return access && <SessionContext value={access}>{children}</SessionContext>;
+}
+
+/** Around each screen and not the whole app, so that signing in does not remount the navigator. */
+export function SessionStore({ children }: PropsWithChildren): ReactNode {
+  const { current } = useAccess();
+  return current ? <StoreProvider store={current.store}>{children}</StoreProvider> : children;
 }
 
 /** For screens that also show when nobody is signed in. */

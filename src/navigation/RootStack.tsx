@@ -2,12 +2,14 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { useAccess } from '@/contexts/SessionContext';
+import { SessionStore, useAccess } from '@/contexts/SessionContext';
 import { usePalette } from '@/hooks/use-palette';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
-import { Background } from './Background';
+import { deferred } from './deferred';
 import { RouteGuard } from './RouteGuard';
 import { ScreenBoundary } from './ScreenBoundary';
+
+const Background = deferred('Background');
 
 export function RootStack(): ReactNode {
   const dark = usePreferences().scheme === 'dark';
@@ -24,11 +26,13 @@ export function RootStack(): ReactNode {
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ route, children }) => (
           <RouteGuard name={route.name}>
-            <ScreenBoundary>{children}</ScreenBoundary>
+            <ScreenBoundary>
+              <SessionStore>{children}</SessionStore>
+            </ScreenBoundary>
           </RouteGuard>
         )}
       />
-      {current && <Background key={current.token} />}
+      <SessionStore>{current && <Background key={current.token} />}</SessionStore>
     </ThemeProvider>
   );
 }

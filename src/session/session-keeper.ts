@@ -2,10 +2,11 @@ import type { Session, Visitor } from '@giaplai/client/accounts/session';
 import { signOut } from '@giaplai/client/accounts/sign-in';
 import { accountEndpoints, type LockedSession } from '@giaplai/core/accounts/endpoints';
 import type { User } from '@giaplai/core/accounts/user';
+import { loadMainPart } from '@/navigation/deferred';
 import { removeTemporaryFiles } from '@/platform/files';
 import { forgetSession, loadSession, saveSession } from './stored-session';
 import { watchedApi } from './watched-api';
-import { openWorkspace, type Ending, type Workspace } from './workspace';
+import type { Ending, Workspace } from './workspace';
 
 export type OpenSession = Session & Workspace;
 
@@ -94,6 +95,7 @@ export class SessionKeeper {
       this.visitor.api.withToken(token),
       () => void this.end(token, 'expired'),
     );
+    const { openWorkspace } = await loadMainPart();
     const workspace = await openWorkspace(api, this.visitor.crypto, user, seed);
     this.publish({ current: { token, user, seed, ...workspace } });
   }

@@ -1,7 +1,3 @@
-import type { ReactNode } from 'react';
-import { AppTabs } from '@/navigation/AppTabs';
-import { useUnreadCount } from '@/store/notices';
+import { deferred } from '@/navigation/deferred';
 
-export default function TabsLayout(): ReactNode {
-  return <AppTabs unread={useUnreadCount()} />;
-}
+export default deferred('TabsLayout');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/screens/inbox/InboxScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('InboxScreen');

@@ -1,8 +1,3 @@
-import type { ReactNode } from 'react';
-import { useSession } from '@/contexts/SessionContext';
-import { ContractsScreen } from '@/screens/contracts/ContractsScreen';
-import { DeskScreen } from '@/screens/desk/DeskScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Home(): ReactNode {
-  return useSession().user.role === 'operator' ? <DeskScreen /> : <ContractsScreen />;
-}
+export default deferred('HomeScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/settings/SettingsScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('SettingsScreen');

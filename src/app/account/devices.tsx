@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/screens/settings/DevicesScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('DevicesScreen');

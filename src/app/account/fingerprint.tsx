@@ -1,1 +1,3 @@
-export { FingerprintScreen as default } from '@/screens/settings/FingerprintScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('FingerprintScreen');

@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '@/screens/settings/PasswordScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('PasswordScreen');

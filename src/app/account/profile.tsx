@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/screens/settings/ProfileScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ProfileScreen');

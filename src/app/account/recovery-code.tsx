@@ -1,1 +1,3 @@
-export { NewRecoveryCodeScreen as default } from '@/screens/settings/NewRecoveryCodeScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('NewRecoveryCodeScreen');

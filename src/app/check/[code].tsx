@@ -1,1 +1,3 @@
-export { LookUpScreen as default } from '@/screens/proof/LookUpScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('LookUpScreen');

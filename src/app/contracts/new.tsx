@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { NewContractScreen } from '@/screens/compose/NewContractScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function NewContract(): ReactNode {
-  return <NewContractScreen />;
-}
+export default deferred('NewContractScreen');

@@ -1,1 +1,3 @@
-export { CaseScreen as default } from '@/screens/desk/CaseScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CaseScreen');

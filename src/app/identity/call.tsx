@@ -1,1 +1,3 @@
-export { CallScreen as default } from '@/screens/video/CallScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CallScreen');

@@ -1,1 +1,3 @@
-export { CaptureScreen as default } from '@/screens/identity/CaptureScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CaptureScreen');

@@ -1,1 +1,3 @@
-export { IdentityScreen as default } from '@/screens/identity/IdentityScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('IdentityScreen');

@@ -1,1 +1,3 @@
-export { PhoneScreen as default } from '@/screens/identity/PhoneScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('PhoneScreen');

@@ -1,1 +1,3 @@
-export { VideoScreen as default } from '@/screens/video/VideoScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('VideoScreen');

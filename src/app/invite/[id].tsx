@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { InviteScreen } from '@/screens/invite/InviteScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Invite(): ReactNode {
-  return <InviteScreen />;
-}
+export default deferred('InviteScreen');

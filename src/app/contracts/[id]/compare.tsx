@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { CompareScreen } from '@/screens/compare/CompareScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Compare(): ReactNode {
-  return <CompareScreen />;
-}
+export default deferred('CompareScreen');

@@ -1,1 +1,3 @@
-export { CourtScreen as default } from '@/screens/court/CourtScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('CourtScreen');

@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { EditScreen } from '@/screens/compose/EditScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Edit(): ReactNode {
-  return <EditScreen />;
-}
+export default deferred('EditScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/screens/history/HistoryScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('HistoryScreen');

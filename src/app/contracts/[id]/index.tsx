@@ -1,1 +1,3 @@
-export { ContractScreen as default } from '@/screens/contract/ContractScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ContractScreen');

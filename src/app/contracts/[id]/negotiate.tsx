@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { NegotiationScreen } from '@/screens/negotiation/NegotiationScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Negotiation(): ReactNode {
-  return <NegotiationScreen />;
-}
+export default deferred('NegotiationScreen');

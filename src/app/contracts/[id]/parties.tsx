@@ -1,6 +1,3 @@
-import type { ReactNode } from 'react';
-import { PartiesScreen } from '@/screens/parties/PartiesScreen';
+import { deferred } from '@/navigation/deferred';
 
-export default function Parties(): ReactNode {
-  return <PartiesScreen />;
-}
+export default deferred('PartiesScreen');

@@ -1,1 +1,3 @@
-export { ProofScreen as default } from '@/screens/proof/ProofScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('ProofScreen');

@@ -1,1 +1,3 @@
-export { SignScreen as default } from '@/screens/sign/SignScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('SignScreen');

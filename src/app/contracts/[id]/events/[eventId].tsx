@@ -1,1 +1,3 @@
-export { EventScreen as default } from '@/screens/events/EventScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('EventScreen');

@@ -1,1 +1,3 @@
-export { NewEventScreen as default } from '@/screens/events/NewEventScreen';
+import { deferred } from '@/navigation/deferred';
+
+export default deferred('NewEventScreen');
