@@ -1,4 +1,4 @@
-import type { CheckedLookUp } from '@giaplai/client/verification/look-up';
+import { lookUpContract, type CheckedLookUp } from '@giaplai/client/verification/look-up';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,6 @@ function LookUp({ code }: { code: string }): ReactNode {
   const { api } = useVisitor();
   const [lookUp, setLookUp] = useState<CheckedLookUp>();
   const { run, error, retry } = useAction(async () => {
-    const { lookUpContract } = await import('@giaplai/client/verification/look-up');
     setLookUp(await lookUpContract(api, code));
   });
   useEffect(() => void run(), [run]);

@@ -1,3 +1,4 @@
+import { verifyContract } from '@giaplai/client/verification/verify-contract';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Verification } from '@giaplai/core/verification/verify';
 import { useState } from 'react';
@@ -14,7 +15,6 @@ export function useVerification(state: ContractState): {
   const covers = state.anchors.map(({ subjectHash, status }) => subjectHash + status).join();
   const verify = useAction(async () => {
     setLast(undefined);
-    const { verifyContract } = await import('@giaplai/client/verification/verify-contract');
     setLast({ covers, verification: await verifyContract(device, state) });
   });
   return { verify, verification: last?.covers === covers ? last.verification : null };
