@@ -55,6 +55,7 @@ export function Button({
         style={[
           styles.button,
           compact && styles.compact,
+          grow && styles.grown,
           fill ? { backgroundColor: fill } : styles.bare,
         ]}
       >
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   compact: { minHeight: layout.touchTarget },
+  grown: { flexGrow: 1 },
   bare: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { User } from '@giaplai/core/accounts/user';
 import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAccess } from '@/contexts/SessionContext';
 import { returnLink } from '@/platform/return-link';
 import type { SessionState } from '@/session/session-keeper';
@@ -27,15 +27,19 @@ function landingFor({ role, kycStatus }: User): string {
 }
 
 export function RouteGuard({ name, children }: { name: string; children: ReactNode }): ReactNode {
-  const standing = standingOf(useAccess());
+  const access = useAccess();
+  const standing = standingOf(access);
+  const [openedAs] = useState(standing);
   const focused = useIsFocused();
   const audience = audiences[name.replace(/\/.*/, '')] ?? 'signedIn';
   if (audience === 'anyone' || audience === standing) return children;
-  return focused && <Detour from={audience} />;
+  // The next user must not be led to the screen from which the last one signed out.
+  const wasLeft = openedAs === 'signedIn' && access.ending === 'signedOut';
+  return focused && <Detour comeBack={audience === 'signedIn' && !wasLeft} />;
 }
 
-function Detour({ from }: { from: Audience }): ReactNode {
-  const { current, locked, ending } = useAccess();
+function Detour({ comeBack }: { comeBack: boolean }): ReactNode {
+  const { current, locked } = useAccess();
   const href = useUnstableGlobalHref();
   const leave = useEffectEvent(() => {
     if (router.canDismiss()) router.dismissAll();
@@ -43,7 +47,7 @@ function Detour({ from }: { from: Audience }): ReactNode {
       router.replace(returnLink.get() ?? landingFor(current.user));
       returnLink.set(null);
     } else {
-      if (from === 'signedIn' && href !== '/' && ending !== 'signedOut') returnLink.set(href);
+      if (comeBack && href !== '/') returnLink.set(href);
       router.replace(locked ? '/unlock' : '/sign-in');
     }
   });

@@ -17,6 +17,7 @@ import { Text } from '@/components/Text';
 import { useAccess } from '@/contexts/SessionContext';
 import { useFormat } from '@/hooks/use-format';
 import { useSubmit } from '@/hooks/use-submit';
+import { returnLink } from '@/platform/return-link';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -35,6 +36,9 @@ export function SignInForm(): ReactNode {
 
   return (
     <Column>
+      {returnLink.get()?.startsWith('/invite/') && (
+        <Banner tone="primary" icon="mail-open" message={t('account.invited')} />
+      )}
       {ending === 'expired' && <Banner message={format.error('unauthenticated')} />}
       <FormText
         control={form.control}
