@@ -32,6 +32,8 @@ export interface EnqueueOptions {
   key?: string;
   /** The replacement keeps the waiting job's time. */
   keepTime?: boolean;
+  /** Goes ahead of a backlog, such as one of mail. */
+  urgent?: boolean;
 }
 
 /** Given a transaction, the job exists only if that commits. */
@@ -39,13 +41,14 @@ export async function enqueue<Payload extends object>(
   db: Database,
   job: Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>,
   payload: NoInfer<Payload>,
-  { delayMs = 0, key, keepTime }: EnqueueOptions = {},
+  { delayMs = 0, key, keepTime, urgent }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       run_at => clock_timestamp() + make_interval(secs => ${delayMs / 1000}),
+      priority => ${urgent ? -1 : 0},
       job_key => ${key === undefined ? null : `${job.name}:${key}`},
       job_key_mode => ${keepTime ? 'preserve_run_at' : 'replace'}
     )`.execute(db);
