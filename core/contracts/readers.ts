@@ -1,7 +1,7 @@
 import type { Person } from '../accounts/user';
 import { areSameKeys } from '../crypto/public-keys';
 import { activeParties, allSubjects, partyOf, personOf, subjectIdOf } from './lookups';
-import type { CourtGrant, Pin } from './records/access';
+import type { CourtGrant, Pin, WrappedKey } from './records/access';
 import type { Subject } from './records/contract';
 import type { ContractState } from './state';
 
@@ -48,30 +48,42 @@ export interface KeyGap {
   subjects: Subject[];
 }
 
+/** `keysOwedBy` for any number of holders, with one pass over the keys. */
+export function keysOwedIn(state: ContractState): (holder: Person) => KeyGap[] {
+  const subjects = allSubjects(state);
+  const keysOfPin = new Map(state.pins.map(({ id }): [string, WrappedKey[]] => [id, []]));
+  for (const key of state.wrappedKeys) keysOfPin.get(key.pinId)?.push(key);
+  const lackedBy = (person: Person, fromSide?: string): Subject[] => {
+    const keys = keysOfPin.get(currentPin(state, person)?.id ?? '') ?? [];
+    const held = new Set(
+      keys.filter((key) => !fromSide || key.wrappedBySide === fromSide).map(subjectIdOf),
+    );
+    return subjects.filter((subject) => !held.has(subjectIdOf(subject)));
+  };
+  const gaps = readersOf(state).map((reader) => ({ reader, lacked: lackedBy(reader) }));
+
+  return (holder) => {
+    const side = partyOf(state, holder.id)?.side;
+    if (!side) return [];
+    const notHeld = new Set(lackedBy(holder));
+    return gaps.flatMap(({ reader, lacked }) => {
+      const isOurReviewer = activeGrants(state).some(
+        (grant) => grant.courtUserId === reader.id && grant.side === side,
+      );
+      const owed = (isOurReviewer ? lackedBy(reader, side) : lacked).filter(
+        (subject) => !notHeld.has(subject),
+      );
+      return owed.length > 0 ? { reader, subjects: owed } : [];
+    });
+  };
+}
+
 /**
  * The content keys that a party holds and other readers lack. A side wraps for its own reviewers
  * even where the other side has, since the other side could have wrapped a useless key.
  */
 export function keysOwedBy(state: ContractState, holder: Person): KeyGap[] {
-  const side = partyOf(state, holder.id)?.side;
-  if (!side) return [];
-  const heldBy = (person: Person, fromSide?: string): Set<string> => {
-    const pinId = currentPin(state, person)?.id;
-    const keys = state.wrappedKeys.filter(
-      (key) => key.pinId === pinId && (!fromSide || key.wrappedBySide === fromSide),
-    );
-    return new Set(keys.map(subjectIdOf));
-  };
-  const own = heldBy(holder);
-  const held = allSubjects(state).filter((subject) => own.has(subjectIdOf(subject)));
-  return readersOf(state).flatMap((reader) => {
-    const isOurReviewer = activeGrants(state).some(
-      (grant) => grant.courtUserId === reader.id && grant.side === side,
-    );
-    const theirs = heldBy(reader, isOurReviewer ? side : undefined);
-    const subjects = held.filter((subject) => !theirs.has(subjectIdOf(subject)));
-    return subjects.length > 0 ? { reader, subjects } : [];
-  });
+  return keysOwedIn(state)(holder);
 }
 
 /** How far a person is from reading the current version. */

@@ -132,6 +132,11 @@ export const contractErrors = {
     vi: 'Mỗi giờ chỉ gửi được một lời nhắc cho mỗi người.',
     en: 'Each person can be reminded once an hour.',
   },
+  allowance_used: {
+    status: 413,
+    vi: 'Bên bạn đã dùng hết 16 MB dành cho ý kiến và các bản ghi khác của hợp đồng này.',
+    en: 'Your side has used its 16 MB for comments and other records on this contract.',
+  },
   id_taken: {
     status: 409,
     vi: 'Mã định danh này đã được sử dụng.',

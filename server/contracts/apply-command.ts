@@ -9,6 +9,7 @@ import { decide } from '@giaplai/core/rules/decide';
 import type { Database } from '../database/connect';
 import { keepFilesNamedBy } from '../files/keep-files';
 import type { Services } from '../services';
+import { chargeAllowance } from './allowance';
 import { lockContract } from './locks';
 import { storeDecision } from './store-decision';
 
@@ -42,6 +43,7 @@ export async function prepareCommand(
     async store() {
       if (decision.state === before) return;
       if (actor) await keepFilesNamedBy(services, trx, { contractId, command, actorId: actor.id });
+      if (actor && before) await chargeAllowance(trx, actor.id, before, decision.state);
       await storeDecision(services, trx, before, decision);
     },
   };

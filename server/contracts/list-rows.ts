@@ -1,6 +1,6 @@
 import type { Person } from '@giaplai/core/accounts/user';
 import { activeParties, nameOf } from '@giaplai/core/contracts/lookups';
-import { activeGrants, keysOwedBy, stateSeenBy } from '@giaplai/core/contracts/readers';
+import { activeGrants, keysOwedIn, stateSeenBy } from '@giaplai/core/contracts/readers';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { summaryFor, tabOf } from '@giaplai/core/contracts/summary';
 import { foldForSearch } from '@giaplai/core/text/fold';
@@ -26,9 +26,10 @@ function searchTextOf(state: ContractState): string {
   return foldForSearch([title, number, ...new Set(names)].join(' '));
 }
 
-export function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
+function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
   const { contract } = state;
   const search = searchTextOf(state);
+  const keysOwedBy = keysOwedIn(state);
   return readers.map((reader) => {
     const summary = summaryFor(state, reader);
     const grantEnds = activeGrants(state)
@@ -43,7 +44,7 @@ export function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
       endDate: contract.endDate,
       needsAction: summary.awaitedAction !== null,
       disputed: contract.status === 'disputed',
-      owedKeys: keysOwedBy(state, reader).length > 0,
+      owedKeys: keysOwedBy(reader).length > 0,
       tab: tabOf(contract),
       externalRef: stateSeenBy(state, reader).contract.externalRef,
       type: foldForSearch(contract.type),

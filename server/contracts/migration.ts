@@ -197,6 +197,14 @@ export const contractsMigration = `
     primary key (contract_id, position)
   );
 
+  create table allowances (
+    contract_id uuid not null references contracts,
+    side text not null,
+    role text not null,
+    used_bytes integer not null,
+    primary key (contract_id, side, role)
+  );
+
   create table list_rows (
     contract_id uuid not null references contracts,
     user_id uuid not null references users,

@@ -1,5 +1,5 @@
 import type { NamedHappening } from '@giaplai/core/contracts/happenings';
-import type { Contract } from '@giaplai/core/contracts/records/contract';
+import type { Contract, Party } from '@giaplai/core/contracts/records/contract';
 import type { Collections } from '@giaplai/core/contracts/state';
 import type { Tab } from '@giaplai/core/contracts/summary';
 import type { Generated } from 'kysely';
@@ -34,5 +34,6 @@ export type ContractTables = {
 } & {
   contracts: Contract;
   history: NamedHappening & Ordered & { contractId: string };
+  allowances: Pick<Party, 'contractId' | 'side' | 'role'> & { usedBytes: number };
   listRows: ListRow;
 };

@@ -3,11 +3,12 @@ import { route } from '../http/route';
 import type { Subject } from '../subject';
 import { abandonedUploadsJob } from './clean-up';
 import { downloadPart } from './download-part';
+import { paced } from './paced';
 import { uploadPart } from './upload-part';
 
 export const files: Subject = {
   routes: [
-    route(fileEndpoints.uploadPart, uploadPart, { onRepeat: 'run' }),
+    paced(route(fileEndpoints.uploadPart, uploadPart, { onRepeat: 'run' })),
     route(fileEndpoints.downloadPart, downloadPart),
   ],
   jobs: [abandonedUploadsJob],

@@ -1,11 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { request } from 'node:http';
 import { draftRefOf, newDraftRef, openDraft, saveDraft } from '@giaplai/client/contracts/drafts';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { proposeVersion } from '@giaplai/client/contracts/propose';
 import type { Device } from '@giaplai/client/device';
 import { downloadFile } from '@giaplai/client/files/download';
 import { sealFile, sendUpload, uploadFile } from '@giaplai/client/files/upload';
+import { apiPrefix } from '@giaplai/core/api/endpoint';
 import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { envelopeOverheadBytes, limits } from '@giaplai/core/limits';
@@ -71,6 +74,27 @@ test('a file that the store failed to take is not whole until its upload is resu
   await sendUpload(an, upload);
   await saveDraft(an, draftRefOf(draft), content);
   expect(await downloadFile(an, draft.contract.id, upload.file)).toHaveLength(2 * limits.partBytes);
+});
+
+test('uploads that stall or hang up hold up no other', async () => {
+  const { contractId } = newDraftRef(an);
+  const stalled = Array.from({ length: 40 }, () =>
+    request(
+      `${server.url}${apiPrefix}/contracts/${contractId}/files/${randomUUID()}/parts/0?parts=1`,
+      {
+        method: 'PUT',
+        headers: { Authorization: `Bearer ${an.token}`, 'Content-Length': 100 },
+      },
+    ).on('error', () => {}),
+  );
+  await Promise.all(stalled.map((upload) => new Promise((sent) => upload.write('x', sent))));
+  for (const upload of stalled.splice(20)) upload.destroy();
+  expect(await putPart(an, { contractId })).toBe('ok');
+
+  const answers = await Promise.all(
+    stalled.map((upload) => once(upload.end('x'.repeat(99)), 'response')),
+  );
+  expect(answers.map(([{ statusCode }]) => statusCode)).toEqual(Array(20).fill(200));
 });
 
 test('nobody can replace a part, and a revision carries a file over without a new upload', async () => {

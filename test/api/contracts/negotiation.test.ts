@@ -8,6 +8,7 @@ import { attest } from '@giaplai/client/keys/account-keys';
 import { acts } from '@giaplai/core/contracts/acts';
 import { commandEndpoints, contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { partyOf } from '@giaplai/core/contracts/lookups';
+import { limits } from '@giaplai/core/limits';
 import { describe, expect, test } from 'vitest';
 import {
   agreeContract,
@@ -237,6 +238,22 @@ describe('writes', () => {
     victim = await signAll([an, binh], victim);
     expect(victim.contract.status).toBe('in_force');
     expect(await openComments(binh, victim)).toMatchObject([{ text: 'Của tôi.' }]);
+  });
+
+  test('nobody can swell a contract without end, or use up what others may add', async () => {
+    const viewer = await server.signUp();
+    const state = await sendContract([an, binh], { viewers: [viewer] });
+    const comment = (device: typeof an) =>
+      outcomeOf(
+        postComment(device, state, { versionId: state.versions[0].id, text: 'a'.repeat(10_000) }),
+      );
+    const usedBytes = limits.recordBytesPerSide - 20_000;
+    await server.db
+      .insertInto('allowances')
+      .values({ contractId: state.contract.id, side: 'A', role: 'viewer', usedBytes })
+      .execute();
+    expect([await comment(viewer), await comment(viewer)]).toEqual(['ok', 'allowance_used']);
+    expect([await comment(an), await comment(binh)]).toEqual(['ok', 'ok']);
   });
 
   test('the database refuses to delete or rewrite evidence, directly or by a cascade', async () => {
