@@ -12,7 +12,7 @@ const oneChallenge = oneSession.extend({ challengeId: idSchema });
 const standingSchema = personSchema
   .pick({ kycStatus: true, kycMethod: true, kycVerifiedAt: true })
   .extend({
-    /** The check that is under way, or else the last one decided. */
+    /** The check that is under way, or else the last one booked or decided. */
     session: kycSessionSchema.nullable(),
     booking: bookingSchema.extend({ room: roomStateSchema }).nullable(),
     /** For the consent wording: who holds the pictures, and for how long after a decision. */

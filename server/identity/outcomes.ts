@@ -5,7 +5,7 @@ import { announceAccountChange } from '../contracts/account-changes';
 import { releaseSlot } from '../video/slots';
 import { eraseCaptures } from './captures';
 import { rememberNumbers, type DocumentNumbers } from './id-numbers';
-import { statusOf, updateSession, type Locked } from './sessions';
+import { sessionsAt, statusOf, updateSession, type Locked } from './sessions';
 import { currentSession } from './standing';
 import type { SessionRow } from './tables';
 
@@ -20,7 +20,8 @@ async function updateUser({ trx, user }: Locked, changes: Partial<User>): Promis
 export async function refreshKycStatus(locked: Locked): Promise<void> {
   const { trx, user } = locked;
   if (user.kycStatus === 'verified') return;
-  const session = await currentSession(trx, user);
+  const [call] = await sessionsAt(trx, user.id, ['call']);
+  const session = call ?? (await currentSession(trx, user));
   const kycStatus = session ? statusOf(session.stage) : 'none';
   if (kycStatus !== user.kycStatus) await updateUser(locked, { kycStatus });
 }

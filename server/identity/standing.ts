@@ -7,7 +7,7 @@ import { bookingOf } from '../video/slots';
 import { asKycSession } from './sessions';
 import type { SessionRow } from './tables';
 
-/** A pending session, pictures before a call, or else the one that was decided last. */
+/** Pictures that await a decision, or else whatever was last booked or decided. */
 export async function currentSession(
   db: Database,
   user: Pick<User, 'id' | 'kycStatus'>,
@@ -17,8 +17,8 @@ export async function currentSession(
     .selectAll()
     .where('userId', '=', user.id)
     .where('stage', 'not in', ['capturing', 'withdrawn'])
-    .orderBy('decidedAt', (order) => order.desc().nullsFirst())
-    .orderBy((eb) => eb('stage', '=', 'call'))
+    .orderBy((eb) => eb('stage', 'in', ['checks', 'operator']), 'desc')
+    .orderBy(({ fn }) => fn.coalesce('decidedAt', 'createdAt'), 'desc')
     .orderBy('position', 'desc')
     .limit(1)
     .executeTakeFirst();

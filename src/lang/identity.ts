@@ -109,7 +109,7 @@ export const identity = {
   front: { vi: 'Mặt trước thẻ căn cước', en: 'Front of your ID card' },
   back: { vi: 'Mặt sau thẻ căn cước', en: 'Back of your ID card' },
   frameCard: {
-    vi: 'Đặt thẻ vừa khít khung, ở nơi đủ sáng và không bị lóa.',
+    vi: 'Đặt thẻ vừa khít khung. Chụp ở nơi đủ sáng và tránh để thẻ bị lóa.',
     en: 'Fill the frame with the card, in good light and without glare.',
   },
   checkPicture: {

@@ -4,7 +4,7 @@ export const video = {
   title: { vi: 'Xác minh qua video', en: 'Video KYC' },
   book: { vi: 'Đặt lịch xác minh qua video', en: 'Book Video KYC' },
   bookDetail: {
-    vi: 'Dành cho hộ chiếu, hoặc khi hợp đồng yêu cầu',
+    vi: 'Khi bạn dùng hộ chiếu, hoặc khi hợp đồng yêu cầu',
     en: 'For a passport, or when a contract requires it',
   },
   yourCall: { vi: 'Cuộc gọi xác minh của bạn', en: 'Your Video KYC call' },

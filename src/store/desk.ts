@@ -17,7 +17,7 @@ const deskApi = serverApi.injectEndpoints({
         ({ api }) =>
           api.call(deskEndpoints.cases, { view, cursor: pageParam || undefined }),
     }),
-    // Nothing of a case outlives its screen, so each view of a picture reaches the server's log.
+    // A case is dropped when its screen closes, so each view of a picture reaches the server's log.
     deskCase: build.query<DeskCase, string>({
       query:
         (sessionId) =>

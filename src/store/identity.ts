@@ -40,7 +40,7 @@ export function useKycStanding(): StandingQuery {
   const { user, refreshUser } = useSession();
   const focused = useIsFocused();
   const { data: standing } = identityApi.endpoints.kycStanding.useQueryState(undefined);
-  const awaiting = standing?.session?.awaiting;
+  const awaiting = standing?.session?.awaiting ?? (standing?.booking ? 'call' : null);
   const pollingInterval = focused && awaiting ? pollMs[awaiting] : 0;
   const query = identityApi.useKycStandingQuery(undefined, { pollingInterval });
   const { error, refetch } = useLive('identity', query);

@@ -1,8 +1,12 @@
 import { addDays, dateInVietnam } from '@giaplai/core/calendar';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
+import { chromiumOptions } from '../support/chromium';
 import { desk } from '../support/profile';
 import { button, heading, shown } from '../support/signing-screens';
+
+// So that the call also connects on a machine with no network.
+test.use({ launchOptions: chromiumOptions('--allow-loopback-in-peer-connection') });
 
 const callIn = (page: Page) => page.frameLocator('iframe[title="Video KYC"]');
 

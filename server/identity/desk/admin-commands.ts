@@ -5,6 +5,7 @@ import { instant } from '../../clock';
 import { queueLetter } from '../../mail/send';
 import type { Services } from '../../services';
 import { SetupError } from '../../setup-error';
+import { listOwnSlots, removeSlot } from '../../video/schedule';
 
 async function inviteOperator({ db, clock, publicUrl }: Services, email: string): Promise<string> {
   const account = await db
@@ -41,6 +42,29 @@ async function inviteOperator({ db, clock, publicUrl }: Services, email: string)
   return `${email} becomes an operator by signing up at ${publicUrl}/sign-up`;
 }
 
+/** The account stays, as an unverified party, because decisions and views name it. */
+async function removeOperator(services: Services, email: string): Promise<string> {
+  const { db } = services;
+  const isOperator = { email, role: 'operator' } as const;
+  await db
+    .deleteFrom('staffInvitations')
+    .where(({ and }) => and(isOperator))
+    .execute();
+  const removed = await db
+    .updateTable('users')
+    .set({ role: 'party' })
+    .where(({ and }) => and(isOperator))
+    .returning('id')
+    .executeTakeFirst();
+  if (!removed) return `${email} is not an operator, and has no invitation now.`;
+
+  await db.deleteFrom('sessions').where('userId', '=', removed.id).execute();
+  for (const slot of await listOwnSlots(services, removed.id)) {
+    await removeSlot(services, removed.id, slot.id);
+  }
+  return `${email} is no longer an operator. Whoever had booked a call with them is told.`;
+}
+
 async function describeViews({ db }: Services, email: string): Promise<string> {
   const views = await db
     .selectFrom('kycCaptureViews')
@@ -61,6 +85,12 @@ export const deskCommands = [
     summary: 'Let someone sign up as an operator of the identity desk',
     options: z.object({ email: emailSchema }),
     run: (services, { email }) => inviteOperator(services, email),
+  }),
+  defineAdminCommand({
+    name: 'remove-operator',
+    summary: 'Take the identity desk away from someone, and cancel their calls',
+    options: z.object({ email: emailSchema }),
+    run: (services, { email }) => removeOperator(services, email),
   }),
   defineAdminCommand({
     name: 'capture-views',

@@ -7,6 +7,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { useWide } from '@/hooks/use-wide';
+import { failureOf } from '@/lang/failure';
 import { useDeskCaseQuery, useDeskPolling } from '@/store/desk';
 import { layout } from '@/theme';
 import { KycBadge } from '../identity/KycBadge';
@@ -28,7 +29,8 @@ export function CaseScreen(): ReactNode {
   const wide = useWide();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { currentData: kyc, error, refetch } = useDeskCaseQuery(id, useDeskPolling(2000));
-  if (!kyc) {
+  // A case goes when its user withdraws consent, also while it is open.
+  if (!kyc || failureOf(error).code === 'not_found') {
     return (
       <Screen title={t('desk.case')}>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}

@@ -20,7 +20,7 @@ import { RejectionBanner } from './RejectionBanner';
 export function StandingDetails({ standing }: { standing: KycStanding }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kycStatus, kycMethod, kycVerifiedAt, session, controller } = standing;
+  const { kycMethod, kycVerifiedAt, session, controller } = standing;
   if (kycMethod) {
     return (
       <Column>
@@ -44,7 +44,7 @@ export function StandingDetails({ standing }: { standing: KycStanding }): ReactN
   if (session?.awaiting === 'checks') return <LoadingState label={t('identity.awaiting_checks')} />;
   if (session?.awaiting === 'operator') return <UnderReview sessionId={session.id} />;
   if (session?.awaiting === 'call') return <Banner message={t('identity.awaiting_call')} />;
-  if (session && kycStatus === 'rejected') return <RejectionBanner session={session} />;
+  if (session?.status === 'rejected') return <RejectionBanner session={session} />;
   return (
     <Column gap="lg">
       <Text tone="secondary" centered>

@@ -1,8 +1,9 @@
-import { consentToEkyc } from '@giaplai/client/identity/ekyc';
+import { consentIn, consentToEkyc } from '@giaplai/client/identity/ekyc';
 import { replaceKeys, signUp } from '@giaplai/client/accounts/sign-up';
 import type { ProvedAddress } from '@giaplai/core/accounts/endpoints';
 import { deskEndpoints as desk } from '@giaplai/core/identity/desk-endpoints';
 import { identityEndpoints } from '@giaplai/core/identity/endpoints';
+import { videoEndpoints } from '@giaplai/core/identity/video-endpoints';
 import { deskCommands } from '@giaplai/server/identity/desk/admin-commands';
 import { afterEach, expect, test, vi } from 'vitest';
 import { madeUpHolder } from '../../../dev/identity/made-up-holder';
@@ -10,7 +11,7 @@ import { devIdentity, standInChecker } from '../../../dev/identity/stand-in-chec
 import { deviceFor } from '../../../dev/people';
 import { serverForTests } from '../../support/api-server';
 import { outcomeOf, proveAddress } from '../../support/sign-in';
-import { anyPictures, apply, standingOf } from './applicants';
+import { anyPictures, apply, offerTomorrow, standingOf } from './applicants';
 
 const identity = devIdentity({ checker: standInChecker(0), autoApprove: false });
 const server = await serverForTests({ services: { identity } });
@@ -156,4 +157,20 @@ test('operators and reviewers get their role by invitation', async () => {
   expect((await operator.api.call(desk.courts, {})).courts).toMatchObject([
     { reviewers: [{ email: 'judge@example.test' }] },
   ]);
+});
+
+test('a booked call hides no rejection, and goes when its operator is removed', async () => {
+  const [an, leaver] = await Promise.all([newcomer(), server.signUp({ role: 'operator' })]);
+  const [slot] = await offerTomorrow(server, leaver);
+  await an.api.call(videoEndpoints.book, { slotId: slot!.id, consent: consentIn('en') });
+  const { sessionId } = await apply(server, an);
+  await operator.api.call(desk.reject, { sessionId, reason: 'front_blurred' });
+  expect(await standingOf(an)).toMatchObject({
+    kycStatus: 'pending',
+    session: { reason: 'front_blurred' },
+  });
+
+  await admin('remove-operator', leaver.user.email);
+  expect(await outcomeOf(leaver.api.call(desk.cases, {}))).toBe('unauthenticated');
+  expect(await standingOf(an)).toMatchObject({ kycStatus: 'rejected', booking: null });
 });
