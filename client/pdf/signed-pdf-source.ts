@@ -42,5 +42,6 @@ export async function loadSignedPdfSource(
     downloadFile(device, statement.contractId, file, transfer),
     pMap(signaturesOn(state, statement.versionId), openSigner, { concurrency: 3 }),
   ]);
+  signers.sort((first, second) => Date.parse(first.signedAt) - Date.parse(second.signedAt));
   return { basePdf, signers };
 }

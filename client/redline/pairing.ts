@@ -6,7 +6,7 @@ import {
   uniquePairs,
   type Pair,
 } from './sequence';
-import { likeness, wordsOf } from './words';
+import { likeness, sharedEnds, wordsOf } from './words';
 
 /** What a block, row or cell is recognised by. Only things of one kind are paired. */
 export interface Traits {
@@ -39,9 +39,14 @@ function link(old: Entry | undefined, now: Entry | undefined): void {
 }
 
 /** Most edits leave a clause where it was, and those need no search. */
-function pairEditedInPlace([old, ...before]: Entry[], [now, ...after]: Entry[]): void {
-  if (old && now && !before.length && !after.length && score(old, now) > likenessAnywhere)
-    link(old, now);
+function pairEditedInPlace(before: Entry[], after: Entry[]): void {
+  if (before.length !== after.length || before.length > lookAhead) return;
+  before.forEach((old, at) => {
+    const text = after[at]?.traits.text ?? '';
+    const [head, tail] = sharedEnds(old.traits.text, text);
+    const share = (head + tail) / Math.max(old.traits.text.length, text.length);
+    if (share > likenessAnywhere) link(old, after[at]);
+  });
 }
 
 /** Finds edited items wherever they went, through runs of words that only one old item has. */

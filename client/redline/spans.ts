@@ -1,39 +1,8 @@
 import type { Inline } from '@giaplai/core/body/inline';
+import { Cursor } from './cursor';
 import { commonItems } from './sequence';
 import type { Span } from './types';
-import { wordPattern } from './words';
-
-/** Stands for a footnote. No body's text can hold it. */
-const footnoteSign = '\0';
-
-/** A block's content as one string, with the node that each position belongs to. */
-interface Flat {
-  text: string;
-  nodes: Inline[];
-}
-
-function flatten(content: Inline[]): Flat {
-  const flat: Flat = { text: '', nodes: [] };
-  for (const node of content) {
-    flat.text += node.type === 'text' ? node.text : node.type === 'footnote' ? footnoteSign : '\n';
-    while (flat.nodes.length < flat.text.length) flat.nodes.push(node);
-  }
-  return flat;
-}
-
-function wordsIn({ text, nodes }: Flat): { keys: string[]; starts: number[]; ends: number[] } {
-  const [keys, starts, ends]: [string[], number[], number[]] = [[], [], []];
-  let end = 0;
-  for (const word of text.match(wordPattern) ?? []) {
-    const start = text.indexOf(word, end);
-    const node = nodes[start];
-    end = start + word.length;
-    keys.push(node?.type === 'footnote' ? word + node.attrs.text : word);
-    starts.push(start);
-    ends.push(end);
-  }
-  return { keys, starts, ends };
-}
+import { sharedEnds } from './words';
 
 function hasSameMarks(first: Inline, second: Inline): boolean {
   if (first.type !== 'text' || second.type !== 'text') return true;
@@ -64,46 +33,46 @@ export function compareContent(before: Inline[], after: Inline[]): Span[] {
   if (before.length === after.length && before.every((node, at) => isSameNode(node, after[at])))
     return wholeSpans(after, null);
 
-  const [old, now] = [flatten(before), flatten(after)];
-  const pieces: { side: Flat; start: number; end: number; change: Span['change'] }[] = [];
-  const take = (side: Flat, at: number, change: Span['change']): void => {
-    const last = pieces.at(-1);
-    if (last?.change === change && side.nodes[last.start] === side.nodes[at]) last.end += 1;
-    else pieces.push({ side, start: at, end: at + 1, change });
+  const [old, now] = [new Cursor(before), new Cursor(after)];
+  const spans: Span[] = [];
+  const take = (side: Cursor, length: number, change: Span['change']): void => {
+    const [{ node }, last] = [side.run(), spans.at(-1)];
+    const text = side.text.slice(side.at, (side.at += length));
+    if (node.type !== 'text') spans.push({ ...node, change });
+    else if (last?.type === 'text' && last.change === change && hasSameMarks(last, node))
+      last.text += text;
+    else spans.push({ type: 'text', text, marks: node.marks, change });
   };
-  let [from, to] = [0, 0];
-  const keepUntil = (toEnd: number): void => {
-    for (; to < toEnd; from += 1, to += 1)
-      take(
-        now,
-        to,
-        hasSameMarks(old.nodes[from] as Inline, now.nodes[to] as Inline) ? null : 'formatted',
-      );
+  const keepUntil = (end: number): void => {
+    while (now.at < end) {
+      const [was, is] = [old.run(), now.run()];
+      const length = Math.min(end - now.at, is.end - now.at, was.end - old.at);
+      take(now, length, hasSameMarks(was.node, is.node) ? null : 'formatted');
+      old.at += length;
+    }
   };
-  const replaceUntil = (fromEnd: number, toEnd: number): void => {
-    const isSharedSpace = (fromAt: number, toAt: number): boolean =>
-      from < fromEnd &&
-      to < toEnd &&
-      old.text[fromAt] === now.text[toAt] &&
-      !now.text.charAt(toAt).trim();
-    while (isSharedSpace(from, to)) keepUntil(to + 1);
-    while (isSharedSpace(fromEnd - 1, toEnd - 1)) [fromEnd, toEnd] = [fromEnd - 1, toEnd - 1];
-    while (from < fromEnd) take(old, from++, 'removed');
-    while (to < toEnd) take(now, to++, 'added');
+  const replaceUntil = (oldEnd: number, newEnd: number): void => {
+    const isSharedSpace = (from: number, to: number): boolean =>
+      old.at < oldEnd &&
+      now.at < newEnd &&
+      old.text[from] === now.text[to] &&
+      !now.text.charAt(to).trim();
+    while (isSharedSpace(old.at, now.at)) keepUntil(now.at + 1);
+    while (isSharedSpace(oldEnd - 1, newEnd - 1)) [oldEnd, newEnd] = [oldEnd - 1, newEnd - 1];
+    while (old.at < oldEnd) take(old, Math.min(oldEnd, old.run().end) - old.at, 'removed');
+    while (now.at < newEnd) take(now, Math.min(newEnd, now.run().end) - now.at, 'added');
   };
 
-  const [oldWords, newWords] = [wordsIn(old), wordsIn(now)];
-  for (const [oldAt, newAt] of commonItems(oldWords.keys, newWords.keys)) {
-    replaceUntil(oldWords.starts[oldAt] as number, newWords.starts[newAt] as number);
-    keepUntil(newWords.ends[newAt] as number);
+  // Every footnote is the same sign in the text, so equal ends could hide a changed one.
+  const hasFootnote = before.some(({ type }) => type === 'footnote');
+  const [head, tail] = hasFootnote ? [0, 0] : sharedEnds(old.text, now.text);
+  const [oldWords, newWords] = [old.wordsWithin(head, tail), now.wordsWithin(head, tail)];
+  keepUntil(head);
+  for (const [from, to] of commonItems(oldWords.keys, newWords.keys)) {
+    replaceUntil(oldWords.starts[from] as number, newWords.starts[to] as number);
+    keepUntil(newWords.ends[to] as number);
   }
-  replaceUntil(old.text.length, now.text.length);
+  replaceUntil(old.text.length - tail, now.text.length - tail);
   keepUntil(now.text.length);
-
-  return pieces.map(({ side, start, end, change }) => {
-    const node = side.nodes[start] as Inline;
-    return node.type === 'text'
-      ? { ...node, text: side.text.slice(start, end), change }
-      : { ...node, change };
-  });
+  return spans;
 }

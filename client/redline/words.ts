@@ -11,3 +11,15 @@ export function likeness(first: Set<string>, second: Set<string>): number {
   for (const word of first) if (second.has(word)) shared += 1;
   return (2 * shared) / (first.size + second.size || 1);
 }
+
+/** How many characters two texts share at their start and at their end, cut back to a space. */
+export function sharedEnds(first: string, second: string): [head: number, tail: number] {
+  const shorter = Math.min(first.length, second.length);
+  let [head, tail] = [0, 0];
+  while (head < shorter && first.charCodeAt(head) === second.charCodeAt(head)) head += 1;
+  while (head > 0 && first[head - 1] !== ' ') head -= 1;
+  const fromEnd = (text: string): number => text.charCodeAt(text.length - tail - 1);
+  while (head + tail < shorter && fromEnd(first) === fromEnd(second)) tail += 1;
+  while (tail > 0 && first[first.length - tail] !== ' ') tail -= 1;
+  return [head, tail];
+}
