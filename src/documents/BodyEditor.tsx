@@ -4,7 +4,7 @@ import type { StoredFile } from '@giaplai/client/files/stored-file';
 import { uploadFile } from '@giaplai/client/files/upload';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
-import { lazy, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Column } from '@/components/Stack';
@@ -14,8 +14,9 @@ import { DocumentFrame } from './DocumentFrame';
 import { pack, unpack } from './dom/parcel';
 import { useLook, usesWebView, webView } from './dom/web-view';
 import type { EditorHost, EditorNotice, EditorStart } from './editor/types';
+import { onDemand } from './on-demand';
 
-const EditorDom = lazy(() => import('./editor/EditorDom'));
+const EditorDom = onDemand(() => import('./editor/EditorDom'));
 
 export type WrittenBody = Extract<Body, { format: 'written' }>;
 

@@ -1,11 +1,12 @@
 import type { ErrorCode } from '@giaplai/core/errors/catalogue';
-import { lazy, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorState } from '@/components/ErrorState';
 import { pack } from './dom/parcel';
 import { useLook, usesWebView, webView } from './dom/web-view';
+import { onDemand } from './on-demand';
 import type { Marks, Shown } from './viewer/types';
 
-const ViewerDom = lazy(() => import('./viewer/ViewerDom'));
+const ViewerDom = onDemand(() => import('./viewer/ViewerDom'));
 
 export interface ViewerProps extends Marks {
   /** Read once: to show something else, give the viewer another key. */

@@ -4,7 +4,7 @@
   margin: 0 auto;
   padding: 16px 16px 48px;
   font:
-    calc(1.0625rem * var(--fontScale)) / 1.55 'Times New Roman',
+    calc(1rem * var(--fontScale)) / 1.55 'Times New Roman',
     'Liberation Serif',
     'Noto Serif',
     serif;
@@ -70,6 +70,7 @@
 @container (min-width: 560px) {
   .written {
     padding: 32px 48px 64px;
+    font-size: calc(1.0625rem * var(--fontScale));
   }
   .written [data-align='justify'] {
     text-align: justify;

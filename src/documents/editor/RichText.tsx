@@ -1,6 +1,7 @@
 import { bodyDocumentSchema, type BodyDocument } from '@giaplai/core/body/schema';
 import { legacyFontOf } from '@giaplai/core/text/legacy-fonts';
 import type { Editor, JSONContent } from '@tiptap/core';
+import { Slice } from '@tiptap/pm/model';
 import { EditorContent, useEditor } from '@tiptap/react';
 import { IS_DOM } from 'expo/dom';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { bodyExtensions, newBlockId } from './extensions';
 import { tidyPastedHtml } from './paste';
 import { redrawPicture } from './picture';
 import { Toolbar } from './Toolbar';
+import { afterSelection } from './tools';
 import type { EditorHost, EditorStart } from './types';
 
 const REPORTING_MS = 200;
@@ -62,7 +64,12 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
     const sha256 = await host.storePicture(pack({ name: 'picture', mediaType, bytes }, IS_DOM));
     if (!sha256) return;
     pictures.set(sha256, bytes);
-    editor.chain().focus().insertContent({ type: 'image', attrs: { sha256, width, height } }).run();
+    editor
+      .chain()
+      .focus()
+      .command(afterSelection)
+      .insertContent({ type: 'image', attrs: { sha256, width, height } })
+      .run();
   };
 
   const editor: Editor = useEditor({
@@ -89,6 +96,16 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
         const { html, droppedPictures } = tidyPastedHtml(pasted, has);
         if (droppedPictures > 0) host.onNotice('picturesDropped');
         return html;
+      },
+      transformPasted(slice, { state }, isPlainText) {
+        // Left open, the first of several blocks would lose its alignment and number.
+        const startsAfresh =
+          !isPlainText &&
+          slice.content.childCount > 1 &&
+          state.selection.$from.parent.content.size === 0;
+        return startsAfresh && slice.content.firstChild?.isTextblock
+          ? new Slice(slice.content, 0, slice.openEnd)
+          : slice;
       },
       handlePaste(_, { clipboardData }, { content }) {
         const text = content.textBetween(0, content.size, '\n');

@@ -1,5 +1,6 @@
 import { maxIndent, type NumberingKind } from '@giaplai/core/body/schema';
 import type { Command } from '@tiptap/core';
+import { closeHistory } from '@tiptap/pm/history';
 import type { Node } from '@tiptap/pm/model';
 
 interface BlockStyle {
@@ -32,6 +33,7 @@ export function styleOf({ attrs }: Node): StyleName {
 export function setStyle(name: StyleName): Command {
   const { level, numbering = null, indent = 0 }: BlockStyle = styles[name];
   return ({ tr, state }) => {
+    closeHistory(tr);
     const type = state.schema.nodes[level ? 'heading' : 'paragraph'];
     tr.doc.nodesBetween(tr.selection.from, tr.selection.to, (node, position) => {
       if (node.isTextblock)

@@ -98,6 +98,9 @@
 .editor .written [data-borderless] :is(td, th) {
   border: 1px dashed var(--border);
 }
+.editor .written .tableWrapper {
+  overflow: visible;
+}
 .editor .selectedCell {
   background: var(--primaryFill);
 }

@@ -16,6 +16,12 @@ function selectWithNext(axis: 'horiz' | 'vert'): Command {
   };
 }
 
+/** So that what is inserted next does not replace what is selected. */
+export const afterSelection: Command = ({ tr, commands }) =>
+  tr.selection.$to.parent.isTextblock
+    ? commands.setTextSelection(tr.selection.to)
+    : commands.createParagraphNear() || true;
+
 const outsideTable: Command = ({ state }) => !isInTable(state);
 
 const insertFootnote: Command = ({ tr, state }) => {
@@ -49,7 +55,8 @@ export const moreTools: ToolAction[] = [
   {
     name: 'table',
     glyph: 'table',
-    apply: (chain) => chain.command(outsideTable).insertTable({ withHeaderRow: false }),
+    apply: (chain) =>
+      chain.command(outsideTable).command(afterSelection).insertTable({ withHeaderRow: false }),
   },
 ];
 

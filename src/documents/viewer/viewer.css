@@ -48,6 +48,7 @@
   cursor: pointer;
 }
 .viewer .remark:focus-visible,
+.viewer .clause:has(h3) > .remark,
 .viewer [data-discussed] > .remark {
   opacity: 1;
 }

@@ -6,24 +6,25 @@ import {
 import { labelsOf } from '@giaplai/core/body/numbering';
 import { blockText, isBlank } from '@giaplai/core/body/plain-text';
 import type { BodyDocument } from '@giaplai/core/body/schema';
-import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { UploadStatus } from '@/documents/UploadStatus';
 import { useFormat } from '@/hooks/use-format';
 import { blankBody } from './new-work';
 import { PasswordSheet } from './PasswordSheet';
 import { SaveTemplateSheet } from './SaveTemplateSheet';
+import { TemplateList } from './TemplateList';
 import type { BodySource } from './use-body-source';
 import type { Desk } from './use-desk';
-import { IconButton } from '@/components/IconButton';
 
-const TemplateSheet = lazy(() => import('./TemplateSheet'));
 const EXCERPT_LENGTH = 90;
 
 function excerptOf(document: BodyDocument): string {
@@ -142,11 +143,9 @@ export function BodyField({ desk, source, onOpen }: BodyFieldProps): ReactNode {
           }}
         />
       )}
-      <Suspense>
-        {sheet === 'templates' && (
-          <TemplateSheet desk={desk} onChoose={adopting.run} onClose={closeSheet} />
-        )}
-      </Suspense>
+      <Sheet visible={sheet === 'templates'} title={t('compose.templates')} onClose={closeSheet}>
+        <TemplateList desk={desk} onChoose={adopting.run} onClose={closeSheet} />
+      </Sheet>
       {sheet === 'saveTemplate' && <SaveTemplateSheet work={desk.work} onClose={closeSheet} />}
     </Section>
   );

@@ -35,15 +35,15 @@ export function TermsFields({ control }: FieldsProps): ReactNode {
         optional
       />
       <Row align="flex-start" gap="md" wrap>
-        <Column grow style={{ minWidth: 156 }}>
+        <Column grow style={{ minWidth: 190 }}>
           <FormDate control={control} name="startDate" label={t('terms.startDate')} />
         </Column>
-        <Column grow style={{ minWidth: 156 }}>
+        <Column grow style={{ minWidth: 190 }}>
           <FormDate
             control={control}
             name="endDate"
             label={t('terms.endDate')}
-            hint={t('common.optional')}
+            optional
             min={startDate ?? undefined}
           />
         </Column>

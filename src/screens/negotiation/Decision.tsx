@@ -76,7 +76,7 @@ export function Decision({ situation }: { situation: Situation }): ReactNode {
     <>
       <ActionError action={approving} />
       {!wide && noteText}
-      <Row justify="flex-end">
+      <Row justify="flex-end" align={wide ? 'center' : 'stretch'}>
         {wide && noteText}
         <Button
           {...size}

@@ -9,7 +9,6 @@ import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Segments } from '@/components/Segments';
-import { Sheet } from '@/components/Sheet';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useDevice } from '@/contexts/SessionContext';
@@ -21,13 +20,13 @@ import type { NewBody } from './use-body-source';
 import type { Desk } from './use-desk';
 import { typedTermsSchema } from './work';
 
-interface TemplateSheetProps {
+interface TemplateListProps {
   desk: Desk;
   onChoose(body: NewBody): void;
   onClose(): void;
 }
 
-export default function TemplateSheet({ desk, onChoose, onClose }: TemplateSheetProps): ReactNode {
+export function TemplateList({ desk, onChoose, onClose }: TemplateListProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const device = useDevice();
@@ -61,7 +60,7 @@ export default function TemplateSheet({ desk, onChoose, onClose }: TemplateSheet
   });
 
   return (
-    <Sheet visible title={t('compose.templates')} onClose={onClose}>
+    <>
       <ActionError action={choosing} />
       <ActionError action={deleting} />
       {own.length > 0 && (
@@ -103,6 +102,6 @@ export default function TemplateSheet({ desk, onChoose, onClose }: TemplateSheet
           />
         ))}
       </ListGroup>
-    </Sheet>
+    </>
   );
 }
