@@ -1,5 +1,7 @@
 // All of the app beyond signing in, which a browser fetches as one file. A file for each route
 // would be larger at first: Metro moves whatever two of them share into the first download.
+import '@/lang/add-all-texts';
+
 export { CompareScreen } from '@/screens/compare/CompareScreen';
 export { EditScreen } from '@/screens/compose/EditScreen';
 export { NewContractScreen } from '@/screens/compose/NewContractScreen';
