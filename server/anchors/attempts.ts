@@ -24,13 +24,16 @@ async function makeAttempt(services: Services, number: number): Promise<Attempt>
   return attempt;
 }
 
-/** Returns the latest attempt, or null when no anchor is pending. */
+/** Returns the latest attempt, or null when no pending anchor has yet to reach the chain. */
 export async function attemptIfDue(services: Services): Promise<Attempt | null> {
   const { db, clock } = services;
   const newest = await db
     .selectFrom('anchors')
+    .leftJoin('anchorLeaves', 'anchorLeaves.anchorId', 'anchors.id')
+    .leftJoin('anchorBatches', 'anchorBatches.id', 'anchorLeaves.batchId')
     .select('queuedAt')
     .where('status', '=', 'pending')
+    .where('outcome', 'is', null)
     .orderBy('queuedAt', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -9,14 +9,14 @@ const job = { name: anchorJobName };
  * make signers queue for its row, and keep it from the worker for as long as they do.
  */
 export function wakeAnchorWorker(db: Database): Promise<void> {
-  return enqueue(db, job, {});
+  return enqueue(db, job, {}, { urgent: true });
 }
 
 export function bookNextTurn(db: Database, delayMs: number): Promise<void> {
-  return enqueue(db, job, {}, { key: 'next', delayMs });
+  return enqueue(db, job, {}, { urgent: true, key: 'next', delayMs });
 }
 
 /** The turn under way may have looked before the newest anchor was there. */
 export function bookMissedTurn(db: Database, delayMs: number): Promise<void> {
-  return enqueue(db, job, {}, { key: 'missed', delayMs, keepTime: true });
+  return enqueue(db, job, {}, { urgent: true, key: 'missed', delayMs, keepTime: true });
 }

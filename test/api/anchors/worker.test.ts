@@ -36,6 +36,14 @@ test('an anchor goes out at once, and is confirmed only after the set number of 
   });
 });
 
+test('an anchor that comes just after a confirmation goes out at once too', async () => {
+  const day = await stage();
+  await day.conclude();
+  await day.mine();
+  await day.conclude();
+  expect(await day.waitingTransactions()).toHaveLength(1);
+});
+
 test('anchors that fall due meanwhile share the next root, however many servers work on them', async () => {
   const day = await stage();
   const servers = [day.server, await day.server.startAnother()];
