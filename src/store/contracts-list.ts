@@ -52,7 +52,7 @@ export function useContractList({ tab, ...narrowing }: ContractFilter): Paged<Co
   return paged(useLive('lists', isSearch ? searching : browsing));
 }
 
-export function useContractOverview(): { data?: Overview; isLoading: boolean } {
+export function useContractOverview(): { data?: Overview; isLoading: boolean; refetch(): unknown } {
   const query = listsApi.useContractOverviewQuery(undefined);
   return useLive('lists', query);
 }

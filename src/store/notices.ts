@@ -2,11 +2,14 @@ import type { InputOf } from '@giaplai/core/api/endpoint';
 import type { Page } from '@giaplai/core/api/page';
 import { noticeEndpoints } from '@giaplai/core/notices/endpoints';
 import type { Delivery, Notice } from '@giaplai/core/notices/notice';
+import { useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 import { useDevice, useSession } from '@/contexts/SessionContext';
 import { signalChange, useLive } from './feed-signals';
 import { byCursor, paged, type Paged } from './paging';
 import { serverApi } from './server-api';
+
+const DELIVERY_POLL_MS = 5000;
 
 const noticesApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
@@ -55,11 +58,14 @@ export function useUnreadCount(): number {
   return useLive(skip ? null : 'notices', query).data?.unread ?? 0;
 }
 
+/** The change feed does not tell of mail going out or being opened, so a party's screen asks. */
 export function useDeliveries(
   contractId: string,
   eventId: string,
 ): { data?: Delivery[]; error?: unknown; refetch(): unknown } {
-  const query = noticesApi.useDeliveriesQuery({ contractId, eventId });
+  const { role } = useSession().user;
+  const pollingInterval = useIsFocused() && role === 'party' ? DELIVERY_POLL_MS : 0;
+  const query = noticesApi.useDeliveriesQuery({ contractId, eventId }, { pollingInterval });
   return useLive(contractId, query);
 }
 

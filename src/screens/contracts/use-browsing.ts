@@ -30,7 +30,7 @@ function openingTab({ awaitingMe: [awaited], latest }: Overview): Tab | undefine
 
 export function useBrowsing(): Browsing {
   const hasTabs = useSession().user.role !== 'court';
-  const { data: overview, isLoading } = useContractOverview();
+  const { data: overview, isLoading, refetch } = useContractOverview();
   const [chosenTab, setTab] = useState<Tab>();
   const [text, setText] = useState('');
   const [search, setSearch] = useState<string>();
@@ -49,7 +49,11 @@ export function useBrowsing(): Browsing {
   const tab = hasTabs && !isSearch ? (chosenTab ?? 'drafts') : undefined;
   const list = useContractList({ tab, search, ...filters });
   return {
-    list: isLoading ? { ...list, items: undefined } : list,
+    list: {
+      ...list,
+      items: isLoading ? undefined : list.items,
+      refetch: () => Promise.all([refetch(), list.refetch()]),
+    },
     overview,
     tab,
     text,

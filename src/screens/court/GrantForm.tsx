@@ -68,9 +68,8 @@ export function GrantForm({ contractId, courts, onGranted }: GrantFormProps): Re
   const chooseCourt = (courtId: string): void => {
     const [only, ...others] = reviewersAt(courtId);
     court.field.onChange(courtId);
-    form.resetField('reviewerEmail', {
-      defaultValue: only && others.length === 0 ? only.email : '',
-    });
+    form.setValue('reviewerEmail', only && others.length === 0 ? only.email : '');
+    form.clearErrors('reviewerEmail');
   };
   const submit = useSubmit(form, async (grant) => {
     const question = {

@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises';
+import { openVersion } from '@giaplai/client/contracts/open-version';
+import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { agreeContract, draftContract, sendContract } from '../../dev/sample/steps';
+import { expect, test } from '../support/browser';
+import { desk } from '../support/profile';
+import { button, heading, shown } from '../support/signing-screens';
+
+test('Acceptance 3: a fresh account has no contracts yet, and a way to create one', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp());
+  await expect(heading(page, 'No contracts yet')).toBeVisible();
+  await button(page, 'Create your first contract').click();
+  await expect(page).toHaveURL('/contracts/new');
+});
+
+test('at a desk the list pages, finds a title typed without marks, and opens it alongside', async ({
+  server,
+  open,
+}) => {
+  const an = await server.signUp();
+  const binh = await server.signUp({ fullName: 'Trần Thị Bình' });
+  const prices = { name: 'Bảng giá.csv', mediaType: 'text/csv', bytes: Buffer.from('kho,120000') };
+  await agreeContract([binh, an], {
+    terms: { title: 'Hợp đồng thuê kho Đà Nẵng' },
+    attachments: [prices],
+  });
+  for (let number = 1; number <= 25; number++)
+    await draftContract([an], { terms: { title: `Bản nháp ${number}.` } });
+
+  const page = await open(an, { viewport: desk });
+  await expect(page.getByRole('tab', { name: 'Awaiting signature' })).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+  await page.getByRole('tab', { name: 'Drafts' }).click();
+  await button(page, /Bản nháp 25\./).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(button(page, /Bản nháp 1\./)).toBeVisible({ timeout: 500 });
+  }).toPass();
+
+  await page.getByRole('searchbox').fill(' HOP DONG da nang ');
+  await expect(shown(page, 'Found in all tabs: 1')).toBeVisible();
+  await button(page, /thuê kho Đà Nẵng.*Trần Thị Bình.*Needs your signature/).click();
+  await expect(heading(page, 'Agreed')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download Bảng giá.csv').click();
+  expect(await readFile(await (await download).path())).toEqual(prices.bytes);
+});
+
+test('an open app hands keys to an invitee who joins later, without being asked', async ({
+  server,
+  open,
+}) => {
+  const an = await server.signUp();
+  const email = 'late@example.test';
+  const { contract } = await sendContract([an], {
+    parties: [
+      { email: an.user.email, role: 'signer', side: 'A' },
+      { email, role: 'signer', side: 'B' },
+    ],
+  });
+  const page = await open(an);
+  await expect(button(page, new RegExp(email))).toBeVisible();
+
+  const binh = await server.signUp({ email, fullName: 'Trần Thị Bình' });
+  await expect(button(page, /Trần Thị Bình/)).toBeVisible();
+  await expect(async () => {
+    const { terms } = await openVersion(
+      binh,
+      await fetchContract(binh, contract.id),
+      contract.currentVersionId!,
+    );
+    expect(terms.title).toBe(contract.title);
+  }).toPass();
+});
