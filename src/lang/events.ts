@@ -16,6 +16,10 @@ export const events = {
     vi: 'Nếu chữ ký sau cùng đến muộn hơn ngày này, sự kiện có hiệu lực từ lúc ký đó.',
     en: 'If the last signature comes after this date, the event takes effect then.',
   },
+  noticeDateHint: {
+    vi: 'Từ hôm nay trở đi. Hãy tính cả thời hạn báo trước ghi trong hợp đồng.',
+    en: 'Today or later. Allow for any notice period in the contract.',
+  },
   claimDateHint: {
     vi: 'Ghi ngày xảy ra vi phạm. Khiếu nại được tính từ lúc gửi.',
     en: 'Give the date of the breach. The claim counts from when it is sent.',

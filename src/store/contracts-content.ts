@@ -1,7 +1,8 @@
-import type { OpenedComment } from '@giaplai/client/contracts/comments';
-import type { OpenedEvent } from '@giaplai/client/contracts/events';
-import type { OpenedVersion } from '@giaplai/client/contracts/open-version';
+import { openComments, type OpenedComment } from '@giaplai/client/contracts/comments';
+import { openEvent, type OpenedEvent } from '@giaplai/client/contracts/events';
+import { openVersion, type OpenedVersion } from '@giaplai/client/contracts/open-version';
 import type { Device } from '@giaplai/client/device';
+import { openDrawing } from '@giaplai/client/signing/electronic';
 import { activeParties, byId, subjectIdOf } from '@giaplai/core/contracts/lookups';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
@@ -42,22 +43,12 @@ const contentApi = serverApi.injectEndpoints({
           }) as Promise<{ data: Content } | { error: Failure }>,
       });
     return {
-      openedVersion: opener(async (device, state, id) => {
-        const { openVersion } = await import('@giaplai/client/contracts/open-version');
-        return openVersion(device, state, id);
-      }),
-      openedEvent: opener(async (device, state, id) => {
-        const { openEvent } = await import('@giaplai/client/contracts/events');
-        return openEvent(device, state, id);
-      }),
-      openedComments: opener(async (device, state) => {
-        const { openComments } = await import('@giaplai/client/contracts/comments');
-        return openComments(device, state);
-      }),
-      openedDrawing: opener(async (device, state, id) => {
-        const { openDrawing } = await import('@giaplai/client/signing/electronic');
-        return openDrawing(device, state, byId(state.signatures, id));
-      }),
+      openedVersion: opener(openVersion),
+      openedEvent: opener(openEvent),
+      openedComments: opener((device, state) => openComments(device, state)),
+      openedDrawing: opener((device, state, id) =>
+        openDrawing(device, state, byId(state.signatures, id)),
+      ),
     };
   },
 });

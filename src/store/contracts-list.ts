@@ -2,6 +2,7 @@ import type { Page } from '@giaplai/core/api/page';
 import { contractEndpoints, type ContractFilter } from '@giaplai/core/contracts/endpoints';
 import type { ContractSummary, Tab } from '@giaplai/core/contracts/summary';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useIsFocused } from 'expo-router';
 import { useLive } from './feed-signals';
 import { byCursor, paged, type Paged } from './paging';
 import { serverApi, type DeviceTask } from './server-api';
@@ -49,12 +50,12 @@ export function useContractList({ tab, ...narrowing }: ContractFilter): Paged<Co
   const searching = listsApi.useContractSearchInfiniteQuery(
     isSearch ? { tab, ...narrowing } : skipToken,
   );
-  return paged(useLive('lists', isSearch ? searching : browsing));
+  return paged(useLive('lists', isSearch ? searching : browsing, useIsFocused()));
 }
 
 export function useContractOverview(): { data?: Overview; isLoading: boolean; refetch(): unknown } {
   const query = listsApi.useContractOverviewQuery(undefined);
-  return useLive('lists', query);
+  return useLive('lists', query, useIsFocused());
 }
 
 export const dropFromLists =

@@ -1,3 +1,4 @@
+import { fetchContract, shareIfPossible } from '@giaplai/client/contracts/sharing';
 import type { Device } from '@giaplai/client/device';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import type { ContractState } from '@giaplai/core/contracts/state';
@@ -11,8 +12,6 @@ import { useAppDispatch } from './hooks';
 import { serverApi } from './server-api';
 import type { AppThunk, RootState } from './store';
 
-const sharing = () => import('@giaplai/client/contracts/sharing');
-
 const contractsApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     contract: build.query<ContractState, string>({
@@ -23,7 +22,6 @@ const contractsApi = serverApi.injectEndpoints({
         onDevice,
       ): Promise<{ data: ContractState } | { error: Failure }> {
         const { data, error } = await onDevice(async (device) => {
-          const { fetchContract, shareIfPossible } = await sharing();
           const state = await fetchContract(device, id);
           // Reading does not wait for this: the change feed brings its outcome.
           shareIfPossible(device, state).catch(console.warn);

@@ -27,7 +27,11 @@ interface Refetchable {
  * Fetches a query again when its topic changes; null is for a skipped query. Tags would not do,
  * because invalidating one also discards the answers that are kept for reading offline.
  */
-export function useLive<Query extends Refetchable>(topic: Topic | null, query: Query): Query {
+export function useLive<Query extends Refetchable>(
+  topic: Topic | null,
+  query: Query,
+  isInView = true,
+): Query {
   const count = useSyncExternalStore(subscribe, () =>
     topic ? countOf(topic) + countOf('everything') : 0,
   );
@@ -36,9 +40,9 @@ export function useLive<Query extends Refetchable>(topic: Topic | null, query: Q
   useEffect(() => {
     if (fetched.current.topic !== topic) fetched.current = { topic, count };
     // A request under way may have been answered before the change, so a new one follows it.
-    if (isFetching || fetched.current.count === count) return;
+    if (!isInView || isFetching || fetched.current.count === count) return;
     fetched.current.count = count;
     refetch();
-  }, [topic, count, isFetching, refetch]);
+  }, [topic, count, isInView, isFetching, refetch]);
   return query;
 }

@@ -1,3 +1,4 @@
+import { shareAllOwedKeys } from '@giaplai/client/contracts/sharing';
 import type { Device } from '@giaplai/client/device';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import { feedEndpoints, type Changes } from '@giaplai/core/feed/endpoints';
@@ -28,7 +29,6 @@ function keySharer(device: Device): () => void {
   let isQueued = false;
   const round = async (): Promise<void> => {
     isQueued = false;
-    const { shareAllOwedKeys } = await import('@giaplai/client/contracts/sharing');
     await shareAllOwedKeys(device);
   };
   return () => {

@@ -55,15 +55,17 @@ export function EventFields({ state, control, type, onUploading }: EventFieldsPr
   const { id, startDate } = state.contract;
   const { field: attachments } = useController({ control, name: 'attachments' });
   const isClaim = type === 'breach_claim';
+  const { oneSided, immediate } = eventKinds[type];
+  const dateHint = isClaim ? 'claimDateHint' : oneSided ? 'noticeDateHint' : 'dateHint';
   return (
     <Column gap="lg">
       {type === 'settlement' && <ClaimsField state={state} control={control} />}
-      {(isClaim || !eventKinds[type].immediate) && (
+      {(isClaim || !immediate) && (
         <FormDate
           control={control}
           name="effectiveDate"
           label={t('events.effectiveDate')}
-          hint={t(isClaim ? 'events.claimDateHint' : 'events.dateHint')}
+          hint={t(`events.${dateHint}`)}
           min={startDate}
         />
       )}
