@@ -1,5 +1,6 @@
 import { accountErrors } from './accounts';
 import { anchorErrors } from './anchors';
+import { certificateErrors } from './certificates';
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
 import { documentErrors } from './documents';
@@ -23,6 +24,7 @@ export const errorCatalogue = {
   ...identityErrors,
   ...sealingErrors,
   ...signingErrors,
+  ...certificateErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalogue;
