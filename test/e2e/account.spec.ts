@@ -1,0 +1,117 @@
+import { accountEndpoints } from '@giaplai/core/accounts/endpoints';
+import type { Page } from '@playwright/test';
+import { sendContract } from '../../dev/sample/steps';
+import { accessibilityFaults } from '../support/accessibility';
+import { expect, test } from '../support/browser';
+import { browserStorage } from '../support/browser-storage';
+import type { TestServer } from '../support/server';
+
+const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const fill = (page: Page, name: string, text: string) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
+
+async function signIn(page: Page, email: string, password: string) {
+  await fill(page, 'E-mail', email);
+  await fill(page, 'Password', password);
+  await page.keyboard.press('Enter');
+}
+
+async function proveAddress(page: Page, { inbox }: TestServer, email: string) {
+  await page.getByRole('button', { name: 'Send code' }).waitFor();
+  await fill(page, 'E-mail', email);
+  await press(page, 'Send code');
+  await page.getByRole('textbox', { name: 'One-time code' }).waitFor();
+  const { code } = await inbox.waitFor(email.trim().toLowerCase(), /^\d{6}$/m);
+  await fill(page, 'One-time code', code!.replace(/^.../, '$& '));
+  await press(page, 'Continue');
+}
+
+test('a link and its fragment survive signing up, and the recovery code resets the password elsewhere', async ({
+  server,
+  open,
+}) => {
+  const page = await open(null, { path: '/account/fingerprint#s3cr3t' });
+  const sent: string[] = [];
+  page.on('request', (request) => sent.push(request.url() + request.postData()));
+  await page.getByRole('button', { name: 'Sign up' }).waitFor();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await press(page, 'Sign up');
+  await expect(page).toHaveURL('/sign-up');
+  await page.reload();
+  await proveAddress(page, server, 'Binh.Tran@Example.test ');
+  await fill(page, 'Full name', 'Trần Thị Bình');
+  await fill(page, 'Password', 'the first password');
+  await press(page, 'Create account');
+  const code = await page.getByRole('group', { name: 'Recovery code' }).innerText();
+  await press(page, 'I have saved it');
+  await fill(page, 'Last 5 digits', code.slice(-5));
+  await press(page, 'Done');
+  await expect(page).toHaveURL('/account/fingerprint#s3cr3t');
+  const fingerprint = await page.getByRole('group', { name: 'Key fingerprint' }).innerText();
+  expect(
+    sent.filter((text) => /s3cr3t|first password/.test(text) || !text.startsWith(server.url)),
+  ).toEqual([]);
+
+  const other = await open();
+  await press(other, 'Forgot your password?');
+  await proveAddress(other, server, 'binh.tran@example.test');
+  await fill(other, 'Recovery code', code);
+  await press(other, 'Unlock');
+  await fill(other, 'New password', 'mười hai con giáp');
+  await press(other, 'Save password');
+  await expect(other).toHaveURL('/identity');
+
+  await expect(page.getByText('You have been signed out')).toBeVisible();
+  await signIn(page, 'binh.tran@example.test', 'mười hai con giáp'.normalize('NFD'));
+  await expect(page.getByRole('group', { name: 'Key fingerprint' })).toHaveText(fingerprint);
+});
+
+test('the cache is sealed, serves while the server is out of reach, and is gone for the next user', async ({
+  server,
+  open,
+}) => {
+  const [an, binh, chi] = await Promise.all([server.signUp(), server.signUp(), server.signUp()]);
+  const title = 'MARKER coffee sale';
+  await sendContract([an, binh], { terms: { title } });
+  const page = await open(an);
+  await expect(page.getByText(title)).toBeVisible();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText(an.user.email)).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await expect.poll(() => browserStorage(page)).toContain(`cache-${an.user.id}`);
+  expect(await browserStorage(page)).not.toMatch(new RegExp(`MARKER|${an.user.email}`));
+
+  await page.context().route(/\/(api\/v1\/|health)/, (route) => route.abort());
+  await page.goto('/');
+  await expect(page.getByText('Offline – signing needs a connection')).toBeVisible();
+  await expect(page.getByText(title)).toBeVisible();
+  await page.context().unrouteAll();
+  await expect(page.getByText('Offline – signing needs a connection')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signIn(page, chi.user.email, chi.password);
+  await expect(page.getByText('No contracts yet')).toBeVisible();
+  expect(await browserStorage(page)).not.toContain(`cache-${an.user.id}`);
+  expect((await an.api.call(accountEndpoints.listSessions, {})).items).toHaveLength(1);
+});
+
+test('the theme and language can be chosen by keyboard, and outlive a reload', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.signUp(), { path: '/settings' });
+  await page.getByRole('button', { name: 'Theme' }).press('Enter');
+  await page.getByRole('radio', { name: 'Dark' }).press('Space');
+  await expect(page.getByRole('button', { name: 'Theme Dark' })).toBeFocused();
+  await page.getByRole('button', { name: 'Language' }).press('Enter');
+  await expect(page.getByRole('dialog', { name: 'Language' })).toBeVisible();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await page.getByRole('radio', { name: 'Tiếng Việt' }).press('Enter');
+  await expect(page).toHaveTitle('Cài đặt · Giáp Lai');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Giao diện Tối' })).toBeVisible();
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
