@@ -17,6 +17,10 @@ const han =
   '\\u2460-\\u24ff\\u2700-\\u27bf\\u2e80-\\u312f\\u3190-\\u9fff\\uf900-\\ufaff\\ufe30-\\ufe4f\\uff00-\\uffef';
 const runsByScript = new RegExp(`([${hangul}]+)|([${han}]+)|[^${hangul}${han}]+`, 'g');
 
+/** pdfmake takes minutes to wrap a word that runs over many lines, such as a long row of dots. */
+const breakable = (text: string): string =>
+  text.replace(/[^ \n]{200,}/gu, (word) => word.replace(/.{8}/gu, '$&\u200b'));
+
 function family(
   normal: FontName,
   bold = normal,
@@ -36,7 +40,8 @@ async function typeset(
   definition: TDocumentDefinitions,
   files: Map<string, Uint8Array>,
 ): Promise<Uint8Array> {
-  pdfMake.setLocalAccessPolicy(() => false);
+  // Only its Node build can read files, and has this setting.
+  pdfMake.setLocalAccessPolicy?.(() => false);
   pdfMake.setUrlAccessPolicy((url) => files.has(url));
   pdfMake.registerUrlProtocol('font', async (url) => ({
     url,
@@ -75,7 +80,7 @@ export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont
       return [...drawable.matchAll(runsByScript)].map(([run, isHangul, isHan]) => {
         const font = isHangul ? 'hangul' : isHan ? 'han' : 'regular';
         needed.add(font);
-        return { ...style, text: run, font };
+        return { ...style, text: font === 'regular' ? breakable(run) : run, font };
       });
     },
 
@@ -90,6 +95,7 @@ export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont
         // Its errors do not say whether a picture was the cause.
         const { images = {} } = definition;
         const content = Object.keys(images).map((image) => ({ image, width: 1, height: 1 }));
+        if (!content.length) throw error;
         throw await typeset({ images, content }, files).then(
           () => error,
           () => new Refusal('image_damaged'),
