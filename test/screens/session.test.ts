@@ -55,7 +55,7 @@ async function ask(name: string, answer: unknown) {
 async function leaveTraces() {
   await ask('contract', MARKER);
   session().store.dispatch(typedTextSlice.actions.typed({ key: 'comment', text: MARKER }));
-  const file = await uploadFile(session().device, contractId, fileOf(MARKER));
+  const file = await uploadFile(await api.signUp(), contractId, fileOf(MARKER));
   await downloadFile(session().device, contractId, file);
   return file;
 }

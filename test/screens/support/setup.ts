@@ -31,6 +31,11 @@ jest.mock('@/documents/editor/EditorDom', () => ({
   __esModule: true,
   default: require('./web-views').EditorDom,
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-quick-crypto', () => ({ ...require('node:crypto'), install() {} }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
