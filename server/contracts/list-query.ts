@@ -17,6 +17,12 @@ export interface FoundRow {
 const cursorSchema = z.tuple([instantSchema.startsWith('2'), idSchema]);
 const statements = new Map<string, ReturnType<typeof prepared<FoundRow>>>();
 
+// A search walks the index alone, and fetches from the table only the rows that match. The offset
+// keeps the planner from turning those fetches into a second scan.
+const searchSource = `list_rows entry, lateral (
+  select * from list_rows where contract_id = entry.contract_id and user_id = entry.user_id offset 0
+) list`;
+
 /** Every word must occur, in any order. */
 function patternsOf(text = ''): string[] | undefined {
   const words = foldForSearch(text).match(/\S+/g);
@@ -36,9 +42,8 @@ export async function findListRows(
   const search = patternsOf(input.search);
   const counterparty = patternsOf(input.counterparty);
 
-  // A search walks the index alone, and fetches from the table only the rows that match.
   const walked = search ? 'entry' : 'list';
-  const source = `list_rows list ${search ? 'join list_rows entry using (contract_id, user_id)' : ''}`;
+  const source = search ? searchSource : 'list_rows list';
   const usual = [
     `${walked}.user_id = caller.id`,
     '(list.readable_until is null or list.readable_until > $2)',
