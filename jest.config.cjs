@@ -14,6 +14,10 @@ const untranspiled = [
   'canonicalize',
   'p-map',
   'perfect-freehand',
+  'pkijs',
+  'asn1js',
+  'bytestreamjs',
+  '@peculiar',
 ];
 
 function phone(platform) {

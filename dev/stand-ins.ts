@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { folderStore } from '@giaplai/server/files/folder-store';
 import { smtpMailer } from '@giaplai/server/mail/smtp-mailer';
 import type { Services } from '@giaplai/server/services';
+import { devPki } from './certificates/pki';
 import { absentChain } from './chain/absent-chain';
 import { fixedSigningCode } from './fixed-signing-code';
 import { devIdentity } from './identity/stand-in-checker';
@@ -25,6 +26,7 @@ export function standIns(around: Surroundings): Omit<Services, Basics> {
       from: 'no-reply@giaplai.test',
     }),
     chain: absentChain,
+    pki: devPki(around),
     identity: devIdentity(),
     codes: { signingCode: () => fixedSigningCode },
   };

@@ -1,4 +1,5 @@
 import { connectChain } from './anchors/connect-chain';
+import { realPki } from './certificates/pki-settings';
 import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
@@ -13,8 +14,10 @@ import { turnRelay } from './video/turn';
 
 export async function realServices(settings: Settings): Promise<Services> {
   const log = createLog(settings.LOG_LEVEL);
+  const { db, pool } = await connectDatabase(settings.DATABASE_URL, log);
   return {
-    ...(await connectDatabase(settings.DATABASE_URL, log)),
+    db,
+    pool,
     clock: systemClock,
     log,
     publicUrl: settings.PUBLIC_URL,
@@ -26,5 +29,6 @@ export async function realServices(settings: Settings): Promise<Services> {
     identity: ownIdentityService(settings),
     turn: turnRelay(settings),
     chain: await connectChain(settings, log),
+    pki: realPki(db, settings),
   };
 }

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Chain } from './anchors/chain';
+import type { Pki } from './certificates/pki';
 import type { Clock } from './clock';
 import type { Codes } from './codes';
 import type { Database } from './database/connect';
@@ -29,4 +30,5 @@ export interface Services {
   /** Without one, a call connects only where the two devices can reach each other. */
   turn?: TurnRelay;
   chain: Chain;
+  pki: Pki;
 }

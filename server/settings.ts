@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chainSettings } from './anchors/settings';
+import { pkiSettings } from './certificates/pki-settings';
 import { fileSettings } from './files/settings';
 import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
@@ -31,6 +32,7 @@ const settingsSchema = z.object({
   ...identitySettings,
   ...turnSettings,
   ...chainSettings,
+  ...pkiSettings,
 });
 
 export const settingNames = Object.keys(settingsSchema.shape);

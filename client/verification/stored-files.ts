@@ -6,6 +6,7 @@ import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import type { FileFault, StatedFile } from '@giaplai/core/verification/evidence';
 import type { FileSource } from '@giaplai/core/verification/files';
 import type { z } from 'zod';
+import { downloadEvidenceBytes } from '../certificates/evidence';
 import { contentKeyOf, manifestPlace, sealedManifestOf } from '../contracts/content-keys';
 import { eventManifestSchema } from '../contracts/events';
 import { downloadBodyBytes, versionManifestSchema } from '../contracts/open-version';
@@ -50,10 +51,11 @@ export function storedFilesOf(device: Device, state: ContractState, subject: Sub
   async function fetchOfSignature({ role, index }: StatedFile): Promise<Fetched> {
     const signature = signaturesOn(state, subjectIdOf(subject))[index];
     refuseUnless(signature, 'not_found');
-    const content =
+    const download =
       role === 'drawing'
-        ? await downloadDrawingBytes(device, state, signature).catch(faultFrom)
-        : 'unavailable';
+        ? downloadDrawingBytes(device, state, signature)
+        : downloadEvidenceBytes(device, signature);
+    const content = await download.catch(faultFrom);
     return { name: `signature-${signature.signer.email}.json`, content };
   }
 

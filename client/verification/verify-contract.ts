@@ -6,6 +6,7 @@ import type { Evidence, SignerKey } from '@giaplai/core/verification/evidence';
 import { examineFiles } from '@giaplai/core/verification/files';
 import { verify, type Verification } from '@giaplai/core/verification/verify';
 import pMap from 'p-map';
+import { trustAsReportedBy } from '../certificates/check-signature';
 import { nullIfRefused } from '../contracts/content-keys';
 import { trustIn } from '../contracts/trust';
 import type { Device } from '../device';
@@ -42,11 +43,13 @@ export async function gatherEvidence(device: Device, state: ContractState): Prom
   };
 }
 
-/** The chain, and the sender to expect on it, are as the device's own server reports them. */
+/** The chain, its sender and the trusted roots are as the device's own server reports them. */
 export async function verifyContract(device: Device, state: ContractState): Promise<Verification> {
-  const [evidence, chain] = await Promise.all([
+  const hasCertificates = state.signatures.some(({ certificate }) => certificate);
+  const [evidence, chain, certificates] = await Promise.all([
     gatherEvidence(device, state),
     device.api.call(anchorEndpoints.network, {}).catch(nullIfRefused),
+    hasCertificates ? trustAsReportedBy(device).catch(nullIfRefused) : null,
   ]);
-  return verify(evidence, { chain });
+  return verify(evidence, { chain, certificates });
 }

@@ -7,31 +7,24 @@ import {
   Certificate,
   ContentInfo,
   EncapsulatedContentInfo,
+  id_sha256,
   IssuerAndSerialNumber,
+  RSASSAPSSParams,
   SignedAndUnsignedAttributes,
   SignedData,
   SignerInfo,
 } from 'pkijs';
+import { derOf, octets } from './der';
+import { oids } from './oids';
+import type { SignatureScheme } from './scheme';
 
-export const oids = {
-  contentType: '1.2.840.113549.1.9.3',
-  messageDigest: '1.2.840.113549.1.9.4',
-  signingCertificateV2: '1.2.840.113549.1.9.16.2.47',
-  sha256: '2.16.840.1.101.3.4.2.1',
-  ecPublicKey: '1.2.840.10045.2.1',
-  ecdsaWithSha256: '1.2.840.10045.4.3.2',
-  sha256WithRsa: '1.2.840.113549.1.1.11',
-} as const;
-
-const derOf = (value: asn1.BaseBlock): Uint8Array => new Uint8Array(value.toBER());
-const octets = (bytes: Uint8Array): asn1.OctetString => new asn1.OctetString({ valueHex: bytes });
 const parseCertificate = (der: Uint8Array): Certificate => Certificate.fromBER(new Uint8Array(der));
 
 /** The DER that a key signs for a detached CAdES signature over content with this SHA-256 digest. */
 export function signedAttributesFor(
   digest: Uint8Array,
   certificate: Uint8Array,
-  more: Attribute[] = [],
+  contentIdentifier?: Uint8Array,
 ): Uint8Array {
   const sequence = (item: asn1.BaseBlock): asn1.Sequence => new asn1.Sequence({ value: [item] });
   const certificateIds = sequence(sequence(octets(sha256(certificate))));
@@ -42,8 +35,11 @@ export function signedAttributesFor(
     }),
     new Attribute({ type: oids.messageDigest, values: [octets(digest)] }),
     new Attribute({ type: oids.signingCertificateV2, values: [sequence(certificateIds)] }),
-    ...more,
   ];
+  if (contentIdentifier)
+    attributes.push(
+      new Attribute({ type: oids.contentIdentifier, values: [octets(contentIdentifier)] }),
+    );
   // DER orders a set by its members' encodings.
   const members = attributes
     .map((attribute) => attribute.toSchema())
@@ -53,22 +49,39 @@ export function signedAttributesFor(
 
 export interface CmsParts {
   signedAttributes: Uint8Array;
-  /** Over the signed attributes with SHA-256: RSA PKCS #1 v1.5, or ECDSA in DER. */
+  /** Over the signed attributes, with SHA-256. ECDSA is in DER. */
   signature: Uint8Array;
+  scheme: SignatureScheme;
   certificate: Uint8Array;
   chain?: Uint8Array[];
-  unsignedAttributes?: Attribute[];
+  timestampToken?: Uint8Array;
+}
+
+function algorithmOf(scheme: SignatureScheme): AlgorithmIdentifier {
+  if (scheme === 'ecdsa') return new AlgorithmIdentifier({ algorithmId: oids.ecdsaWithSha256 });
+  const named = (
+    algorithmId: string,
+    algorithmParams: object = new asn1.Null(),
+  ): AlgorithmIdentifier => new AlgorithmIdentifier({ algorithmId, algorithmParams });
+  if (scheme === 'rsa-pkcs1') return named(oids.sha256WithRsa);
+  const pss = new RSASSAPSSParams({
+    hashAlgorithm: named(id_sha256),
+    maskGenAlgorithm: named(oids.mgf1, named(id_sha256).toSchema()),
+    saltLength: 32,
+  });
+  return named(oids.rsaPss, pss.toSchema());
 }
 
 export function assembleCms({
   signedAttributes,
   signature,
+  scheme,
   certificate,
   chain = [],
-  unsignedAttributes = [],
+  timestampToken,
 }: CmsParts): Uint8Array {
   const signer = parseCertificate(certificate);
-  const digestAlgorithm = new AlgorithmIdentifier({ algorithmId: oids.sha256 });
+  const digestAlgorithm = new AlgorithmIdentifier({ algorithmId: id_sha256 });
   const members = (asn1.fromBER(signedAttributes).result as asn1.Set).valueBlock.value;
   const signerInfo = new SignerInfo({
     version: 1,
@@ -78,17 +91,18 @@ export function assembleCms({
       type: 0,
       attributes: members.map((schema) => new Attribute({ schema })),
     }),
-    signatureAlgorithm: new AlgorithmIdentifier(
-      signer.subjectPublicKeyInfo.algorithm.algorithmId === oids.ecPublicKey
-        ? { algorithmId: oids.ecdsaWithSha256 }
-        : { algorithmId: oids.sha256WithRsa, algorithmParams: new asn1.Null() },
-    ),
+    signatureAlgorithm: algorithmOf(scheme),
     signature: octets(signature),
   });
-  if (unsignedAttributes.length)
+  if (timestampToken)
     signerInfo.unsignedAttrs = new SignedAndUnsignedAttributes({
       type: 1,
-      attributes: unsignedAttributes,
+      attributes: [
+        new Attribute({
+          type: oids.signatureTimestamp,
+          values: [asn1.fromBER(timestampToken).result],
+        }),
+      ],
     });
   const signedData = new SignedData({
     version: 1,

@@ -82,6 +82,21 @@ export const certificateErrors = {
     vi: 'Yêu cầu ký này đã kết thúc. Vui lòng bắt đầu lại trong ứng dụng.',
     en: 'This signing request is over. Start again in the app.',
   },
+  signing_refused: {
+    status: 409,
+    vi: 'Yêu cầu ký đã bị từ chối. Chưa có nội dung nào được ký.',
+    en: 'The request to sign was declined. Nothing has been signed.',
+  },
+  signing_timed_out: {
+    status: 410,
+    vi: 'Yêu cầu ký không được xác nhận kịp thời. Chưa có nội dung nào được ký.',
+    en: 'The request to sign was not confirmed in time. Nothing has been signed.',
+  },
+  instant_invalid: {
+    status: 422,
+    vi: 'Vui lòng nhập thời điểm kèm múi giờ, ví dụ 2027-03-01T09:00:00+07:00.',
+    en: 'Give a time with its zone, such as 2027-03-01T09:00:00+07:00.',
+  },
   signing_turn_taken: {
     status: 409,
     vi: '{name} đang ký số hợp đồng này. Vui lòng thử lại sau ít phút.',

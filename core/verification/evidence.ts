@@ -1,5 +1,6 @@
 import type { PublicAnchor } from '../anchors/endpoints';
 import type { ChainReading, Network } from '../anchors/network';
+import type { TrustedRoots } from '../certificates/roots';
 import type { AnchorRecord } from '../contracts/anchor-record';
 
 export type RecordedSignature = AnchorRecord['signatures'][number];
@@ -49,8 +50,15 @@ export interface Evidence {
 
 export type ExpectedChain = Omit<Network, 'name'>;
 
+export interface CertificateTrust {
+  roots: TrustedRoots;
+  subtle: SubtleCrypto;
+}
+
 /** The verifier's own settings. Anyone can anchor anything, so these never come from the evidence. */
 export interface Expectations {
   /** Null when the verifier has none; the chain then cannot be checked. */
   chain: ExpectedChain | null;
+  /** Without it, certificate signatures cannot be checked. */
+  certificates?: CertificateTrust | null;
 }

@@ -73,6 +73,31 @@ const findingKinds = {
     vi: 'Chưa kiểm tra được chứng thư chữ ký số của {}.',
     en: 'The certificate of {} could not be checked.',
   },
+  certificate_root_unknown: {
+    verdict: 'unchecked',
+    vi: 'Chứng thư của {} không thuộc chứng thư gốc nào được tin cậy tại đây.',
+    en: 'The certificate of {} is not under any root that is trusted here.',
+  },
+  certificate_signature_differs: {
+    verdict: 'differs',
+    vi: 'Chữ ký số của {} không khớp với nội dung hoặc chứng thư đã nêu.',
+    en: 'The digital signature of {} does not match the content or the stated certificate.',
+  },
+  certificate_invalid: {
+    verdict: 'differs',
+    vi: 'Chứng thư của {} không có hiệu lực tại thời điểm ký.',
+    en: 'The certificate of {} was not valid when they signed.',
+  },
+  timestamp_differs: {
+    verdict: 'differs',
+    vi: 'Dấu thời gian không khớp với chữ ký số của {} hoặc thời điểm ký đã nêu.',
+    en: 'The timestamp does not match the signature of {}, or its stated time.',
+  },
+  timestamp_unchecked: {
+    verdict: 'unchecked',
+    vi: 'Chưa xác nhận được tổ chức cấp dấu thời gian cho chữ ký của {}.',
+    en: 'The authority that timestamped the signature of {} could not be confirmed.',
+  },
   record_differs: {
     verdict: 'differs',
     vi: 'Điều khoản hoặc chữ ký trong bản ghi không khớp với mã băm của bản ghi.',

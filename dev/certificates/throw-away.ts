@@ -72,7 +72,7 @@ export async function throwAwayCertificate(name: string): Promise<ThrowAwayCerti
     signDigest(digest) {
       const signedAttributes = signedAttributesFor(Buffer.from(digest, 'hex'), der);
       const signature = sign('sha256', signedAttributes, KeyObject.from(privateKey));
-      return assembleCms({ signedAttributes, signature, certificate: der });
+      return assembleCms({ signedAttributes, signature, scheme: 'rsa-pkcs1', certificate: der });
     },
   };
 }

@@ -1,5 +1,6 @@
 import { accountsMigration } from '../accounts/migration';
 import { anchorsMigration } from '../anchors/migration';
+import { certificatesMigration } from '../certificates/migration';
 import { guardsMigration } from '../contracts/guards-migration';
 import { contractsMigration } from '../contracts/migration';
 import { courtMigration } from '../court/migration';
@@ -29,4 +30,5 @@ export const migrations: Record<string, string> = {
   '041-video': videoMigration,
   '042-sms': smsMigration,
   '050-templates': templatesMigration,
+  '060-certificates': certificatesMigration,
 };

@@ -1,5 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
 import type { AnchorTables } from '../anchors/tables';
+import type { CertificateTables } from '../certificates/tables';
 import type { ContractTables } from '../contracts/tables';
 import type { CourtTables } from '../court/tables';
 import type { FeedTables } from '../feed/tables';
@@ -23,6 +24,7 @@ export type Tables = AccountTables &
   FileTables &
   TemplateTables &
   SigningTables &
+  CertificateTables &
   FeedTables &
   NoticeTables &
   CourtTables;

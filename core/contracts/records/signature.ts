@@ -1,23 +1,20 @@
 import { z } from 'zod';
 import { personSchema } from '../../accounts/user';
+import { signatureSchemeSchema } from '../../certificates/scheme';
+import { certificateDescriptionSchema } from '../../certificates/summary';
 import { attestationSchema } from '../../crypto/attestation';
 import { hashSchema, idSchema, instantSchema } from '../../fields';
 import { signingSchema } from '../acts';
 import { recordFields, subjectFields } from './contract';
 
 /** What the server found when it checked a signer's certificate. */
-export const certificateDetailsSchema = z.object({
+export const certificateDetailsSchema = certificateDescriptionSchema.extend({
   provider: z.string(),
-  serial: z.string(),
-  subject: z.string(),
-  organisation: z.string().nullable(),
-  taxCode: z.string().nullable(),
-  issuer: z.string(),
-  notBefore: instantSchema,
-  notAfter: instantSchema,
+  scheme: signatureSchemeSchema,
   timestampedAt: instantSchema.nullable(),
-  /** The hash of the file at `signatureBlobRef`. */
+  /** Of the file at `signatureBlobRef`. */
   evidenceSha256: hashSchema,
+  evidenceSize: z.int().min(1),
 });
 export type CertificateDetails = z.output<typeof certificateDetailsSchema>;
 

@@ -1,0 +1,28 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import {
+  addCheckedSignature,
+  preparePadesUpdate,
+  type PadesSignature,
+  type PadesUpdate,
+} from '../pdf/signing/pades';
+
+export interface PdfTurn {
+  basePdf: Uint8Array;
+  /** In the order in which they were made. */
+  earlier: PadesSignature[];
+  /** The next signer's position in the statement. */
+  signerIndex: number;
+}
+
+/** Refuses to sign over an earlier update that did more than add its signer's signature. */
+export async function prepareNextUpdate({
+  basePdf,
+  earlier,
+  signerIndex,
+}: PdfTurn): Promise<PadesUpdate> {
+  // A phone's web view may have no WebCrypto.
+  const hasher = { sha256: async (bytes: Uint8Array) => sha256(bytes) };
+  let pdf = basePdf;
+  for (const signature of earlier) pdf = await addCheckedSignature(hasher, pdf, signature);
+  return preparePadesUpdate(hasher, pdf, signerIndex, new Date());
+}

@@ -1,0 +1,97 @@
+import type { InputOf } from '@giaplai/core/api/endpoint';
+import {
+  certificateEndpoints,
+  type RemoteCertificate,
+  type SigningRequest,
+} from '@giaplai/core/certificates/endpoints';
+import { isUnderWay } from '@giaplai/core/certificates/hand-off';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { isErrorCode } from '@giaplai/core/errors/catalogue';
+import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { fetchContract } from '../contracts/sharing';
+import type { Device } from '../device';
+import { prepareSignable, type SigningTarget } from '../signing/signable';
+import { prepareCertificateAct } from './act';
+
+export type StartedSigning = SigningRequest & { target: SigningTarget };
+
+export async function findCertificates(
+  device: Device,
+  state: ContractState,
+  target: SigningTarget,
+  login: Omit<InputOf<typeof certificateEndpoints.find>, 'contractId' | 'statement'>,
+): Promise<RemoteCertificate[]> {
+  const { statement } = await prepareSignable(device, state, target);
+  const input = { ...login, contractId: statement.contractId, statement };
+  return (await device.api.call(certificateEndpoints.find, input)).certificates;
+}
+
+export async function signRemotely(
+  device: Device,
+  state: ContractState,
+  target: SigningTarget,
+  { sha256, keyHandle }: RemoteCertificate,
+  secrets: { pin?: string; otp?: string } = {},
+): Promise<StartedSigning> {
+  const act = await prepareCertificateAct(device, state, target, sha256);
+  const input = { ...act, ...secrets, contractId: state.contract.id, keyHandle };
+  return { ...(await device.api.call(certificateEndpoints.signRemotely, input)), target };
+}
+
+export async function startHandOff(
+  device: Device,
+  state: ContractState,
+  target: SigningTarget,
+): Promise<StartedSigning> {
+  const { statement } = await prepareSignable(device, state, target);
+  const input = { contractId: statement.contractId, statement };
+  return { ...(await device.api.call(certificateEndpoints.handOff, input)), target };
+}
+
+/** Signs the act, once a certificate has been chosen in the companion. */
+export async function confirmHandOff(
+  device: Device,
+  state: ContractState,
+  { id: requestId, certificate, target }: StartedSigning,
+): Promise<SigningRequest> {
+  refuseUnless(certificate, 'signing_request_over');
+  const { statement, ...act } = await prepareCertificateAct(
+    device,
+    state,
+    target,
+    certificate.sha256,
+  );
+  return device.api.call(certificateEndpoints.confirm, {
+    ...act,
+    contractId: statement.contractId,
+    requestId,
+  });
+}
+
+/** Why a request ended without a signature. */
+export function refusalOf({ failure, providerMessage }: SigningRequest): Refusal {
+  return new Refusal(
+    isErrorCode(failure) ? failure : 'server_error',
+    providerMessage ? { providerMessage } : {},
+  );
+}
+
+/** For a script: sees a request to its end, and gives the contract with the signature on it. */
+export async function followSigning(
+  device: Device,
+  { contract: { id: contractId } }: ContractState,
+  started: StartedSigning,
+): Promise<ContractState> {
+  for (;;) {
+    const { request } = await device.api.call(certificateEndpoints.latestRequest, { contractId });
+    refuseUnless(request?.id === started.id, 'signing_request_over');
+    if (request.stage === 'signed') return fetchContract(device, contractId);
+    if (!isUnderWay(request.stage)) throw refusalOf(request);
+    if (request.stage === 'awaiting_act')
+      await confirmHandOff(device, await fetchContract(device, contractId), {
+        ...started,
+        ...request,
+      });
+    else await new Promise((resolve) => setTimeout(resolve, 500));
+  }
+}
