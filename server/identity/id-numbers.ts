@@ -1,5 +1,4 @@
 import { takeTurn } from '../contracts/locks';
-import type { Database } from '../database/connect';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
 import type { Locked } from './sessions';

@@ -30,14 +30,18 @@ async function checkReading(
   return checkThat(name, false, readings[name].reason);
 }
 
-const UPRIGHT_DEGREES = 45;
-
+/**
+ * The model also sees an upright face in one that is upside down. Both cards have the portrait on
+ * their left, which tells the right way up.
+ */
 async function findPortrait(models: FaceModels, front: Uint8Array): Promise<Face | null> {
+  let first: Face | undefined;
   for (const angle of [0, 90, 270, 180]) {
     const [face] = await models.find(sharp(front).rotate(angle));
-    if (face && Math.abs(face.roll) <= UPRIGHT_DEGREES) return face;
+    if (face && -face.x > Math.abs(face.y)) return face;
+    first ??= face;
   }
-  return null;
+  return first ?? null;
 }
 
 async function checkPerson(models: FaceModels, submission: Submission): Promise<Check[]> {

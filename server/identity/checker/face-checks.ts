@@ -26,7 +26,7 @@ function poseOf(face: Face, ahead: Face): Pose {
 }
 
 function hasCompany({ faces: [nearest, next] }: Selfie): boolean {
-  return !!nearest && !!next && next.box[2] > BYSTANDER * nearest.box[2];
+  return !!nearest && !!next && next.width > BYSTANDER * nearest.width;
 }
 
 function checkLikeness(score: number, isOnePerson: boolean): Check {

@@ -6,12 +6,13 @@ import type * as HumanLibrary from '@vladmandic/human';
 import type { Sharp } from 'sharp';
 
 export interface Face {
-  /** Left, top, width and height, as shares of the picture's longer side. */
-  box: [number, number, number, number];
+  /** From the middle of the picture, as shares of its longer side. */
+  x: number;
+  y: number;
+  width: number;
   /** In degrees: to the person's own left, and upwards. */
   yaw: number;
   pitch: number;
-  roll: number;
   /** From 0 to 1: how unlike a print or a screen it looks. */
   realness: number;
   descriptor: number[];
@@ -69,7 +70,7 @@ export async function loadFaceModels(): Promise<FaceModels> {
   return {
     async find(picture) {
       const pixels = await picture
-        .resize(SIDE, SIDE, { fit: 'contain', position: 'left top' })
+        .resize(SIDE, SIDE, { fit: 'contain' })
         .toColourspace('srgb')
         .raw()
         .toBuffer();
@@ -77,16 +78,17 @@ export async function loadFaceModels(): Promise<FaceModels> {
       const { face: found, error } = await human.detect(input).finally(() => input.dispose());
       if (error) throw new Error(error);
       return found
-        .map(({ boxRaw, rotation, real = 0, embedding = [] }) => ({
-          box: boxRaw,
+        .map(({ boxRaw: [left, top, width, height], rotation, real = 0, embedding = [] }) => ({
+          x: left + width / 2 - 0.5,
+          y: top + height / 2 - 0.5,
+          width,
           yaw: -degrees(rotation?.angle.yaw),
           pitch: -degrees(rotation?.angle.pitch),
-          roll: degrees(rotation?.angle.roll),
           realness: real,
           descriptor: embedding,
         }))
         .filter(({ descriptor }) => descriptor.length > 0)
-        .sort((first, second) => second.box[2] - first.box[2]);
+        .sort((first, second) => second.width - first.width);
     },
     likeness: (first, second) => human.match.similarity(first.descriptor, second.descriptor),
   };

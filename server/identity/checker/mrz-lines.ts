@@ -8,6 +8,7 @@ export interface Place extends Point {
 
 /** A card has a few hundred. More is noise, whose search would take long. */
 const MOST_MARKS = 2000;
+const MOST_NEIGHBOURS = 8;
 
 const distance = (from: Point, to: Point): number => Math.hypot(to.x - from.x, to.y - from.y);
 
@@ -55,6 +56,7 @@ export function findZones(marks: Mark[]): Place[][][] {
     .flatMap((first) =>
       marks
         .filter((second) => second !== first && distance(first, second) < 1.6 * first.size)
+        .slice(0, MOST_NEIGHBOURS)
         .map((second) => follow(marks, first, second)),
     )
     .filter((line) => line.length === MRZ_LINE_LENGTH);

@@ -46,6 +46,11 @@ test.each<SpecimenOptions>([
   expect(findings.checks.map(({ outcome }) => outcome)).toEqual(Array(11).fill('passed'));
 });
 
+test('a portrait that looks like a face either way up is turned the right way', async () => {
+  const { checks } = await check(await specimenPictures(holder, { sitter: 'old', rotation: 184 }));
+  expect(checks.find(({ name }) => name === 'face')?.outcome).toBe('passed');
+});
+
 test('another face does not pass, even in one pose', async () => {
   const stranger = await specimenSelfies('old');
   expect(await faultsOf(stranger)).toContain('face unsure');
