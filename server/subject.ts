@@ -1,6 +1,6 @@
 import type { User } from '@giaplai/core/accounts/user';
 import type { Hono } from 'hono';
-import type { AdminCommand } from './admin/command';
+import type { AdminCommand, OfflineCommand } from './admin/command';
 import type { Database } from './database/connect';
 import type { Route } from './http/route';
 import type { Job } from './jobs/job';
@@ -13,7 +13,7 @@ export type AccountHook = (services: Services, trx: Database, user: User) => Pro
 export interface Subject {
   routes?: Route[];
   jobs?: Job<never>[];
-  adminCommands?: AdminCommand[];
+  adminCommands?: (AdminCommand | OfflineCommand)[];
   /** Adds what is served outside the API. */
   pages?(app: Hono, services: Services): void;
   /** Starts what lives as long as the server, and returns the way to stop it. */

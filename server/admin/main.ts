@@ -11,6 +11,7 @@ async function main(args: string[]): Promise<string> {
   if (args.length === 0 || args.includes('--help')) return usage(commands);
 
   const { command, options } = parseCommand(commands, args);
+  if ('runOffline' in command) return command.runOffline(options);
   const services = await realServices(readSettings(process.env));
   try {
     await migrate(services);
