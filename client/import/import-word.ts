@@ -23,6 +23,8 @@ export interface ImportedWord {
   notes: ImportNote[];
 }
 
+const leastBytesPerBlock = 100;
+
 const countOf = (root: Tag | undefined, ...names: string[]): number =>
   names.flatMap((name) => findAll(root, name)).length;
 
@@ -65,6 +67,10 @@ export function importWord(bytes: Uint8Array): ImportedWord {
   const [part] = openPackage(bytes).related('officeDocument');
   const body = child(part?.root, 'body');
   refuseUnless(part && body, 'file_not_document');
+  refuseUnless(
+    countOf(body, 'p') * leastBytesPerBlock <= limits.writtenBodyBytes,
+    'body_too_large',
+  );
   const counts: NoteCounts = {
     tracked_changes: countOf(body, 'ins', 'del', 'moveTo', 'rPrChange', 'pPrChange'),
     comments: countOf(body, 'commentReference'),

@@ -1,8 +1,10 @@
-import { isRefusal, Refusal } from '@giaplai/core/errors/refusal';
+import { isRefusal, Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { unzipSync } from 'fflate';
 import { findAll, indexBy, parseTags, type Tag } from './xml';
 
 const expandedMegabytes = { all: 100, xml: 30 };
+/** Hundreds of pages have fewer. Parsing costs by the tag, and tiny ones fit in few bytes. */
+const maxTags = 1_500_000;
 
 /** One XML file of a Word package, with the files that it refers to. */
 export interface Part {
@@ -42,6 +44,12 @@ function unzip(bytes: Uint8Array): Map<string, Uint8Array> {
   );
 }
 
+function tagCount(xml: Uint8Array): number {
+  let count = 0;
+  for (let at = xml.indexOf(0x3c); at >= 0; at = xml.indexOf(0x3c, at + 1)) count += 1;
+  return count;
+}
+
 const resolve = (target: string, from: string): string =>
   new URL(target, `file://${from}`).pathname.toLowerCase();
 
@@ -50,8 +58,10 @@ export function openPackage(bytes: Uint8Array): Part {
   const spend = allowance(expandedMegabytes.xml);
   const parse = (path: string): Tag | undefined => {
     const file = files.get(path);
-    spend(file?.length ?? 0);
-    return file && parseTags(file);
+    if (!file) return undefined;
+    spend(file.length);
+    refuseUnless(tagCount(file) <= maxTags, 'body_too_large');
+    return parseTags(file);
   };
   const partAt = (path: string): Part => {
     const relationships = findAll(

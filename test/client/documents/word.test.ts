@@ -182,6 +182,7 @@ describe('a file is refused', () => {
       () => docxOf(wordParagraph(run('x'.repeat(2 ** 21)))),
       'body_too_large',
     ],
+    ['when it is millions of empty paragraphs', () => docxOf('<p/>'.repeat(2e6)), 'body_too_large'],
     ['when it is blank', () => docxOf('<w:p/>'), 'word_blank'],
     ['when it is some other zip', () => zipSync({ 'a.txt': strToU8('a') }), 'file_not_document'],
   ])('%s', (_, make, code) => {
