@@ -3,10 +3,12 @@ import { folderStore } from '@giaplai/server/files/folder-store';
 import { smtpMailer } from '@giaplai/server/mail/smtp-mailer';
 import type { Services } from '@giaplai/server/services';
 import { devPki } from './certificates/pki';
+import { devWallets } from './certificates/wallets';
 import { absentChain } from './chain/absent-chain';
 import { fixedSigningCode } from './fixed-signing-code';
 import { devIdentity } from './identity/stand-in-checker';
 import type { Inbox } from './mail/inbox';
+import { localProviders } from './providers/local-providers';
 
 type Basics = 'db' | 'pool' | 'clock' | 'log' | 'publicUrl';
 
@@ -26,6 +28,7 @@ export function standIns(around: Surroundings): Omit<Services, Basics> {
       from: 'no-reply@giaplai.test',
     }),
     chain: absentChain,
+    signingProviders: localProviders(devWallets(around.db)),
     pki: devPki(around),
     identity: devIdentity(),
     codes: { signingCode: () => fixedSigningCode },

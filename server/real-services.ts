@@ -1,5 +1,6 @@
 import { connectChain } from './anchors/connect-chain';
 import { realPki } from './certificates/pki-settings';
+import { createProvider } from './certificates/providers/create-provider';
 import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
@@ -28,6 +29,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     codes: randomCodes,
     identity: ownIdentityService(settings),
     turn: turnRelay(settings),
+    signingProviders: settings.SIGNING_PROVIDERS.map((entry) => createProvider(entry)),
     chain: await connectChain(settings, log),
     pki: realPki(db, settings),
   };

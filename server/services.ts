@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Chain } from './anchors/chain';
 import type { Pki } from './certificates/pki';
+import type { SigningProvider } from './certificates/provider';
 import type { Clock } from './clock';
 import type { Codes } from './codes';
 import type { Database } from './database/connect';
@@ -30,5 +31,7 @@ export interface Services {
   /** Without one, a call connects only where the two devices can reach each other. */
   turn?: TurnRelay;
   chain: Chain;
+  /** The remote-signing services that signers are offered. */
+  signingProviders: SigningProvider[];
   pki: Pki;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { chainSettings } from './anchors/settings';
 import { pkiSettings } from './certificates/pki-settings';
+import { providerSettings } from './certificates/providers/settings';
 import { fileSettings } from './files/settings';
 import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
@@ -32,6 +33,7 @@ const settingsSchema = z.object({
   ...identitySettings,
   ...turnSettings,
   ...chainSettings,
+  ...providerSettings,
   ...pkiSettings,
 });
 
