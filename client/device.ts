@@ -3,6 +3,8 @@ import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import type { Primitives } from '@giaplai/core/crypto/primitives';
 import type { Api } from './api/api';
 import type { AccountKeys } from './keys/account-keys';
+import type { PdfTurn } from './pdf/signing/next-update';
+import type { PadesUpdate } from './pdf/signing/pades';
 
 /** The fingerprint last used for each address, on any contract. A `Map` will do. */
 export interface KnownKeys {
@@ -25,6 +27,7 @@ export interface BasePdfs {
   make(source: BasePdfSource): Promise<Uint8Array>;
   /** Rejects with a `Refusal` unless the PDF shows this body and these signers. */
   check(source: BasePdfSource, pdf: Uint8Array): Promise<void>;
+  prepareSignature(turn: PdfTurn): Promise<PadesUpdate>;
 }
 
 /** A signed-in key holder: the app, a script or an integration. */

@@ -1,5 +1,6 @@
 import { accounts } from './accounts/subject';
 import { anchors } from './anchors/subject';
+import { certificates } from './certificates/subject';
 import { contracts } from './contracts/subject';
 import { court } from './court/subject';
 import { feed } from './feed/subject';
@@ -26,6 +27,7 @@ const features: Subject[] = [
   contracts,
   files,
   signing,
+  certificates,
   feed,
   notices,
   court,

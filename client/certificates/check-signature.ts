@@ -1,7 +1,6 @@
 import { certificateEndpoints } from '@giaplai/core/certificates/endpoints';
-import { statementOf } from '@giaplai/core/contracts/lookups';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
-import type { ContractState } from '@giaplai/core/contracts/state';
+import type { Statement } from '@giaplai/core/contracts/statements';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import {
   examineCertificateSignature,
@@ -21,7 +20,7 @@ export async function trustAsReportedBy({
 /** Checks one certificate signature on this device, from its stored evidence. */
 export async function checkSignature(
   device: Device,
-  state: ContractState,
+  statement: Statement,
   signature: Signature,
 ): Promise<CertificateFindings> {
   const [certificates, evidence] = await Promise.all([
@@ -32,7 +31,6 @@ export async function checkSignature(
       throw error;
     }),
   ]);
-  const statement = statementOf(state, signature);
   return examineCertificateSignature({
     statement,
     signature,

@@ -4,6 +4,7 @@ import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import pMap from 'p-map';
+import { openPades } from '../certificates/evidence';
 import { openVersion } from '../contracts/open-version';
 import { trustIn } from '../contracts/trust';
 import type { Device } from '../device';
@@ -12,16 +13,11 @@ import type { TransferOptions } from '../files/stored-file';
 import { openDrawing } from '../signing/electronic';
 import type { PdfSigner, SignedPdfSource } from './signed-pdf';
 
-export interface SignedPdfOptions extends TransferOptions {
-  /** Fetches a certificate signer's update, CMS and validation data. */
-  openPades?(signature: Signature): Promise<PdfSigner['pades']>;
-}
-
 /** The current version's base PDF and the signatures on it so far. Null if it has no base PDF. */
 export async function loadSignedPdfSource(
   device: Device,
   state: ContractState,
-  { openPades, ...transfer }: SignedPdfOptions = {},
+  transfer: TransferOptions = {},
 ): Promise<SignedPdfSource | null> {
   const { statement, basePdf: file } = await openVersion(device, state, currentVersion(state).id);
   if (!file) return null;
@@ -36,7 +32,7 @@ export async function loadSignedPdfSource(
     const record = { signerIndex, signer, signedAt, certificate };
     if (signing.method === 'electronic')
       return { ...record, drawing: await openDrawing(device, state, signature) };
-    return { ...record, pades: signing.pdf && (await openPades?.(signature)) };
+    return { ...record, pades: signing.pdf && (await openPades(device, state, signature)) };
   };
   const [basePdf, signers] = await Promise.all([
     downloadFile(device, statement.contractId, file, transfer),

@@ -7,6 +7,7 @@ import {
   type PDFDocument,
   type PDFRef,
 } from '@cantoo/pdf-lib';
+import type { ValidationData } from '@giaplai/core/certificates/validation-data';
 import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
@@ -16,14 +17,6 @@ import { endingOf, writeRevision } from './revision';
 import { box, openSigningForm, type SigningForm } from './signing/form';
 import { addCheckedSignature, type PadesUpdate } from './signing/pades';
 import { recordLines, renderRecord, type SignerRecord } from './signing/record';
-
-/** DER files that let a signature be checked after its certificate has expired. */
-export interface ValidationData {
-  certificates: Uint8Array[];
-  /** Whole OCSPResponse messages. */
-  ocspResponses: Uint8Array[];
-  crls: Uint8Array[];
-}
 
 export interface PdfSigner extends SignerRecord {
   /** Their position in the statement. */

@@ -8,5 +8,6 @@ export function nodeBasePdfs(appUrl: string): BasePdfs {
   return {
     make: async (source) => (await load()).make(source),
     check: async (source, pdf) => (await load()).check(source, pdf),
+    prepareSignature: async (turn) => (await load()).prepareSignature(turn),
   };
 }

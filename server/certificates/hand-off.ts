@@ -22,6 +22,7 @@ import {
 import type { RequestRow } from './tables';
 
 type Endpoints = typeof handOffEndpoints;
+type TicketCall = { services: Services; input: { ticket: string } };
 type Progress = OutputOf<Endpoints['progress']>;
 
 const CHOOSING_MS = 10 * MINUTE;
@@ -35,10 +36,7 @@ export function admissionHashOf(
   return keyedHash(secret, 'hand-off', JSON.stringify(admission));
 }
 
-async function heldRequest({
-  services,
-  input: { ticket },
-}: OpenCall<Endpoints['progress']>): Promise<RequestRow> {
+async function heldRequest({ services, input: { ticket } }: TicketCall): Promise<RequestRow> {
   const request = await findRequest(services, {
     admissionHash: admissionHashOf(services, { ticket }),
   });
@@ -46,14 +44,14 @@ async function heldRequest({
   return request;
 }
 
-async function chooser(call: OpenCall<Endpoints['progress']>): Promise<Signatory & { id: string }> {
+async function chooser(call: TicketCall): Promise<Signatory & { id: string }> {
   const request = await heldRequest(call);
   refuseUnless(request.stage === 'awaiting_certificate', 'signing_request_over');
   await spendAttempt(call.services, certificateSteps, request.userId);
   return { id: request.id, ...(await signatoryOf(call.services, request)) };
 }
 
-async function showProgress(call: OpenCall<Endpoints['progress']>): Promise<Progress> {
+async function showProgress(call: TicketCall): Promise<Progress> {
   const { stage, statement, act } = await heldRequest(call);
   if (stage !== 'awaiting_signature' || !act) return { stage, toSign: null };
   const { actSha256, pdfDigest } = signedHashesOf(statement, act.signature);

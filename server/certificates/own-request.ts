@@ -15,6 +15,7 @@ import { codesOf, findRequest, moveRequest, replaceRequest, viewOf } from './req
 import type { RequestRow } from './tables';
 
 type Endpoints = typeof certificateEndpoints;
+type CallWith<Input> = Pick<Call, 'services' | 'user'> & { input: Input };
 
 const CODE_MS = 5 * MINUTE;
 const PIN_MS = 3 * MINUTE;
@@ -23,12 +24,14 @@ async function latestOf({
   services,
   user,
   input: { contractId },
-}: Call<Endpoints['latestRequest']>): Promise<RequestRow | undefined> {
+}: CallWith<{ contractId: string }>): Promise<RequestRow | undefined> {
   await demandReader(services, user, contractId);
   return findRequest(services, { contractId, userId: user.id });
 }
 
-async function namedRequest(call: Call<Endpoints['cancel']>): Promise<RequestRow> {
+async function namedRequest(
+  call: CallWith<{ contractId: string; requestId: string }>,
+): Promise<RequestRow> {
   const request = await latestOf(call);
   refuseUnless(request?.id === call.input.requestId, 'signing_request_over');
   return request;

@@ -1,3 +1,4 @@
+import { certificate, certificateStatus } from './certificate';
 import { compare } from './compare';
 import { negotiation } from './negotiation';
 import { parties } from './parties';
@@ -55,6 +56,8 @@ export const areas = {
   nextStep,
   party,
   electronic,
+  certificate,
+  certificateStatus,
   sign,
   signature,
   terms,

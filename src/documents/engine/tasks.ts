@@ -6,6 +6,7 @@ import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
 import { pageTexts } from '@giaplai/client/pdf/page-texts';
 import type { DocumentResources } from '@giaplai/client/pdf/resources';
 import { assembleSignedPdf, type SignedPdfSource } from '@giaplai/client/pdf/signed-pdf';
+import { prepareNextUpdate } from '@giaplai/client/pdf/signing/next-update';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { assetUrl, preparePdfjs } from '../dom/assets';
 
@@ -33,6 +34,7 @@ export const tasks = {
     createBasePdfs(await resourcesFor(appUrl)).make(source),
   checkBasePdf: async (source: BasePdfSource, pdf: Uint8Array, appUrl: string) =>
     createBasePdfs(await resourcesFor(appUrl)).check(source, pdf),
+  prepareNextUpdate,
   assembleSignedPdf: async (source: SignedPdfSource, appUrl: string) =>
     assembleSignedPdf(source, await resourcesFor(appUrl)),
 } satisfies Record<string, (...args: never[]) => unknown>;

@@ -4,7 +4,7 @@ import {
   preparePadesUpdate,
   type PadesSignature,
   type PadesUpdate,
-} from '../pdf/signing/pades';
+} from './pades';
 
 export interface PdfTurn {
   basePdf: Uint8Array;
