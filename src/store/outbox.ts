@@ -8,7 +8,7 @@ import { fetchContract } from '@giaplai/client/contracts/sharing';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { randomId } from '@giaplai/core/crypto/ids';
 import { isRefusal, parseOrRefuse } from '@giaplai/core/errors/refusal';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { useDevice } from '@/contexts/SessionContext';
 import { useOnline } from '@/hooks/use-online';
 import { failureOf } from '@/lang/failure';
@@ -82,23 +82,21 @@ export function useOutbox(): void {
 
 export type ShownComment = OpenedComment & { unsent?: UnsentComment };
 
+const has = (comments: { id: string }[], id: string): boolean =>
+  comments.some((comment) => comment.id === id);
+
 /** A contract's comments, followed by those that have yet to leave this device. */
 export function useComments(state: ContractState): ShownComment[] | undefined {
   const authorId = useDevice().user.id;
   const { data: sent } = useOpenedComments(state);
   const outbox = useAppSelector(({ kept }) => kept.outbox);
-  const contractId = state.contract.id;
-  return useMemo(
-    () =>
-      sent && [
-        ...sent,
-        ...outbox
-          .filter(
-            (unsent) =>
-              unsent.contractId === contractId && !sent.some(({ id }) => id === unsent.id),
-          )
-          .map((unsent) => ({ ...unsent, authorId, resolvedAt: null, unsent })),
-      ],
-    [sent, outbox, contractId, authorId],
+  // One that has just been sent stays in view until the server's copy of it has been opened.
+  const [known, setKnown] = useState(outbox);
+  const own = [...known.filter(({ id }) => !has(outbox, id) && has(state.comments, id)), ...outbox];
+  if (outbox.some(({ id }) => !has(known, id))) setKnown(own);
+  if (!sent) return undefined;
+  const waiting = own.filter(
+    ({ id, contractId }) => contractId === state.contract.id && !has(sent, id),
   );
+  return [...sent, ...waiting.map((unsent) => ({ ...unsent, authorId, resolvedAt: null, unsent }))];
 }

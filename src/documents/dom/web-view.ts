@@ -14,7 +14,7 @@ export const webView: DOMProps = {
   style: { flex: 1 },
   scrollEnabled: false,
   contentInsetAdjustmentBehavior: 'never',
-  dataDetectorTypes: 'none',
+  dataDetectorTypes: ['none'],
 };
 
 export function useLook(): Look {

@@ -1,4 +1,3 @@
-import { adoptIds } from '@giaplai/client/redline/adopt-ids';
 import { currentVersion, personOf } from '@giaplai/core/contracts/lookups';
 import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
@@ -17,7 +16,7 @@ import { Composer } from './Composer';
 import { useDesk } from './use-desk';
 import { demandSendable, useProposal } from './use-proposal';
 import { useRevisionWarning } from './use-revision-warning';
-import { isUnchanged, type Work } from './work';
+import { isUnchanged, withClausesTraced, type Work } from './work';
 
 /** `fresh` follows the current version, which can change while the user is writing. */
 export function RevisionComposer({
@@ -44,16 +43,12 @@ export function RevisionComposer({
     async (terms) => {
       const work = desk.current();
       const { parties, attachments, base } = work;
-      const [before, edited] = [base.content.body, work.body];
-      // A clause that was cut and pasted gets its id back, and with it its comments.
-      const body =
-        before.format === 'written' && edited.format === 'written'
-          ? { ...edited, document: adoptIds(before.document, edited.document, desk.newBlockId) }
-          : edited;
+      const body = withClausesTraced(work);
       const content = { terms, parties, body, attachments };
       demandSendable(content);
       refuseUnless(!isUnchanged(work), 'revision_unchanged');
       if (warning.undoesSomething && !(await confirm(warning.question))) return;
+      desk.change({ body });
       await propose(base.id, content).finally(() => signalChange(fresh.contractId));
       desk.close();
       toast.show(t('compose.revisionSent'));

@@ -1,5 +1,6 @@
-import type { ContractContent } from '@giaplai/client/contracts/content';
+import type { Body, ContractContent } from '@giaplai/client/contracts/content';
 import { mergeContent, type Merged } from '@giaplai/client/contracts/merge-content';
+import { adoptIds } from '@giaplai/client/redline/adopt-ids';
 import {
   inviteeSchema,
   termFields,
@@ -84,6 +85,18 @@ export function contentOf({ terms, parties, body, attachments }: Work): Content 
 }
 
 export const isUnchanged = (work: Work): boolean => isSameJson(contentOf(work), work.base.content);
+
+/** A clause that was cut and pasted gets its id back, and with it its comments. */
+export function withClausesTraced({ body, base }: Work): Body {
+  const before = base.content.body;
+  if (body.format === 'pdf' || before.format === 'pdf') return body;
+  // Counted and not random, so that a second try sends the very same revision.
+  let count = 0;
+  return {
+    ...body,
+    document: adoptIds(before.document, body.document, () => `${base.id?.slice(0, 8)}-${++count}`),
+  };
+}
 
 /** Carries the user's changes over to a newer save or version. */
 export function rebased(work: Work, base: Base, language: Language, newId: () => string): Work {

@@ -51,7 +51,8 @@ export function useDiscussion(
     // A clause keeps its id from version to version; a page number means nothing in another file.
     const isHere = clauses
       ? clauses.blocks.has(clauseAnchor ?? '')
-      : byId(state.versions, versionId).sha256 === statement.bodySha256;
+      : !!pageAt(clauseAnchor ?? '') &&
+        byId(state.versions, versionId).sha256 === statement.bodySha256;
     return { ...thread, place: isHere ? clauseAnchor : null };
   });
   const counts = new Map<string, number>();

@@ -1,0 +1,155 @@
+import { openComments } from '@giaplai/client/contracts/comments';
+import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { bodyOf } from '@giaplai/core/body/builders';
+import { plainText } from '@giaplai/core/body/plain-text';
+import { Refusal } from '@giaplai/core/errors/refusal';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { pack, unpack } from '@/documents/dom/parcel';
+import { JobQueue } from '@/documents/engine/job-queue';
+import { approveAll, reviseContract, sendContract } from '../../dev/sample/steps';
+import { latestVersion } from '../support/drafting-screens';
+import { answerAlert, expectRoute, openApp, press, setOnline, type } from './support/app';
+import { MemoryApi } from './support/memory-api';
+import { phone } from './support/phone';
+import { engineTasks } from './support/web-views';
+
+let api, an, binh;
+beforeEach(async () => {
+  api = new MemoryApi();
+  an = await api.signUp({ fullName: 'Nguyễn Văn An' });
+  binh = await api.signUp({ fullName: 'Trần Thị Bình' });
+});
+
+const price = (millions: number) => ({ document: bodyOf([`Giá là ${millions} triệu đồng.`]) });
+
+test('a contract is written, is refused with one signer, and is sent with two', async () => {
+  await openApp(api, an, '/contracts/new');
+  await type('Title', 'Mua bán cà phê');
+  await type('Value', '4,8 tỷ');
+  await press('Write the text');
+  await type('Contract text', 'Bên A bán cà phê.');
+  await press('Done');
+  await press('Send invites');
+  expect(await screen.findByText('At least 2 signers are required')).toBeOnTheScreen();
+
+  await press('Add party');
+  await type('E-mail', binh.user.email);
+  await press('Add');
+  await press('Send invites');
+  await answerAlert('Send');
+  await screen.findByRole('heading', { name: 'Negotiating' });
+  const { terms, body } = await latestVersion(binh);
+  expect([terms.valueVnd, plainText(body.document)]).toEqual([4_800_000_000, 'Bên A bán cà phê.']);
+});
+
+test('a picked PDF crosses to the engine and back, after its password is asked for', async () => {
+  engineTasks.importFile.mockImplementation(async (bytes, { password }) => {
+    if (!password) throw new Refusal('pdf_password_needed');
+    return {
+      format: 'pdf',
+      bytes: bytes.slice(0, 8),
+      unlocked: true,
+      notes: [{ code: 'pdf_unlocked', count: 1 }],
+    };
+  });
+  phone.pickable = {
+    name: 'Thuê kho.pdf',
+    mediaType: 'application/pdf',
+    bytes: new TextEncoder().encode('%PDF-1.7 locked'),
+  };
+  await openApp(api, an, '/contracts/new');
+  await press('Import PDF or Word');
+  await type('File password', 'secret');
+  await press('Unlock');
+  expect(await screen.findByText(/An unlocked copy is the body/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Thuê kho');
+  await press(/PDF · /);
+  expect(await screen.findByText('%PDF-1.7')).toBeOnTheScreen();
+});
+
+test('a comment on a clause waits for a connection, as approving does', async () => {
+  const { contract } = await sendContract([an, binh], price(100));
+  await openApp(api, binh, `/contracts/${contract.id}/negotiate`);
+  await press('Giá là 100 triệu đồng.');
+  await setOnline(false);
+  await type('Your comment', 'Giá cao quá.');
+  await press('Send comment');
+  expect(await screen.findByText('Waiting to be sent')).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.getByRole('button', { name: 'Approve this version' })).toBeDisabled();
+
+  await setOnline(true);
+  await press('Approve this version');
+  await screen.findByText('You have approved. Waiting for Nguyễn Văn An.');
+  await waitFor(async () =>
+    expect(await openComments(an, await fetchContract(an, contract.id))).toMatchObject([
+      { text: 'Giá cao quá.', clauseAnchor: 'b1' },
+    ]),
+  );
+});
+
+test('a version is exported to the share sheet, and revised', async () => {
+  engineTasks.exportDocx.mockImplementation((document) =>
+    new TextEncoder().encode(plainText(document)),
+  );
+  const { contract } = await sendContract([an, binh], price(100));
+  await openApp(api, binh, `/contracts/${contract.id}/negotiate`);
+  await press('Export version 1');
+  await press(/^Word/);
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  expect(new TextDecoder().decode(phone.shared[0].bytes)).toBe('Giá là 100 triệu đồng.');
+
+  await press('Propose revision');
+  await type('Contract text', 'Giá là 90 triệu đồng.');
+  await press('Continue');
+  await press('Send revision');
+  expect(await screen.findByRole('button', { name: 'Giá là 90 triệu đồng.' })).toBeOnTheScreen();
+});
+
+test('the comparison starts from the version that the reader last approved', async () => {
+  const approved = await approveAll([an], await sendContract([an, binh], price(100)));
+  const { contract } = await reviseContract(
+    binh,
+    await reviseContract(binh, approved, price(90)),
+    price(80),
+  );
+  await openApp(api, an, `/contracts/${contract.id}/compare`);
+  expect(await screen.findByText('removed: 100')).toBeOnTheScreen();
+  expect(screen.getByText('added: 80')).toBeOnTheScreen();
+  await press('Compare from: Version 1');
+  await press(/^Version 2/, 'radio');
+  expect(await screen.findByText('removed: 90')).toBeOnTheScreen();
+});
+
+test('a link from the share sheet gives the invitee the text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  const email = 'lan@example.test';
+  const parties = [
+    { email: an.user.email, role: 'signer', side: 'A' },
+    { email, role: 'signer', side: 'B' },
+  ];
+  const { contract } = await sendContract([an], { parties, ...price(100) });
+  await openApp(api, an, `/contracts/${contract.id}/parties`);
+  await press('Share an invitation link');
+  await press('Share');
+  const { pathname, hash } = new URL(Object.values(share.mock.lastCall[0])[0]);
+  screen.unmount();
+
+  const lan = await api.signUp({ email });
+  await openApp(api, lan, pathname + hash);
+  await expectRoute(`/contracts/${contract.id}`);
+  expect((await latestVersion(lan)).body).toMatchObject(price(100));
+});
+
+test('when the engine’s web view restarts, its job fails and the waiting one is still done', async () => {
+  const queue = new JobQueue();
+  const [lost, waiting] = [1, 2].map((byte) => queue.run('pageTexts', Uint8Array.of(byte)));
+  await queue.next();
+  await queue.started();
+  await expect(lost).rejects.toThrow('restarted');
+
+  const { id, args } = unpack(await queue.next());
+  queue.finished(pack({ id, result: args }, true));
+  expect(await waiting).toEqual([Uint8Array.of(2)]);
+});
