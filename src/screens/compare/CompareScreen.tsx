@@ -1,4 +1,4 @@
-import { byId, currentVersion } from '@giaplai/core/contracts/lookups';
+import { byId } from '@giaplai/core/contracts/lookups';
 import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +11,7 @@ import { SentContractGate } from '../negotiation/SentContractGate';
 import { Decision } from '../negotiation/Decision';
 import { NewerVersion } from '../negotiation/NewerVersion';
 import { Unopened } from '../negotiation/Unopened';
+import { useVersionOnScreen } from '../negotiation/use-version-on-screen';
 import { VersionPicker } from '../negotiation/VersionPicker';
 import { baselineFor, versionsApprovedBy } from '../negotiation/versions';
 import { Differences } from './Differences';
@@ -19,9 +20,9 @@ function Compare({ situation }: { situation: Situation }): ReactNode {
   const { t } = useTranslation();
   const { state } = situation;
   const { to } = useLocalSearchParams<{ to?: string }>();
-  const asked = state.versions[Number(to) - 1] ?? currentVersion(state);
-  const [toId, setToId] = useState(asked.id);
-  const [fromId, setFromId] = useState((baselineFor(situation, asked) ?? asked).id);
+  const [toId, setToId] = useVersionOnScreen(state, state.versions[Number(to) - 1]?.id);
+  const [chosenFromId, setFromId] = useState<string>();
+  const fromId = chosenFromId ?? baselineFor(situation, byId(state.versions, toId))?.id ?? toId;
   const query = useComparisonQuery(
     { state, fromId, toId },
     { refetchOnMountOrArgChange: false, refetchOnReconnect: false },
@@ -30,7 +31,10 @@ function Compare({ situation }: { situation: Situation }): ReactNode {
 
   const isSinceApproval = versionsApprovedBy(situation).at(-1) === byId(state.versions, fromId);
   const mayDecide =
-    comparison && toId === state.contract.currentVersionId && !obstacleTo.revise(situation);
+    comparison &&
+    fromId !== toId &&
+    toId === state.contract.currentVersionId &&
+    !obstacleTo.revise(situation);
   return (
     <Screen
       title={t('compare.title')}

@@ -1,4 +1,4 @@
-import { currentVersion, isUnderWay } from '@giaplai/core/contracts/lookups';
+import { isUnderWay } from '@giaplai/core/contracts/lookups';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,14 @@ import { useOpenedVersion } from '@/store/contracts-content';
 import { SentContractGate } from './SentContractGate';
 import { Reading } from './Reading';
 import { Unopened } from './Unopened';
+import { useVersionOnScreen } from './use-version-on-screen';
 import { VersionBar } from './VersionBar';
 
 function Negotiation({ situation }: { situation: Situation }): ReactNode {
   const { t } = useTranslation();
   const { state, actor } = situation;
   const { contract } = state;
-  // Another party's version is announced and never swapped in, or it could be approved unread.
-  const [versionId, setVersionId] = useState(currentVersion(state).id);
+  const [versionId, setVersionId] = useVersionOnScreen(state);
   const [place, setPlace] = useState<string | null>(null);
   const opened = useOpenedVersion(state, versionId);
 
