@@ -1,6 +1,7 @@
 import { accountErrors } from './accounts';
 import { anchorErrors } from './anchors';
 import { certificateErrors } from './certificates';
+import { companionErrors } from './companion';
 import { contractErrors } from './contracts';
 import { courtErrors } from './court';
 import { documentErrors } from './documents';
@@ -25,6 +26,7 @@ export const errorCatalogue = {
   ...sealingErrors,
   ...signingErrors,
   ...certificateErrors,
+  ...companionErrors,
 };
 
 export type ErrorCode = keyof typeof errorCatalogue;
