@@ -7,6 +7,11 @@ export function dateInVietnam(instant: Date | string): string {
   return new Date(new Date(instant).getTime() + VIETNAM_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+/** As HH:mm:ss. */
+export function timeOfDayInVietnam(instant: string): string {
+  return new Date(Date.parse(instant) + VIETNAM_OFFSET_MS).toISOString().slice(11, 19);
+}
+
 /** The instant at which a calendar date begins in Vietnam. */
 export function startOfDate(date: string): string {
   return new Date(Date.parse(date) - VIETNAM_OFFSET_MS).toISOString();

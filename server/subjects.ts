@@ -3,6 +3,7 @@ import { anchors } from './anchors/subject';
 import { certificates } from './certificates/subject';
 import { contracts } from './contracts/subject';
 import { court } from './court/subject';
+import { evidence } from './evidence/subject';
 import { feed } from './feed/subject';
 import { files } from './files/subject';
 import { http } from './http/subject';
@@ -32,6 +33,7 @@ const features: Subject[] = [
   notices,
   court,
   anchors,
+  evidence,
   templates,
 ];
 

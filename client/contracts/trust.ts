@@ -1,6 +1,7 @@
 import type { Person } from '@giaplai/core/accounts/user';
 import { acts, contractIdFor } from '@giaplai/core/contracts/acts';
 import { signersAfter } from '@giaplai/core/contracts/event-kinds';
+import type { Keyring } from '@giaplai/core/contracts/keyring';
 import { partyAt, signaturesOn } from '@giaplai/core/contracts/lookups';
 import { activeGrants, currentPin } from '@giaplai/core/contracts/readers';
 import type { ContractState } from '@giaplai/core/contracts/state';
@@ -18,7 +19,7 @@ export interface Trust {
 }
 
 /** The founder's key, to which the id commits, and each key that such a key has vouched for. */
-function partyKeysOf({ contract, pins, links }: ContractState): Set<string> {
+function partyKeysOf({ contract, pins, links }: Keyring): Set<string> {
   refuseUnless(
     contractIdFor(contract.founderKey, contract.nonce) === contract.id,
     'content_altered',
@@ -41,11 +42,20 @@ function partyKeysOf({ contract, pins, links }: ContractState): Set<string> {
 }
 
 /** A link's key may do one thing: pin the address that the link was made for. */
-function isWithinReach(links: ContractState['links'], claim: Claim, act: Attestation): boolean {
+function isWithinReach(links: Keyring['links'], claim: Claim, act: Attestation): boolean {
   return links.every(
     ({ signingKey, email }) =>
       signingKey !== act.signingKey || (claim.kind === 'pin' && claim.email === email),
   );
+}
+
+export function partySignatureCheck(keyring: Keyring): Trust['isPartySigned'] {
+  const partyKeys = partyKeysOf(keyring);
+  return (claim, act) =>
+    !!act &&
+    partyKeys.has(act.signingKey) &&
+    isWithinReach(keyring.links, claim, act) &&
+    isAttested(claim, act);
 }
 
 function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySigned']): Capacity[] {
@@ -69,12 +79,7 @@ function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySign
 
 function establish(state: ContractState): Trust {
   const { id } = state.contract;
-  const partyKeys = partyKeysOf(state);
-  const isPartySigned: Trust['isPartySigned'] = (claim, act) =>
-    !!act &&
-    partyKeys.has(act.signingKey) &&
-    isWithinReach(state.links, claim, act) &&
-    isAttested(claim, act);
+  const isPartySigned = partySignatureCheck(state);
   let signers: Capacity[] | undefined;
   return {
     isPartySigned,

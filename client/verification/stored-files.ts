@@ -18,7 +18,7 @@ import { downloadDrawingBytes } from '../signing/electronic';
 
 type Fetched = Awaited<ReturnType<FileSource>>;
 
-function faultFrom(error: unknown): FileFault {
+function asFault(error: unknown): FileFault {
   if (!isRefusal(error)) throw error;
   return error.code === 'content_altered' ? 'damaged' : 'unavailable';
 }
@@ -27,7 +27,12 @@ function faultFrom(error: unknown): FileFault {
  * The files of one version or event, decrypted afresh. It reads the manifest itself,
  * because opening the record as a screen does would refuse it whole without naming what differs.
  */
-export function storedFilesOf(device: Device, state: ContractState, subject: Subject): FileSource {
+export function storedFilesOf(
+  device: Device,
+  state: ContractState,
+  subject: Subject,
+  faultFrom: (error: unknown) => FileFault = asFault,
+): FileSource {
   const contractId = state.contract.id;
   const statement = statementOf(state, subject);
 

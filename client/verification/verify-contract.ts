@@ -1,6 +1,7 @@
 import { anchorEndpoints } from '@giaplai/core/anchors/endpoints';
 import { acts, contractIdFor } from '@giaplai/core/contracts/acts';
 import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
+import type { Keyring } from '@giaplai/core/contracts/keyring';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Evidence, SignerKey } from '@giaplai/core/verification/evidence';
 import { examineFiles } from '@giaplai/core/verification/files';
@@ -8,18 +9,18 @@ import { verify, type Verification } from '@giaplai/core/verification/verify';
 import pMap from 'p-map';
 import { trustAsReportedBy } from '../certificates/check-signature';
 import { nullIfRefused } from '../contracts/content-keys';
-import { trustIn } from '../contracts/trust';
+import { partySignatureCheck } from '../contracts/trust';
 import type { Device } from '../device';
 import { chainAsReportedBy, readAnchors } from './read-chain';
 import { storedFilesOf } from './stored-files';
 
 /** Every key, past or present, that a party has signed for. */
-export function signerKeysOf(state: ContractState): SignerKey[] {
-  const { id, founderKey, nonce } = state.contract;
+export function signerKeysOf(keyring: Keyring): SignerKey[] {
+  const { id, founderKey, nonce } = keyring.contract;
   if (contractIdFor(founderKey, nonce) !== id) return [];
-  const trust = trustIn(state);
-  return state.pins
-    .filter((pin) => !pin.isReviewer && trust.isPartySigned(acts.pin(id, pin), pin.act))
+  const isPartySigned = partySignatureCheck(keyring);
+  return keyring.pins
+    .filter((pin) => !pin.isReviewer && isPartySigned(acts.pin(id, pin), pin.act))
     .map(({ email, signingKey }) => ({ email, signingKey }));
 }
 

@@ -7,6 +7,7 @@ import { courtErrors } from './court';
 import { documentErrors } from './documents';
 import { draftingErrors } from './drafting';
 import { eventErrors } from './events';
+import { evidenceErrors } from './evidence';
 import { generalErrors } from './general';
 import { identityErrors } from './identity';
 import { sealingErrors } from './sealing';
@@ -22,6 +23,7 @@ export const errorCatalogue = {
   ...documentErrors,
   ...draftingErrors,
   ...eventErrors,
+  ...evidenceErrors,
   ...identityErrors,
   ...sealingErrors,
   ...signingErrors,

@@ -27,9 +27,12 @@ export interface ExaminedFile extends StatedFile {
   bytes?: Uint8Array;
 }
 
-export interface RecordEvidence {
+export interface AnchoredRecord {
   record: AnchorRecord;
   anchor: PublicAnchor;
+}
+
+export interface RecordEvidence extends AnchoredRecord {
   files: ExaminedFile[];
   /** What a node said of the anchor's transaction; null if none could be asked. */
   reading: ChainReading | null;

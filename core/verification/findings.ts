@@ -28,6 +28,36 @@ const findingKinds = {
     vi: 'Chưa mở được tệp “{}” trên thiết bị này.',
     en: 'The file “{}” could not be opened on this device.',
   },
+  file_unexpected: {
+    verdict: 'differs',
+    vi: 'Tệp “{}” không thuộc hồ sơ này.',
+    en: 'The file “{}” does not belong in this package.',
+  },
+  file_not_remade: {
+    verdict: 'unchecked',
+    vi: 'Không lập lại được tệp “{}” từ các bản ghi để so sánh.',
+    en: 'The file “{}” could not be made again from the records, to compare it.',
+  },
+  record_unread: {
+    verdict: 'unchecked',
+    vi: 'Có bản ghi không đọc được.',
+    en: 'One of the records could not be read.',
+  },
+  contract_missing: {
+    verdict: 'differs',
+    vi: 'Hồ sơ thiếu bản ghi của chính hợp đồng.',
+    en: 'The package lacks the record of the contract itself.',
+  },
+  manifest_differs: {
+    verdict: 'differs',
+    vi: 'Bản kê “manifest.json” không khớp với chữ ký “manifest.sig” của người xuất hồ sơ.',
+    en: 'The list “manifest.json” does not match its exporter’s signature, “manifest.sig”.',
+  },
+  exporter_unknown: {
+    verdict: 'differs',
+    vi: 'Không bên nào xác nhận khóa đã ký hồ sơ này là của {}.',
+    en: 'No party has confirmed that the key which signed this package belongs to {}.',
+  },
   unsigned: {
     verdict: 'differs',
     vi: 'Bản ghi không có chữ ký nào.',

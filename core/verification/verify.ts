@@ -23,7 +23,7 @@ export function judge(findings: Finding[]): Judgement {
   return { verdict: worstOf(findings.map(verdictOf)), findings };
 }
 
-function verdictsFrom(findingsOn: (aspect: Aspect) => Finding[]): Verdicts {
+export function verdictsFrom(findingsOn: (aspect: Aspect) => Finding[]): Verdicts {
   return {
     verdict: judge(aspects.flatMap(findingsOn)).verdict,
     document: judge(findingsOn('document')),

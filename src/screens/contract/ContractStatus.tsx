@@ -1,8 +1,9 @@
 import type { ContractSummary } from '@giaplai/core/contracts/summary';
+import { standingOf } from '@giaplai/core/contracts/standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '@/components/StatusBadge';
-import { standingLooks, standingOf, type Look } from './standing';
+import { standingLooks, type Look } from './standing';
 
 export function useStatusLook(contract: ContractSummary): Look & { label: string } {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import type { Party } from '@giaplai/core/contracts/records/contract';
 import type { ContractEvent } from '@giaplai/core/contracts/records/event';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { actionAwaitedFrom } from '@giaplai/core/contracts/summary';
+import { standingOf } from '@giaplai/core/contracts/standing';
 import type { nextStep } from '@/lang/next-step';
 import { proposerOf, yetToSign } from '@/screens/events/event-facts';
-import { standingOf } from './standing';
 
 type Wording = keyof typeof nextStep;
 

@@ -1,10 +1,6 @@
-import { dateInVietnam } from '@giaplai/core/calendar';
-import type { Contract, Status } from '@giaplai/core/contracts/records/contract';
+import type { Standing } from '@giaplai/core/contracts/standing';
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/theme';
-
-/** The stored statuses, and three cases that would mislead under the stored name. */
-export type Standing = Status | 'not_started' | 'term_ended' | 'not_concluded';
 
 export interface Look {
   tone: Tone;
@@ -25,14 +21,3 @@ export const standingLooks: Record<Standing, Look> = {
   not_concluded: { tone: 'neutral', icon: 'remove-circle' },
   disputed: { tone: 'error', icon: 'alert-circle' },
 };
-
-/** Where a contract stands underneath any dispute, which is shown beside it. */
-export function standingOf(
-  contract: Pick<Contract, 'baseStatus' | 'abandonedBecause' | 'termEnded' | 'startDate'>,
-  now = new Date(),
-): Exclude<Standing, 'disputed'> {
-  if (contract.abandonedBecause) return 'not_concluded';
-  if (contract.termEnded) return 'term_ended';
-  const isEarly = contract.baseStatus === 'in_force' && contract.startDate > dateInVietnam(now);
-  return isEarly ? 'not_started' : contract.baseStatus;
-}
