@@ -39,6 +39,9 @@ async function load(url: URL): Promise<string> {
 /** Metro builds on demand, so ask for the page and its scripts as a browser would. */
 export async function buildApp(appUrl: string): Promise<void> {
   const page = await load(new URL(appUrl));
-  for (const script of page.match(/(?<=<script src=")[^"]+/g) ?? [])
-    await load(new URL(script, appUrl));
+  for (const script of page.match(/(?<=<script src=")[^"]+/g) ?? []) {
+    const code = await load(new URL(script, appUrl));
+    const mainPart = /\/src\/navigation\/main-part\.bundle\?[^"]+/.exec(code);
+    if (mainPart) await load(new URL(mainPart[0], appUrl));
+  }
 }
