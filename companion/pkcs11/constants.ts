@@ -1,0 +1,37 @@
+/** From PKCS#11 2.40, under the standard's own names. */
+export const CKA = {
+  CLASS: 0,
+  VALUE: 0x11,
+  CERTIFICATE_TYPE: 0x80,
+  ID: 0x102,
+  MODULUS: 0x120,
+  ALWAYS_AUTHENTICATE: 0x202,
+};
+export const CKO = { CERTIFICATE: 1, PRIVATE_KEY: 3 };
+export const CKC = { X_509: 0 };
+export const CKU = { USER: 1, CONTEXT_SPECIFIC: 2 };
+export const CKM = { RSA_PKCS: 1, RSA_PKCS_PSS: 0xd, SHA256: 0x250, ECDSA: 0x1041 };
+export const CKG = { MGF1_SHA256: 2 };
+
+export const CKF = {
+  SERIAL_SESSION: 0x4,
+  PROTECTED_AUTHENTICATION_PATH: 0x100,
+  USER_PIN_FINAL_TRY: 0x20000,
+  USER_PIN_LOCKED: 0x40000,
+};
+
+export const CKR = {
+  OK: 0,
+  SLOT_ID_INVALID: 0x3,
+  ATTRIBUTE_TYPE_INVALID: 0x12,
+  DEVICE_REMOVED: 0x32,
+  PIN_INCORRECT: 0xa0,
+  PIN_INVALID: 0xa1,
+  PIN_LEN_RANGE: 0xa2,
+  PIN_EXPIRED: 0xa3,
+  PIN_LOCKED: 0xa4,
+  SESSION_CLOSED: 0xb0,
+  SESSION_HANDLE_INVALID: 0xb3,
+  TOKEN_NOT_PRESENT: 0xe0,
+  TOKEN_NOT_RECOGNIZED: 0xe1,
+};
