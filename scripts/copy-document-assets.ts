@@ -15,3 +15,7 @@ for (const folder of ['cmaps', 'iccs', 'standard_fonts', 'wasm'])
 await cp(join(pdfjs, 'legacy/build/pdf.worker.min.mjs'), join(target, `pdf.worker-${version}.js`));
 for (const [name, file] of Object.entries(fontFiles))
   await cp(require.resolve(file), join(target, 'fonts', `${name}.ttf`));
+const qrReader = createRequire(require.resolve('barcode-detector')).resolve(
+  'zxing-wasm/reader/zxing_reader.wasm',
+);
+await cp(qrReader, join(target, 'zxing_reader.wasm'));

@@ -85,7 +85,7 @@ function addSecurityStore(
  */
 export async function assembleSignedPdf(
   source: SignedPdfSource,
-  resources: DocumentResources,
+  resources: Pick<DocumentResources, 'loadFont'>,
 ): Promise<Uint8Array> {
   const pdf = await withPadesSignatures(source);
   const form = await openSigningForm(pdf);

@@ -1,6 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hex } from '@scure/base';
 import { z } from 'zod';
+import { Refusal, refuseUnless } from '../errors/refusal';
+import { failsAs } from '../fields';
 
 type VersionIds = { contractId: string; versionId: string };
 
@@ -10,8 +12,8 @@ export const lookUpCodeDigits = 32;
 export const lookUpCodeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, '').toLowerCase())
-  .regex(/^[0-9a-f]+$/)
-  .length(lookUpCodeDigits);
+  .regex(/^[0-9a-f]+$/, failsAs('look_up_code_invalid'))
+  .length(lookUpCodeDigits, failsAs('look_up_code_invalid'));
 
 /**
  * The code on a signature page. It comes from two random ids, so it exists before anyone signs,
@@ -25,4 +27,14 @@ export function lookUpCode({ contractId, versionId }: VersionIds): string {
 /** What the QR code holds. */
 export function lookUpUrl(appUrl: string, version: VersionIds): string {
   return new URL(`/check/${lookUpCode(version)}`, appUrl).href;
+}
+
+/** The code in a scanned address. A forged page could lead to a server that vouches for anything. */
+export function lookUpCodeIn(scanned: string, appUrl: string): string {
+  const [, host, typed] =
+    /^https?:\/\/([\w.:-]{1,100})\/check\/(\w+)$/.exec(scanned.trim().toLowerCase()) ?? [];
+  const code = lookUpCodeSchema.safeParse(typed).data;
+  refuseUnless(host && code, 'qr_unknown');
+  if (host !== new URL(appUrl).host) throw new Refusal('qr_of_other_server', { host });
+  return code;
 }

@@ -1,5 +1,5 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
-import { dateInVietnam, startOfDate } from '@giaplai/core/calendar';
+import { dateInVietnam, timeOfDayInVietnam } from '@giaplai/core/calendar';
 import type { CertificateDetails } from '@giaplai/core/contracts/records/signature';
 import type { Drawing } from '@giaplai/core/signing/drawing';
 import type { Content } from 'pdfmake/interfaces';
@@ -20,10 +20,7 @@ const drawingHeight = 54;
 
 function timeInVietnam(instant: string): string {
   const date = dateInVietnam(instant);
-  const time = new Date(Date.parse(instant) - Date.parse(startOfDate(date)))
-    .toISOString()
-    .slice(11, 19);
-  return `${date.split('-').reverse().join('/')} ${time} (UTC+7)`;
+  return `${date.split('-').reverse().join('/')} ${timeOfDayInVietnam(instant)} (UTC+7)`;
 }
 
 export function recordLines({ signer, signedAt, certificate }: SignerRecord): string[] {
@@ -46,7 +43,7 @@ function pictureOf({ width, height, path }: Drawing): Content {
 /** A page of the size of a signer's field. Long names and certificate details shrink to fit it. */
 export function renderRecord(
   record: SignerRecord,
-  resources: DocumentResources,
+  resources: Pick<DocumentResources, 'loadFont'>,
 ): Promise<PDFDocument> {
   const { runs, render } = createTypesetter(resources);
   const [name = '', ...details] = recordLines(record);
@@ -58,6 +55,8 @@ export function renderRecord(
     ];
     const pdf = await loadPdf(
       await render({
+        // Engines compress differently, and a verifier must arrive at the same bytes.
+        compress: false,
         pageSize: { width: box.width, height: box.recordHeight },
         pageMargins: [4, drawing ? 8 : 14, 4, 0],
         content: { stack, fontSize, alignment: 'center', lineHeight: 1.05 },

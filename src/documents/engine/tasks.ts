@@ -1,4 +1,7 @@
 import type { BasePdfSource } from '@giaplai/client/device';
+import type { Report } from '@giaplai/client/evidence/report/report';
+import { typesetReport } from '@giaplai/client/evidence/report/typeset';
+import { unzip, zip } from '@giaplai/client/evidence/zip';
 import { exportDocx } from '@giaplai/client/export/docx';
 import { exportPdf } from '@giaplai/client/export/pdf';
 import { importFile } from '@giaplai/client/import/import-file';
@@ -37,4 +40,7 @@ export const tasks = {
   prepareNextUpdate,
   assembleSignedPdf: async (source: SignedPdfSource, appUrl: string) =>
     assembleSignedPdf(source, await resourcesFor(appUrl)),
+  typesetReport: (report: Report) => typesetReport(report, { loadFont }),
+  zip,
+  unzip,
 } satisfies Record<string, (...args: never[]) => unknown>;
