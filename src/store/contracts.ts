@@ -11,6 +11,7 @@ import { signalChange, useLive } from './feed-signals';
 import { useAppDispatch } from './hooks';
 import { serverApi } from './server-api';
 import type { AppThunk, RootState } from './store';
+import { unsentSlice } from './unsent-slice';
 
 const contractsApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
@@ -57,7 +58,7 @@ export const rememberContract =
     signalChange('lists');
   };
 
-/** Drops its rows, and every answer whose question names it. */
+/** Drops its rows, any unsent revision, and every answer whose question names it. */
 export const forgetContract =
   (id: string): AppThunk =>
   (dispatch, getState) => {
@@ -66,6 +67,7 @@ export const forgetContract =
         dispatch(serverApi.internalActions.removeQueryResult({ queryCacheKey }));
     }
     dispatch(dropFromLists(id));
+    dispatch(unsentSlice.actions.forgotten(id));
   };
 
 export interface ContractQuery {

@@ -1,7 +1,9 @@
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { openDrawing } from '@giaplai/client/signing/electronic';
+import type { Page } from '@playwright/test';
 import { agreeContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
+import { desk } from '../support/profile';
 import type { TestServer } from '../support/server';
 import {
   askForCode,
@@ -20,12 +22,31 @@ async function agreed(server: TestServer) {
   return { an, binh, state, path: `/contracts/${state.contract.id}` };
 }
 
+async function flickFingerAcrossPad(page: Page) {
+  const { x, y } = (await signaturePad(page).boundingBox())!;
+  const screen = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  const touches = ['touchStart', 'touchMove', 'touchMove', 'touchMove', 'touchEnd'] as const;
+  await Promise.all(
+    touches.map((type, step) =>
+      screen.send('Input.dispatchTouchEvent', {
+        type,
+        timestamp: start + step * 0.012,
+        touchPoints: type === 'touchEnd' ? [] : [{ x: x + 40 + step * 40, y: y + 30 + step * 20 }],
+      }),
+    ),
+  );
+}
+
 test('Acceptance 6: two electronic signatures put the contract in force, with a pending anchor', async ({
   server,
   open,
 }) => {
   const { an, binh, state, path } = await agreed(server);
-  const [first, second] = await Promise.all([open(an, { path }), open(binh, { path })]);
+  const [first, second] = await Promise.all([
+    open(an, { path }),
+    open(binh, { path, viewport: desk }),
+  ]);
 
   await button(first, 'Review and sign').click();
   await expect(shown(first, state.versions[0].sha256)).toBeVisible();
@@ -40,6 +61,7 @@ test('Acceptance 6: two electronic signatures put the contract in force, with a 
 
   await expect(heading(second, 'Signing (1/2)')).toBeVisible();
   await button(second, 'Review and sign').click();
+  await expect(shown(second, /20 tấn cà phê nhân/)).toBeInViewport();
   await signOnScreen(second);
 
   await expect(heading(first, 'In force')).toBeVisible();
@@ -102,20 +124,7 @@ test('Field report: The code never arrives; Field report: One person signs twice
   const page = await open(an, { path: `${path}/sign`, hasTouch: true });
   await page.getByRole('checkbox').tap();
   await button(page, 'Sign electronically').tap();
-  const { x, y } = (await signaturePad(page).boundingBox())!;
-  const screen = await page.context().newCDPSession(page);
-  for (const [type, across] of [
-    ['touchStart', 40],
-    ['touchMove', 90],
-    ['touchMove', 150],
-  ] as const)
-    await screen.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{ x: x + across, y: y + across / 2 }],
-    });
-  // A finger lifted at speed is a fling, and Chromium drops a tap that follows one at once.
-  await page.waitForTimeout(200);
-  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await flickFingerAcrossPad(page);
 
   server.inbox.refusing = true;
   await button(page, 'Send me a code').tap();

@@ -7,6 +7,13 @@ const pressRow = ({ page }: Scene, text: string): Promise<void> =>
 const scrollTo = ({ page }: Scene, name: string): Promise<void> =>
   page.getByRole('heading', { name, exact: true }).evaluate((section) => section.scrollIntoView());
 
+/** So that it is ready when the window grows to a desk's size. */
+async function loadDocument({ page, words }: Scene): Promise<void> {
+  await page.getByRole('tab', { name: words.sign.document }).click();
+  await page.getByRole('document').getByText(/Điều/).first().waitFor({ timeout: 120_000 });
+  await page.getByRole('tab', { name: words.sign.summary }).click();
+}
+
 async function draw({ page, press, words }: Scene): Promise<void> {
   await page.getByRole('checkbox').check();
   await press(words.electronic.start);
@@ -28,7 +35,7 @@ export const contracts: Shots = {
   'list-no-match': {
     as: 'an',
     path: '/',
-    prepare: ({ page }) => page.getByRole('searchbox').fill('hồ tiêu'),
+    prepare: ({ page }) => page.getByRole('searchbox').fill('cao su thiên nhiên'),
   },
   'list-unverified': { as: 'cuong', path: '/' },
   'list-reviewer': { as: 'court', path: '/?contract={disputed}' },
@@ -54,7 +61,7 @@ export const contracts: Shots = {
   },
   history: { as: 'an', path: '/contracts/{disputed}/history' },
 
-  sign: { as: 'an', path: '/contracts/{agreed}/sign' },
+  sign: { as: 'an', path: '/contracts/{agreed}/sign', prepare: loadDocument },
   'sign-drawing': { as: 'an', path: '/contracts/{signing}/sign', prepare: draw },
   'sign-code': {
     as: 'an',

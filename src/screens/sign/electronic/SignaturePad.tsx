@@ -15,6 +15,12 @@ interface SignaturePadProps {
 
 const within = (value: number, limit: number): number => Math.min(Math.max(value, 0), limit);
 
+/** Chromium takes a quick last stroke for a fling, and then drops the tap that follows it. */
+function keepTouchesFromBrowser(pad: View | null): void {
+  if (Platform.OS !== 'web' || !(pad instanceof HTMLElement)) return;
+  pad.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
+}
+
 export function SignaturePad({ strokes, error, onChange }: SignaturePadProps): ReactNode {
   const { t } = useTranslation();
   const box = useFieldBox({ error });
@@ -36,6 +42,7 @@ export function SignaturePad({ strokes, error, onChange }: SignaturePadProps): R
 
   return (
     <View
+      ref={keepTouchesFromBrowser}
       accessible
       role="img"
       aria-label={t('electronic.draw')}
