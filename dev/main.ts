@@ -14,6 +14,8 @@ import { inboxPage, inboxPath } from './mail/inbox-page';
 import { buildApp, startMetro } from './metro';
 import { forwardHotReload, metroWebApp } from './metro-proxy';
 import { testPassword } from './people';
+import { signerApp } from './providers/signer-app';
+import { signerPage, signerPagePath } from './providers/signer-page';
 import { seed, testLogins } from './sample/seed';
 import { startServer } from './start-server';
 
@@ -51,6 +53,8 @@ async function main(): Promise<void> {
   const identity = devIdentity(
     flags['real-identity'] ? { checker: new OwnChecker(), autoApprove: false } : {},
   );
+  // Long enough to see the screen that waits for the provider's app.
+  signerApp.delayMs = 4000;
   const app = metroWebApp(metroUrl);
   const server = await startServer({
     ...data,
@@ -60,6 +64,7 @@ async function main(): Promise<void> {
     services: { log: createLog('warn'), chain: node.chain, identity },
     webApp(request) {
       const url = new URL(request.url);
+      if (url.pathname === signerPagePath) return signerPage(request, testLogins);
       return url.pathname === inboxPath ? inboxPage(inbox, url) : app(request);
     },
   });
@@ -71,6 +76,7 @@ async function main(): Promise<void> {
   for (const { email, about } of testLogins) console.log(`  ${email.padEnd(28)}${about}`);
   console.log(`Signing code: ${fixedSigningCode}`);
   console.log(`Mail, with sign-in codes: ${server.url}${inboxPath}`);
+  console.log(`Remote signing, with accounts: ${server.url}${signerPagePath}`);
   if (flags.lan)
     console.log(
       `In the phone's development build, open ${metroUrl.replace('localhost', lanAddress())}`,
