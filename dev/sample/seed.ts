@@ -12,16 +12,10 @@ import { nodeResources } from '../documents/resources';
 import { signUpPerson, type TestPerson } from '../people';
 import type { DevServer } from '../start-server';
 import { cast, sampleCourt } from './cast';
+import { signWithCertificate } from './certificate-steps';
 import { deals, inDays, sketchOf, type Deal } from './deals';
 import { haggle } from './haggle';
-import {
-  agreeContract,
-  concludeContract,
-  draftContract,
-  recordEvent,
-  sendContract,
-  signAll,
-} from './steps';
+import { agreeContract, concludeContract, draftContract, recordEvent, sendContract } from './steps';
 
 export const testLogins = Object.values(cast);
 
@@ -104,7 +98,10 @@ export async function seed(server: DevServer): Promise<Sample> {
       },
       [await asPdf('Tiêu chuẩn chất lượng', standard)],
     ),
-    signing: await signAll([binh], await agreeContract([binh, an], sketchOf(deals.signing))),
+    signing: await signWithCertificate(
+      binh,
+      await agreeContract([binh, an], sketchOf(deals.signing)),
+    ),
     agreed: await agreeContract([duc, an], {
       ...carriage,
       pdf: await asPdf('Hợp đồng vận chuyển', carriage.document),

@@ -1,5 +1,6 @@
 import type { Shots } from './shot';
 import { account } from './shots/account';
+import { certificates } from './shots/certificates';
 import { contracts } from './shots/contracts';
 import { drafting } from './shots/drafting';
 import { identity } from './shots/identity';
@@ -7,6 +8,7 @@ import { proof } from './shots/proof';
 
 export const shotsByArea: Record<string, Shots> = {
   account,
+  certificates,
   contracts,
   drafting,
   identity,

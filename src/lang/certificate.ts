@@ -93,7 +93,6 @@ export const certificate = {
   refused: { vi: 'Đã từ chối ký', en: 'Signing declined' },
   timed_out: { vi: 'Hết thời gian chờ', en: 'Time ran out' },
   failed: { vi: 'Ký số không thành công', en: 'Signing failed' },
-  signed: { vi: 'Ký số thành công', en: 'You have signed' },
 
   checking: { vi: 'Đang kiểm tra chữ ký số…', en: 'Checking the signature…' },
   valid: { vi: 'Chữ ký số hợp lệ', en: 'Valid signature' },

@@ -5,4 +5,5 @@ import { documentEngine } from './document-engine';
 export const basePdfs: BasePdfs = {
   make: (source) => documentEngine.run('makeBasePdf', source, serverUrl()),
   check: (source, pdf) => documentEngine.run('checkBasePdf', source, pdf, serverUrl()),
+  prepareSignature: (turn) => documentEngine.run('prepareNextUpdate', turn),
 };

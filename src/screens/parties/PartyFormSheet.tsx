@@ -170,6 +170,14 @@ export function PartyFormSheet({
           />
         </OrganisationFields>
       )}
+      {role === 'signer' && (
+        <FormSwitch
+          control={control}
+          name="requireCertificate"
+          label={t('capacity.requireCertificate')}
+          hint={t('certificate.requiredHint')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -32,6 +32,12 @@ export const typedPartySchema = z
       jobTitle: filled(jobTitle),
       authority: person.role === 'signer' ? authority : null,
     };
-    return { ...person, name: filled(person.name), ...capacity } as InviteeInput;
+    const requireCertificate = person.requireCertificate && person.role === 'signer';
+    return {
+      ...person,
+      name: filled(person.name),
+      requireCertificate,
+      ...capacity,
+    } as InviteeInput;
   })
   .pipe(inviteeSchema);

@@ -1,6 +1,7 @@
 import type { SigningTarget } from '@giaplai/client/signing/signable';
+import { signaturesOn, subjectIdOf, subjectOf } from '@giaplai/core/contracts/lookups';
 import type { Obstacle, Situation } from '@giaplai/core/contracts/obstacles';
-import type { Statement } from '@giaplai/core/contracts/statements';
+import { setsTerms, type Statement } from '@giaplai/core/contracts/statements';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,8 +15,10 @@ import { useWide } from '@/hooks/use-wide';
 import { CapacityRow } from '@/screens/contract/CapacityRow';
 import { NotarisationBanner } from '@/screens/contract/NotarisationBanner';
 import { ObstacleBanner } from '@/screens/contract/ObstacleBanner';
+import { SignaturesSection } from '@/screens/contract/SignaturesSection';
 import { useSigningLock } from '@/store/signing-lock';
 import { layout, space } from '@/theme';
+import { CertificateMethod } from './certificate/CertificateMethod';
 import { ElectronicMethod } from './electronic/ElectronicMethod';
 import { LockCountdown } from './LockCountdown';
 import type { MethodProps } from './method';
@@ -77,12 +80,22 @@ export function SigningDesk({
       return false;
     },
   };
+  const needsCertificate =
+    setsTerms(statement) &&
+    statement.signers.some(
+      ({ email, requireCertificate }) => email === actor.email && requireCertificate,
+    );
+  // Whoever accepts a certificate signature must be able to check it first.
+  const toCheck = signaturesOn(state, subjectIdOf(subjectOf(statement))).filter(
+    ({ certificate }) => certificate,
+  );
   const methods = obstacle ? (
     <ObstacleBanner obstacle={obstacle} />
   ) : (
     <>
       <FieldMessage error={reminders > 0 && !hasConsented ? t('sign.consentMissing') : null} />
-      <ElectronicMethod {...method} />
+      <CertificateMethod {...method} statement={statement} isRequired={needsCertificate} />
+      {!needsCertificate && <ElectronicMethod {...method} />}
     </>
   );
   const isReading = !isSideBySide && pane === 'document';
@@ -120,6 +133,7 @@ export function SigningDesk({
             <CapacityRow label={t('sign.signer')} statement={statement} signer={actor} />
             <CardRow mono copyable label={t('signature.hash')} value={statement.bodySha256} />
           </Card>
+          <SignaturesSection state={state} signatures={toCheck} />
           <NotarisationBanner type={state.contract.type} />
           {!obstacle && (
             <Checkbox
