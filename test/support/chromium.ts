@@ -4,6 +4,15 @@ import type { LaunchOptions } from '@playwright/test';
 
 const names = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+// The address bar's pop-ups cost over a second of CPU for each profile. Chromium reads only the last
+// such list, so this one also holds what Playwright turns off.
+const disabledFeatures =
+  `WebUIOmniboxPopup WebUIOmniboxAimPopup WebUIOmniboxFullPopup PreloadTopChromeWebUI
+  AimEnabled AvoidCorsURLLoaderRestartOnRedirect AvoidUnnecessaryBeforeUnloadCheckSync
+  DestroyProfileOnBrowserClose HttpsFirstBalancedModeAutoEnable HttpsUpgrades LensOverlay
+  MediaRouter NetworkTimeServiceQuerying OptimizationHints PaintHolding PreconnectToSearch
+  ThirdPartyStoragePartitioning`.split(/\s+/);
+
 function findChromium(): string {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
@@ -18,6 +27,7 @@ export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
     executablePath: findChromium(),
     args: [
       '--use-fake-device-for-media-stream',
+      `--disable-features=${disabledFeatures.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--no-proxy-server',
