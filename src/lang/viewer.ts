@@ -2,6 +2,7 @@ import type { Words } from './words';
 
 export const viewer = {
   document: { vi: 'Văn bản', en: 'Document' },
+  opening: { vi: 'Đang mở…', en: 'Opening…' },
   table: { vi: 'Bảng', en: 'Table' },
   picture: { vi: 'Hình trong văn bản', en: 'Picture in the document' },
   comment: { vi: 'Ý kiến', en: 'Comment' },

@@ -72,9 +72,16 @@ test('a counterparty’s Word file becomes the next version, and only its edits 
   await expect(editorOf(page)).toContainText('Bên A không được tự bán hàng');
   await press(page, 'Send revision');
   await press(page, 'Compare');
-  await expect(page.locator('ins').getByText('Bên A không được tự bán hàng')).toBeVisible();
-  await expect(
-    shown(page.locator('[data-status=same]'), 'HỢP ĐỒNG PHÂN PHỐI').first(),
-  ).toBeVisible();
+  await expect(shown(page, 'Change 1 of 5')).toBeVisible();
+  await expect(page.locator('ins')).toHaveText([
+    'không',
+    /thời hạn/,
+    '60',
+    'địa',
+    '12',
+    /Trọng tài/,
+    /Cần Thơ/,
+  ]);
+  await expect(page.locator('del')).toHaveText(['quyền', '30', 'đia', '8', /khởi kiện/, /Tòa án/]);
   await page.screenshot({ path: join(outputDir, 'redline.png') });
 });

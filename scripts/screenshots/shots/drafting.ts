@@ -50,6 +50,7 @@ export const drafting: Shots = {
     path: '/contracts/{agreed}/negotiate',
     prepare: ({ page }) => page.locator('canvas').first().waitFor(),
   },
+  reviewer: { as: 'court', path: '/contracts/{disputed}/negotiate' },
   compare: { as: 'an', path: '/contracts/{negotiating}/compare' },
   parties: { as: 'an', path: '/contracts/{invited}/parties' },
 };

@@ -92,6 +92,13 @@ export const Clauses = Extension.create<{ flags: [id: string, caption: string][]
       Enter: () => {
         const { empty, $from } = editor.state.selection;
         const { attrs, content } = block();
+        // Splitting here would leave Word's number on the empty line above its text.
+        if (empty && attrs.label && content.size > 0 && $from.parentOffset === 0)
+          return editor.commands.insertContentAt(
+            $from.before(),
+            { type: 'paragraph' },
+            { updateSelection: false },
+          );
         if (!empty || !attrs.numbering) return false;
         if (content.size === 0)
           return restyle(attrs.numbering === 'point' ? clauseStyle() : 'plain');

@@ -39,7 +39,7 @@
   background: var(--groupedCard);
   font-size: 16px;
 }
-@container (max-width: 747px) {
+@container (max-width: 479px) {
   .surface .formatting select {
     flex: 0 0 calc(100% - 5 * 44px);
   }
@@ -47,7 +47,7 @@
     display: none;
   }
 }
-@container (min-width: 748px) {
+@container (min-width: 480px) {
   .surface .formatting .expander {
     display: none;
   }

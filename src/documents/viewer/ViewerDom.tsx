@@ -87,6 +87,11 @@ export default function ViewerDom({
   return (
     <Surface look={look}>
       <div ref={root} className="viewer" aria-busy={!opened}>
+        {!opened && (
+          <p className="opening" role="progressbar" aria-label={viewer.opening[look.language]}>
+            {viewer.opening[look.language]}
+          </p>
+        )}
         {opened?.format === 'pdf' && <PdfBody {...opened} {...marks} onPick={onPick && pick} />}
         {opened && opened.format !== 'pdf' && (
           <div

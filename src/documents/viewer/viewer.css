@@ -1,6 +1,10 @@
 .viewer {
   display: contents;
 }
+.viewer .opening {
+  margin: auto;
+  color: var(--secondary);
+}
 .viewer .count {
   display: inline-block;
   min-width: 18px;
