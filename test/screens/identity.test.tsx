@@ -95,7 +95,7 @@ test('scaled-down pictures follow the server’s poses, and Contracts opens once
 
 test('the screen that asked for verification comes back once it is done', async () => {
   await openApp(api, an, '/settings');
-  await press(/Identity/);
+  await press(/Not verified/);
   await screen.findByRole('heading', { name: 'Not verified' });
   api.changeUser(an.user.id, { kycStatus: 'verified', kycMethod: 'video' });
   await expectRoute('/settings');
