@@ -37,6 +37,15 @@ function useSteps({ timeline, abandonedBecause }: Contract): Step[] {
     .reverse();
 }
 
+/** Reads the palette itself, because the library keeps the render functions that it first gets. */
+function Disc({ icon, tone }: Look): ReactNode {
+  return (
+    <View style={[styles.disc, { backgroundColor: fillOf(usePalette(), tone) }]}>
+      <Icon name={icon} size={16} tone={tone} />
+    </View>
+  );
+}
+
 export function StatusTimeline({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -56,14 +65,7 @@ export function StatusTimeline({ contract }: { contract: Contract }): ReactNode 
           eventContainerStyle={styles.event}
           eventDetailStyle={styles.detail}
           renderCircle={({ icon, tone }: Step, index) => (
-            <View
-              style={[
-                styles.disc,
-                { backgroundColor: fillOf(palette, index === 0 ? tone : 'neutral') },
-              ]}
-            >
-              <Icon name={icon} size={16} tone={index === 0 ? tone : 'neutral'} />
-            </View>
+            <Disc icon={icon} tone={index === 0 ? tone : 'neutral'} />
           )}
           renderDetail={({ title, time }: Step, index) => (
             <>
