@@ -10,7 +10,7 @@ import {
 } from '@giaplai/core/body/builders';
 import { plainText } from '@giaplai/core/body/plain-text';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { approveAll, reviseContract, sendContract } from '../../dev/sample/steps';
+import { reviseContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import {
   button,
