@@ -13,7 +13,7 @@ function obstacleOf({ status, isOwn }: CertificateSummary): ErrorCode | null {
   return isOwn ? null : 'certificate_not_yours';
 }
 
-export function certificateFacts(view: View, { summary, held }: Offer): Markup {
+function factsOf(view: View, { summary, held }: Offer): Markup {
   const { t } = view;
   const { subject, organisation, taxCode, issuer, notAfter, serial } = summary;
   const code = obstacleOf(summary);
@@ -33,34 +33,42 @@ export function certificateFacts(view: View, { summary, held }: Offer): Markup {
   </span>`;
 }
 
+export const certificateCard = (view: View, offer: Offer): Markup =>
+  html`<div class="card">${factsOf(view, offer)}</div>`;
+
+function choices(view: View, offers: Offer[]): Markup {
+  const labels = offers.map(
+    (offer) =>
+      html`<label class="card choice">
+        <input
+          type="radio"
+          name="value"
+          value="${offer.summary.sha256}"
+          ${offers.length === 1 ? 'checked' : 'required'}
+        />
+        ${factsOf(view, offer)}
+      </label>`,
+  );
+  return html`<div class="stack" role="radiogroup" aria-label="${view.t('choose')}">
+    ${labels}
+  </div>`;
+}
+
 export function chooseStep(view: View, { offers, driverFaults }: Signing): Page {
   const usable = offers.filter(({ summary }) => !obstacleOf(summary));
-  const choices = offers
-    .toSorted((first, second) => Number(usable.includes(second)) - Number(usable.includes(first)))
-    .map((offer) => {
-      const state = !usable.includes(offer)
-        ? 'disabled'
-        : usable.length === 1
-          ? 'checked'
-          : 'required';
-      return html`<label class="card choice">
-        <input type="radio" name="value" value="${offer.summary.sha256}" ${state} />
-        ${certificateFacts(view, offer)}
-      </label>`;
-    });
-  const list = html`<div class="stack" role="radiogroup" aria-label="${view.t('choose')}">
-    ${choices}
-  </div>`;
+  const others = offers
+    .filter(({ summary }) => obstacleOf(summary))
+    .map((offer) => certificateCard(view, offer));
   if (usable.length > 0) {
-    return {
-      title: 'choose',
-      content: html`${form(view, 'choose', list, button(view, 'continue'))}${form(view, 'scan', button(view, 'lookAgain', 'secondary'))}`,
-    };
+    const choose = form(view, 'choose', choices(view, usable), button(view, 'continue'));
+    const lookAgain = form(view, 'scan', button(view, 'lookAgain', 'secondary'));
+    const heading = others.length > 0 && html`<h2>${view.t('unusable')}</h2>`;
+    return { title: 'choose', content: html`${choose}${lookAgain}${heading}${others}` };
   }
   // A broken driver is of interest only now: computers keep those of tokens long gone.
   const faults = driverFaults.map((fault) => banner('warning', view.explain(fault)));
-  const content = html`${offers.length > 0 && list}${faults}${form(view, 'scan', button(view, 'lookAgain'))}`;
-  return offers.length > 0
+  const content = html`${others}${faults}${form(view, 'scan', button(view, 'lookAgain'))}`;
+  return others.length > 0
     ? { title: 'noneUsable', content }
     : { title: 'noToken', hint: 'noTokenHint', content };
 }

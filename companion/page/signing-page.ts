@@ -1,7 +1,7 @@
 import { eventTypeNames } from '@giaplai/core/notices/event-names';
 import { html } from 'hono/html';
 import type { Offer, Signing } from '../signing';
-import { certificateFacts, chooseStep } from './certificates';
+import { certificateCard, chooseStep } from './certificates';
 import { layout, type Page } from './layout';
 import { banner, button, field, form, row } from './parts';
 import type { Markup, View } from './view';
@@ -22,14 +22,11 @@ function documentCard({ t, language }: View, { request }: Signing): Markup {
   </dl>`;
 }
 
-const chosenCard = (view: View, offer: Offer): Markup =>
-  html`<div class="card">${certificateFacts(view, offer)}</div>`;
-
 function waitStep(view: View, offer: Offer): Page {
   return {
     title: 'awaitingPhone',
     hint: 'awaitingPhoneHint',
-    content: html`${chosenCard(view, offer)}<progress
+    content: html`${certificateCard(view, offer)}<progress
         aria-label="${view.t('awaitingPhone')}"
       ></progress>`,
   };
@@ -41,7 +38,8 @@ function pinStep(view: View, offer: Offer): Page {
   return {
     title: 'enterPin',
     fields: hasKeypad ? [] : ['sign'],
-    content: html`${chosenCard(view, offer)} ${isLastTry && banner('warning', view.t('lastTry'))}
+    content: html`${certificateCard(view, offer)}
+    ${isLastTry && banner('warning', view.t('lastTry'))}
     ${isLocked && banner('error', view.explain({ code: 'pin_locked', details: {} }))}
     ${form(view, 'sign', entry, button(view, 'sign'))}`,
   };

@@ -66,6 +66,7 @@ export const words = {
   until: { vi: 'Thời hạn đến', en: 'Until' },
   taxCode: { vi: 'MST', en: 'Tax code' },
   serial: { vi: 'Số sê-ri', en: 'Serial number' },
+  unusable: { vi: 'Không dùng được', en: 'Cannot be used' },
   noneUsable: { vi: 'Không có chứng thư nào dùng được', en: 'None of these can be used' },
   noToken: { vi: 'Chưa tìm thấy chứng thư nào', en: 'No certificate found' },
   noTokenHint: {

@@ -66,14 +66,17 @@ header {
   align-items: center;
   gap: 4px;
 }
+
 header img {
   margin-right: 8px;
   border-radius: 8px;
 }
+
 header p {
   flex: 1;
   line-height: 1.3;
 }
+
 footer {
   justify-content: center;
 }
@@ -86,6 +89,7 @@ main {
   max-width: 440px;
   margin: 8px auto 0;
 }
+
 main:has(.columns) {
   max-width: none;
 }
@@ -94,6 +98,7 @@ h1 {
   font-size: 28px;
   line-height: 1.3;
 }
+
 h2 {
   margin-top: 8px;
   font-size: 18px;
@@ -106,10 +111,12 @@ h2 {
   gap: 8px;
   text-align: center;
 }
+
 .heading p {
   max-width: 520px;
   color: var(--secondary);
 }
+
 .heading .icon {
   width: 56px;
   height: 56px;
@@ -121,14 +128,17 @@ h2 {
   align-items: start;
   gap: 24px;
 }
+
 .stack {
   display: grid;
   gap: 12px;
 }
+
 form {
   display: grid;
   gap: 16px;
 }
+
 .field {
   display: grid;
   gap: 4px;
@@ -141,31 +151,37 @@ form {
   border-radius: 20px;
   background: var(--card);
 }
+
 dt,
 .field label {
   color: var(--secondary);
   font-size: 14px;
   font-weight: 500;
 }
+
 dd,
 strong {
   font-weight: 600;
 }
+
 .mono,
 .code,
 .digits {
   font-family: ui-monospace, Menlo, Consolas, monospace;
 }
+
 .mono {
   font-size: 14px;
   font-weight: 400;
   white-space: pre-line;
 }
+
 .check {
   gap: 4px;
   justify-items: center;
   text-align: center;
 }
+
 .digits {
   font-size: 40px;
   letter-spacing: 8px;
@@ -179,6 +195,7 @@ strong {
   font-size: 14px;
   font-weight: 400;
 }
+
 .facts {
   display: grid;
   gap: 2px;
@@ -187,13 +204,13 @@ strong {
 .choice {
   grid-template-columns: auto 1fr;
   border: 2px solid transparent;
-}
-.choice:has(:enabled) {
   cursor: pointer;
 }
+
 .choice:has(:checked) {
   border-color: var(--text);
 }
+
 .choice input {
   width: 20px;
   height: 20px;
@@ -212,13 +229,16 @@ strong {
   font-size: 16px;
   outline-offset: -1px;
 }
+
 .field input:not(.code) {
   font-family: inherit;
 }
+
 .field input[aria-invalid='true'] {
   border-color: var(--error);
   outline-color: var(--error);
 }
+
 .field .code {
   font-size: 28px;
   letter-spacing: 4px;
@@ -243,22 +263,27 @@ a.plain {
   text-decoration: none;
   cursor: pointer;
 }
+
 .primary {
   background: var(--text);
   color: var(--inverse);
 }
+
 .secondary,
 .plain:hover {
   background: var(--neutral-fill);
 }
+
 button:hover {
   opacity: 0.9;
 }
+
 button:active,
 a:active,
 button[aria-busy] {
   opacity: 0.7;
 }
+
 button[aria-busy]::before {
   content: '';
   width: 14px;
@@ -268,6 +293,7 @@ button[aria-busy]::before {
   border-radius: 50%;
   animation: turn 0.8s linear infinite;
 }
+
 @keyframes turn {
   to {
     rotate: 1turn;
@@ -285,6 +311,7 @@ progress {
   height: 20px;
   fill: currentcolor;
 }
+
 .icon path {
   fill: none;
   stroke: var(--background);
@@ -301,18 +328,23 @@ progress {
   font-size: 14px;
   font-weight: 500;
 }
+
 .banner.warning {
   background: var(--warning-fill);
 }
+
 .banner.error {
   background: var(--error-fill);
 }
+
 .success {
   color: var(--success);
 }
+
 .warning {
   color: var(--warning);
 }
+
 .error {
   color: var(--error);
 }
@@ -327,9 +359,11 @@ dialog {
   color: inherit;
   text-align: center;
 }
+
 dialog::backdrop {
   background: rgb(0 0 0 / 55%);
 }
+
 video {
   width: 100%;
   aspect-ratio: 4 / 3;

@@ -7,8 +7,8 @@ import { signerAnswers, signerApp } from './signer-app';
 export const signerPagePath = '/dev/providers';
 
 /** Lets whoever tries the app answer as the signer would in a provider's own. */
-export async function signerPage(request: Request, logins: { email: string }[]): Promise<Response> {
-  const chosen = new URLSearchParams(await request.text()).get('answer');
+export function signerPage(request: Request, logins: { email: string }[]): Response {
+  const chosen = new URL(request.url).searchParams.get('answer');
   signerApp.usualAnswer =
     signerAnswers.find((answer) => answer === chosen) ?? signerApp.usualAnswer;
   const buttons = signerAnswers.map(
@@ -31,7 +31,7 @@ export async function signerPage(request: Request, logins: { email: string }[]):
         The signer’s answer to every request, waiting or new, is:
         <b>${signerApp.usualAnswer.replace('_', ' ')}</b>
       </p>
-      <form method="post">${buttons}</form>
+      <form>${buttons}</form>
       <h2>Accounts</h2>
       <p>
         Type a party’s tax code, or a test login’s ID number. With MISA, add
