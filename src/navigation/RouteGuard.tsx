@@ -1,5 +1,5 @@
 import type { User } from '@giaplai/core/accounts/user';
-import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
+import { router, useIsFocused, useNavigation, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAccess } from '@/contexts/SessionContext';
 import { returnLink } from '@/platform/return-link';
@@ -40,9 +40,14 @@ export function RouteGuard({ name, children }: { name: string; children: ReactNo
 
 function Detour({ comeBack }: { comeBack: boolean }): ReactNode {
   const { current, locked } = useAccess();
+  const navigation = useNavigation();
   const href = useUnstableGlobalHref();
   const leave = useEffectEvent(() => {
-    if (router.canDismiss()) router.dismissAll();
+    // The screens beneath are dropped, not returned to: each would start a detour of its own.
+    navigation.dispatch((stack) => ({
+      type: 'RESET',
+      payload: { ...stack, index: 0, routes: stack.routes.slice(-1) },
+    }));
     if (current) {
       router.replace(returnLink.get() ?? landingFor(current.user));
       returnLink.set(null);
@@ -51,6 +56,10 @@ function Detour({ comeBack }: { comeBack: boolean }): ReactNode {
       router.replace(locked ? '/unlock' : '/sign-in');
     }
   });
-  useEffect(() => leave(), []);
+  useEffect(() => {
+    // The router reports the new address only after this effect.
+    const timer = setTimeout(() => leave());
+    return () => clearTimeout(timer);
+  }, []);
   return null;
 }
