@@ -1,8 +1,9 @@
-import { KeyObject, randomBytes, sign } from 'node:crypto';
+import { KeyObject, randomBytes } from 'node:crypto';
 import { daysAfter } from '@giaplai/core/calendar';
+import { keyUsages } from '@giaplai/core/certificates/certificate';
 import { assembleCms, signedAttributesFor } from '@giaplai/core/certificates/cms';
-import * as asn1 from 'asn1js';
-import { Certificate, Extension, id_KeyUsage, RelativeDistinguishedNames } from 'pkijs';
+import { sha256, signDigest } from './keys';
+import { extensions, makeCertificate } from './make-certificate';
 
 export interface ThrowAwayCertificate {
   name: string;
@@ -13,24 +14,9 @@ export interface ThrowAwayCertificate {
   signDigest(digest: string): Uint8Array;
 }
 
-/** pkijs would put every attribute into one set, so the name is written out here. */
-function distinguishedName(commonName: string): RelativeDistinguishedNames {
-  const parts = Object.entries({
-    '2.5.4.6': new asn1.PrintableString({ value: 'VN' }),
-    '2.5.4.8': new asn1.Utf8String({ value: 'Đà Nẵng' }),
-    '2.5.4.3': new asn1.Utf8String({ value: commonName }),
-  }).map(
-    ([type, text]) =>
-      new asn1.Set({
-        value: [new asn1.Sequence({ value: [new asn1.ObjectIdentifier({ value: type }), text] })],
-      }),
-  );
-  return RelativeDistinguishedNames.fromBER(new asn1.Sequence({ value: parts }).toBER());
-}
-
 /** A self-signed RSA certificate that nobody trusts. */
 export async function throwAwayCertificate(name: string): Promise<ThrowAwayCertificate> {
-  const { publicKey, privateKey } = await crypto.subtle.generateKey(
+  const { privateKey } = await crypto.subtle.generateKey(
     {
       name: 'RSASSA-PKCS1-v1_5',
       modulusLength: 2048,
@@ -40,29 +26,15 @@ export async function throwAwayCertificate(name: string): Promise<ThrowAwayCerti
     true,
     ['sign', 'verify'],
   );
-  const serial = `54${randomBytes(15).toString('hex')}`;
-  const signingAndNonRepudiation = new asn1.BitString({
-    valueHex: new Uint8Array([0xc0]),
-    unusedBits: 6,
+  const key = KeyObject.from(privateKey);
+  const { der, serial } = makeCertificate({
+    name,
+    privateKey: key,
+    serial: `54${randomBytes(15).toString('hex')}`,
+    notBefore: new Date(daysAfter(new Date(), -1)),
+    notAfter: new Date(daysAfter(new Date(), 30)),
+    extensions: [extensions.usage(keyUsages.signing)],
   });
-  const certificate = new Certificate({
-    version: 2,
-    serialNumber: new asn1.Integer({ valueHex: Buffer.from(serial, 'hex') }),
-    subject: distinguishedName(name),
-    issuer: distinguishedName(name),
-    extensions: [
-      new Extension({
-        extnID: id_KeyUsage,
-        critical: true,
-        extnValue: signingAndNonRepudiation.toBER(),
-      }),
-    ],
-  });
-  certificate.notBefore.value = new Date(daysAfter(new Date(), -1));
-  certificate.notAfter.value = new Date(daysAfter(new Date(), 30));
-  await certificate.subjectPublicKeyInfo.importKey(publicKey);
-  await certificate.sign(privateKey, 'SHA-256');
-  const der = new Uint8Array(certificate.toSchema().toBER());
 
   return {
     name,
@@ -71,7 +43,7 @@ export async function throwAwayCertificate(name: string): Promise<ThrowAwayCerti
     privateKey,
     signDigest(digest) {
       const signedAttributes = signedAttributesFor(Buffer.from(digest, 'hex'), der);
-      const signature = sign('sha256', signedAttributes, KeyObject.from(privateKey));
+      const signature = signDigest(key, sha256(signedAttributes));
       return assembleCms({ signedAttributes, signature, scheme: 'rsa-pkcs1', certificate: der });
     },
   };

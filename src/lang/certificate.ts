@@ -55,6 +55,7 @@ export const certificate = {
   },
   unusable: { vi: 'Không dùng được', en: 'Cannot be used' },
   sign: { vi: 'Ký bằng chứng thư này', en: 'Sign with this certificate' },
+  providerSays: { vi: 'Nhà cung cấp: {{message}}', en: 'Provider: {{message}}' },
   fromProvider: { vi: 'Thông báo của {{provider}}', en: 'Message from {{provider}}' },
 
   awaitingProvider: { vi: 'Xác nhận trong {{provider}}', en: 'Confirm in {{provider}}' },
@@ -92,6 +93,7 @@ export const certificate = {
   stop: { vi: 'Dừng ký', en: 'Stop signing' },
   refused: { vi: 'Đã từ chối ký', en: 'Signing declined' },
   timed_out: { vi: 'Hết thời gian chờ', en: 'Time ran out' },
+  signed: { vi: 'Ký số thành công', en: 'You have signed' },
   failed: { vi: 'Ký số không thành công', en: 'Signing failed' },
 
   checking: { vi: 'Đang kiểm tra chữ ký số…', en: 'Checking the signature…' },

@@ -43,6 +43,7 @@ export function PartiesField({ desk, ownerEmail }: { desk: Desk; ownerEmail?: st
             t('role.side', { side: party.side }),
             t(`role.${party.role}`) + (turn ? ` ${turn}` : ''),
             party.organisation,
+            party.requireCertificate && t('capacity.requireCertificate'),
           ];
           return (
             <ListRow

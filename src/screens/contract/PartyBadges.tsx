@@ -44,6 +44,9 @@ export function PartyBadges({ state, party }: { state: ContractState; party: Par
       ) : (
         <StatusBadge {...looks.noAccount} label={t('party.noAccount')} />
       )}
+      {party.requireCertificate && !party.signedAt && (
+        <StatusBadge tone="neutral" icon="ribbon" label={t('capacity.requireCertificate')} />
+      )}
     </Row>
   );
 }

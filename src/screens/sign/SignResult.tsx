@@ -53,7 +53,7 @@ export function SignResult({
     >
       <Verdict
         tone="success"
-        title={t('sign.signed')}
+        title={t(signature.certificate ? 'certificate.signed' : 'sign.signed')}
         subject={event ? vocabulary.eventType(event.type) : contract.title}
       />
       <Column gap="sm">

@@ -1,8 +1,8 @@
 import { providerLoginSchema, type OfferedProvider } from '@giaplai/core/certificates/endpoints';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/Button';
@@ -29,8 +29,10 @@ export function AccountStep({ provider, onFind, onBack }: AccountStepProps): Rea
     resolver: zodResolver(providerLoginSchema),
     defaultValues: { providerId, account, password: needsPassword ? '' : undefined },
   });
+  const typed = useWatch({ control: form.control, name: 'account' });
+  useEffect(() => keepAccount(typed.trim()), [keepAccount, typed]);
+
   const find = useSubmit(form, async (login) => {
-    keepAccount(login.account);
     await onFind(login).catch((error: unknown) => {
       if (needsCode || !isRefusal(error, 'provider_code_needed')) throw error;
       form.setValue('code', '');

@@ -41,7 +41,9 @@ export function CertificateFacts({
       ) : (
         <StatusBadge tone={tones[status]} label={t(`certificateStatus.${status}`)} />
       )}
-      {!!providerMessage && <Text variant="note">{providerMessage}</Text>}
+      {!!providerMessage && (
+        <Text variant="note">{t('certificate.providerSays', { message: providerMessage })}</Text>
+      )}
     </Column>
   );
 }
