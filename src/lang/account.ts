@@ -30,7 +30,6 @@ export const account = {
     vi: 'Bạn được mời tham gia một hợp đồng. Hãy đăng nhập hoặc đăng ký bằng địa chỉ đã nhận lời mời.',
     en: 'You have been invited to a contract. Sign in, or sign up, with the address that the invitation came to.',
   },
-  checkEvidence: { vi: 'Kiểm tra hồ sơ chứng cứ', en: 'Check an evidence package' },
 
   signUpTitle: { vi: 'Đăng ký', en: 'Sign up' },
   signUpIntro: {

@@ -116,3 +116,16 @@ beforeEach(async () => {
 
 // The preset's frames ask Jest for the time, which fails the run if the store's last one comes late.
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(Date.now()), 0);
+
+// The change feed and the store update screens on their own time, outside any act().
+const print = console.error;
+const logged = jest.spyOn(console, 'error').mockImplementation((...call) => {
+  if (!String(call[0]).includes('not wrapped in act')) print(...call);
+});
+
+// The app survives a screen that crashes, but a test must not.
+afterEach(() => {
+  const crashes = logged.mock.calls.filter((call) => call.join().includes('ScreenBoundary')).length;
+  logged.mockClear();
+  expect({ crashes }).toEqual({ crashes: 0 });
+});
