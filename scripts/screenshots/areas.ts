@@ -3,6 +3,7 @@ import { account } from './shots/account';
 import { certificates } from './shots/certificates';
 import { contracts } from './shots/contracts';
 import { drafting } from './shots/drafting';
+import { evidence } from './shots/evidence';
 import { identity } from './shots/identity';
 import { proof } from './shots/proof';
 
@@ -11,6 +12,7 @@ export const shotsByArea: Record<string, Shots> = {
   certificates,
   contracts,
   drafting,
+  evidence,
   identity,
   proof,
 };

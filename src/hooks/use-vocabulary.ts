@@ -1,5 +1,5 @@
 import type { EventType } from '@giaplai/core/contracts/statements';
-import { contractTypes } from '@giaplai/core/contracts/terms';
+import { nameContractType } from '@giaplai/core/contracts/vocabulary';
 import { eventTypeNames } from '@giaplai/core/notices/event-names';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '@/contexts/PreferencesContext';
@@ -16,10 +16,7 @@ export function useVocabulary(): Vocabulary {
   const { language } = usePreferences();
   return {
     side: (side) => t('role.side', { side }),
-    contractType(type) {
-      const known = contractTypes.find((candidate) => candidate === type);
-      return known ? t(`contractType.${known}`) : type;
-    },
+    contractType: (type) => nameContractType(type, language),
     eventType: (type) => eventTypeNames[type][language],
   };
 }

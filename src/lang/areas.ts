@@ -13,13 +13,20 @@ import { common } from './common';
 import { identity, kyc } from './identity';
 import { settings } from './settings';
 import { video } from './video';
-import { anchorStatus, contractType, eventState, role, status } from './vocabulary';
+import {
+  anchorStatus,
+  contractType,
+  eventState,
+  role,
+  status,
+} from '@giaplai/core/contracts/vocabulary';
 import { proof } from './proof';
 import { contract } from './contract';
 import { contracts } from './contracts';
 import { court } from './court';
 import { eventAction, eventCaution, eventEffect, eventGist, eventPrompt } from './event-types';
 import { events } from './events';
+import { exporting, verify } from './evidence';
 import { history, inbox } from './inbox';
 import { nextStep } from './next-step';
 import { party } from './party';
@@ -37,6 +44,8 @@ export const areas = {
   eventState,
   anchorStatus,
   proof,
+  exporting,
+  verify,
   documents,
   kyc,
   identity,

@@ -6,6 +6,7 @@ export const common = {
   desk: { vi: 'Bàn xác minh', en: 'Identity desk' },
   inbox: { vi: 'Thông báo', en: 'Inbox' },
   settings: { vi: 'Cài đặt', en: 'Settings' },
+  verifyContract: { vi: 'Đối chiếu hợp đồng', en: 'Verify a contract' },
   unread: { vi: '{{number}} chưa đọc', en: '{{number}} unread' },
   back: { vi: 'Quay lại', en: 'Back' },
   close: { vi: 'Đóng', en: 'Close' },

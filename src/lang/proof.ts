@@ -27,6 +27,7 @@ export const proof = {
   all_differs: { vi: 'Không khớp', en: 'Does not match' },
   all_unchecked: { vi: 'Chưa đối chiếu đủ', en: 'Not fully checked' },
   inRecords: { vi: 'Trong {{number}} bản ghi', en: 'In {{number}} records' },
+  moreFindings: { vi: 'Và {{number}} điểm khác.', en: 'And {{number}} more.' },
   view: { vi: 'Nội dung hiển thị', en: 'What to show' },
   data: { vi: 'Dữ liệu', en: 'Data' },
   details: { vi: 'Chi tiết', en: 'Details' },

@@ -28,6 +28,8 @@ export { PasswordScreen } from '@/screens/settings/PasswordScreen';
 export { ProfileScreen } from '@/screens/settings/ProfileScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { SignScreen } from '@/screens/sign/SignScreen';
+export { ScanScreen } from '@/screens/verify/ScanScreen';
+export { VerifyScreen } from '@/screens/verify/VerifyScreen';
 export { CallScreen } from '@/screens/video/CallScreen';
 export { VideoScreen } from '@/screens/video/VideoScreen';
 export { openWorkspace } from '@/session/workspace';

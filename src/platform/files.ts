@@ -10,6 +10,8 @@ const SHARED = 'Shared';
 /** Ours, and those that the picker and the printer write to. */
 const TEMPORARY_FOLDERS = [SHARED, 'DocumentPicker', 'Print'];
 const A4_POINTS = { width: 595, height: 842 };
+/** For iOS. Android takes its margins from the page's own styles. */
+const margins = { top: 45, right: 45, bottom: 45, left: 45 };
 
 function removeFolder(name: string): void {
   const folder = new Directory(Paths.cache, name);
@@ -52,6 +54,6 @@ export const saveFile: Files['saveFile'] = async ({ name, mediaType, bytes }) =>
 };
 
 export const printHtml: Files['printHtml'] = async (html, name) => {
-  const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+  const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins });
   await saveFile({ name, mediaType: 'application/pdf', bytes: await takeBytes(new File(uri)) });
 };

@@ -1,3 +1,4 @@
+import type { ContractFilter } from '@giaplai/core/contracts/endpoints';
 import { tabOf, type ContractSummary, type Tab } from '@giaplai/core/contracts/summary';
 import { tidyLine } from '@giaplai/core/fields';
 import { useEffect, useState } from 'react';
@@ -11,6 +12,8 @@ const LONGEST_SEARCH = 200;
 
 export interface Browsing {
   list: Paged<ContractSummary>;
+  /** What the list was asked for. */
+  query: ContractFilter;
   overview: Overview | undefined;
   /** Undefined where the list spans all tabs: in a search, and for a court reviewer. */
   tab: Tab | undefined;
@@ -47,13 +50,15 @@ export function useBrowsing(): Browsing {
 
   const isSearch = !!search || Object.values(filters).some(Boolean);
   const tab = hasTabs && !isSearch ? (chosenTab ?? 'drafts') : undefined;
-  const list = useContractList({ tab, search, ...filters });
+  const query = { tab, search, ...filters };
+  const list = useContractList(query);
   return {
     list: {
       ...list,
       items: isLoading ? undefined : list.items,
       refetch: () => Promise.all([refetch(), list.refetch()]),
     },
+    query,
     overview,
     tab,
     text,

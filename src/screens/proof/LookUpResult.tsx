@@ -1,8 +1,10 @@
 import type { CheckedLookUp } from '@giaplai/client/verification/look-up';
 import { wordFinding } from '@giaplai/core/verification/findings';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Section } from '@/components/Section';
@@ -63,6 +65,12 @@ export function LookUpResult({ lookUp }: { lookUp: CheckedLookUp }): ReactNode {
           </Card>
         ))}
       </Section>
+      <Button
+        variant="secondary"
+        icon="archive-outline"
+        label={t('verify.openPackage')}
+        onPress={() => router.navigate('/verify')}
+      />
       <Text variant="note" tone="secondary">
         {t('proof.limits')}
       </Text>

@@ -1,26 +1,28 @@
+import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { ContractGate } from '@/screens/contract/ContractGate';
+import { ShareContract } from '@/screens/export/ShareContract';
+import { useNetworkName } from '@/store/anchors';
 import { AnchorVerdict } from './AnchorVerdict';
 import { RecordChain } from './RecordChain';
 import { RecordData } from './RecordData';
 import { RecordDetails } from './RecordDetails';
+import { RecordViews } from './RecordViews';
 import { RetryAnchors } from './RetryAnchors';
 import { useRecordName } from './use-record-name';
 import { useVerification } from './use-verification';
 import { VerificationResult } from './VerificationResult';
-
-const views = ['data', 'details'] as const;
 
 export function ProofScreen(): ReactNode {
   const { t } = useTranslation();
@@ -37,22 +39,23 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
   const { contract, anchors } = state;
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
-  const [view, setView] = useState<(typeof views)[number]>('data');
-  const recordName = useRecordName(state);
+  const recordName = useRecordName();
   const { verify, verification } = useVerification(state);
   const linkedId = useLocalSearchParams<{ anchor?: string }>().anchor;
   // The alert about a failed anchor leads here.
   const [chosenId, setChosenId] = useState(
     linkedId ?? anchors.find(({ status }) => status === 'failed')?.id,
   );
-  const anchor =
-    anchors.find(({ id }) => id === chosenId) ??
-    anchors.find(({ eventId }) => !eventId) ??
-    anchors[0];
+  const records = anchors.map((anchor) => ({ anchor, record: anchorRecordOf(state, anchor) }));
+  const shown =
+    records.find(({ anchor }) => anchor.id === chosenId) ??
+    records.find(({ anchor }) => !anchor.eventId) ??
+    records[0];
+  const network = useNetworkName(shown?.anchor.inclusion?.chainId);
   const heading = { title: t('proof.title'), backTo: `/contracts/${contract.id}` } as const;
   const showVerdict = (): void => scroller.current?.scrollTo({ y: 0, animated });
 
-  if (!anchor) {
+  if (!shown) {
     return (
       <Screen {...heading}>
         <EmptyState icon="cube-outline" title={t('proof.none')} message={t('proof.noneHint')} />
@@ -60,6 +63,11 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
     );
   }
 
+  const share = (
+    <ShareContract state={state} verification={verification}>
+      {(open) => <IconButton icon="share-outline" label={t('exporting.share')} onPress={open} />}
+    </ShareContract>
+  );
   const footer = (
     <>
       <ActionError action={verify} />
@@ -73,42 +81,33 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
   );
 
   return (
-    <Screen {...heading} scrollRef={scroller} footer={footer}>
+    <Screen {...heading} scrollRef={scroller} actions={share} footer={footer}>
       <View aria-live="polite">
         {verification ? (
           <VerificationResult
             verification={verification}
             subject={contract.title}
-            recordNames={anchors.map(recordName)}
+            records={records}
           />
         ) : (
           <AnchorVerdict
-            anchor={anchor}
-            subject={anchor.eventId ? recordName(anchor) : contract.title}
+            anchor={shown.anchor}
+            subject={shown.anchor.eventId ? recordName(shown.record.statement) : contract.title}
           />
         )}
       </View>
       <RetryAnchors situation={situation} />
-      <View style={styles.segments}>
-        <Segments<typeof view>
-          label={t('proof.view')}
-          options={views.map((value) => ({ value, label: t(`proof.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      </View>
-      {view === 'data' ? (
-        <RecordData state={state} anchor={anchor} />
-      ) : (
-        <RecordDetails state={state} anchor={anchor} />
-      )}
+      <RecordViews
+        data={<RecordData {...shown} />}
+        details={<RecordDetails {...shown} network={network} />}
+      />
       {anchors.length > 1 && (
         <RecordChain
-          state={state}
-          shown={anchor}
+          records={records}
+          shown={records.indexOf(shown)}
           verification={verification}
-          onChoose={({ id }) => {
-            setChosenId(id);
+          onChoose={(place) => {
+            setChosenId(anchors[place]?.id);
             showVerdict();
           }}
         />
@@ -119,7 +118,3 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { width: '100%', maxWidth: 360, alignSelf: 'center' },
-});

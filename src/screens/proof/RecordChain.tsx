@@ -1,5 +1,4 @@
-import type { ChainAnchor } from '@giaplai/core/contracts/records/anchor';
-import type { ContractState } from '@giaplai/core/contracts/state';
+import type { AnchoredRecord } from '@giaplai/core/verification/evidence';
 import type { Verification } from '@giaplai/core/verification/verify';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,33 +11,42 @@ import { anchorLooks, verdictLooks } from './looks';
 import { useRecordName } from './use-record-name';
 
 interface RecordChainProps {
-  state: ContractState;
-  shown: ChainAnchor;
+  records: AnchoredRecord[];
+  shown: number;
   verification: Verification | null;
-  onChoose(anchor: ChainAnchor): void;
+  onChoose(place: number): void;
 }
 
-export function RecordChain({ state, shown, verification, onChoose }: RecordChainProps): ReactNode {
+export function RecordChain({
+  records,
+  shown,
+  verification,
+  onChoose,
+}: RecordChainProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const recordName = useRecordName(state);
+  const recordName = useRecordName();
   return (
     <Section icon="link-outline" title={t('proof.records')}>
       <ListGroup footer={t('proof.recordsHint')}>
-        {state.anchors.map((anchor, index) => {
+        {records.map(({ record, anchor }, index) => {
           const verdict = verification?.records[index]?.verdict;
           const badge = verdict
             ? { ...verdictLooks[verdict], label: t(`proof.${verdict}`) }
             : { ...anchorLooks[anchor.status], label: t(`anchorStatus.${anchor.status}`) };
-          const when = format.dateTime(anchor.createdAt);
+          const signedAt = record.signatures.at(-1)?.signedAt;
+          const notes = [
+            signedAt && format.dateTime(signedAt),
+            index === shown && t('proof.shown'),
+          ];
           return (
             <ListRow
-              key={anchor.id}
-              icon={anchor === shown ? 'radio-button-on' : 'radio-button-off'}
-              label={`${index + 1}. ${recordName(anchor)}`}
-              detail={anchor === shown ? `${when} · ${t('proof.shown')}` : when}
+              key={index}
+              icon={index === shown ? 'radio-button-on' : 'radio-button-off'}
+              label={`${index + 1}. ${recordName(record.statement)}`}
+              detail={notes.filter(Boolean).join(' · ')}
               value={<StatusBadge {...badge} />}
-              onPress={() => onChoose(anchor)}
+              onPress={() => onChoose(index)}
             />
           );
         })}

@@ -1,6 +1,4 @@
-import { signaturesOn, statementOf, subjectIdOf } from '@giaplai/core/contracts/lookups';
-import type { ChainAnchor } from '@giaplai/core/contracts/records/anchor';
-import type { ContractState } from '@giaplai/core/contracts/state';
+import type { AnchoredRecord } from '@giaplai/core/verification/evidence';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -11,20 +9,16 @@ import { SignatureCard } from './SignatureCard';
 import { useRecordName } from './use-record-name';
 
 export function RecordData({
-  state,
+  record: { statement, signatures },
   anchor,
-}: {
-  state: ContractState;
-  anchor: ChainAnchor;
-}): ReactNode {
+}: AnchoredRecord): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const recordName = useRecordName(state);
-  const statement = statementOf(state, anchor);
+  const recordName = useRecordName();
   return (
     <>
       <Card>
-        <CardRow label={t('proof.record')} value={recordName(anchor)} />
+        <CardRow label={t('proof.record')} value={recordName(statement)} />
         <CardRow label={t('proof.txId')} value={anchor.txId} mono copyable />
         <CardRow
           label={t('proof.blockTime')}
@@ -38,8 +32,8 @@ export function RecordData({
         )}
       </Card>
       <Section icon="create-outline" title={t('proof.signatures')}>
-        {signaturesOn(state, subjectIdOf(anchor)).map((signature) => (
-          <SignatureCard key={signature.id} statement={statement} signature={signature} />
+        {signatures.map((signature, index) => (
+          <SignatureCard key={index} statement={statement} signature={signature} />
         ))}
       </Section>
     </>

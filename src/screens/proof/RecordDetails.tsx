@@ -1,37 +1,31 @@
 import { lookUpCode } from '@giaplai/core/anchors/look-up';
-import { statementOf } from '@giaplai/core/contracts/lookups';
-import type { ChainAnchor } from '@giaplai/core/contracts/records/anchor';
-import type { ContractState } from '@giaplai/core/contracts/state';
+import type { AnchoredRecord } from '@giaplai/core/verification/evidence';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Section } from '@/components/Section';
 import { inGroups } from '@/lang/format';
-import { useNetworkName } from '@/store/anchors';
 import { FileHashRows } from './FileHashRows';
 
 export function RecordDetails({
-  state,
+  record: { statement },
   anchor,
-}: {
-  state: ContractState;
-  anchor: ChainAnchor;
-}): ReactNode {
+  network,
+}: AnchoredRecord & { network?: string | null }): ReactNode {
   const { t } = useTranslation();
   const { inclusion } = anchor;
-  const network = useNetworkName(inclusion?.chainId);
   return (
     <>
       <Section icon="document-text-outline" title={t('proof.record')}>
         <Card>
           <CardRow label={t('proof.recordHash')} value={anchor.subjectHash} mono copyable />
           <CardRow label={t('proof.previousHash')} value={anchor.previousHash} mono copyable />
-          <FileHashRows hashes={statementOf(state, anchor)} />
-          {!anchor.eventId && (
+          <FileHashRows hashes={statement} />
+          {statement.subject === 'version' && (
             <CardRow
               label={t('proof.lookUpCode')}
-              value={inGroups(lookUpCode(anchor))}
+              value={inGroups(lookUpCode(statement))}
               mono
               copyable
             />

@@ -1,4 +1,6 @@
-import { verdictOf, wordFinding, type Finding } from '@giaplai/core/verification/findings';
+import type { AnchoredRecord } from '@giaplai/core/verification/evidence';
+import { verdictOf, wordFinding } from '@giaplai/core/verification/findings';
+import { placedFindings } from '@giaplai/core/verification/placed-findings';
 import { aspects, type Verification } from '@giaplai/core/verification/verify';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,36 +10,31 @@ import { Verdict, VerdictRow } from '@/components/Verdict';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { verdictLooks } from './looks';
+import { useRecordName } from './use-record-name';
 
 interface VerificationResultProps {
   verification: Verification;
   subject: string;
   /** In the order of the verification's records. */
-  recordNames: string[];
+  records: AnchoredRecord[];
+  validTitle?: string;
 }
 
-/** Each finding once, with the records in which it occurs. Differences come first. */
-function distinctFindings({ records }: Verification): { finding: Finding; places: number[] }[] {
-  const found = new Map<string, { finding: Finding; places: number[] }>();
-  for (const [place, record] of records.entries()) {
-    for (const finding of aspects.flatMap((aspect) => record[aspect].findings)) {
-      const key = `${finding.code} ${finding.about}`;
-      found.set(key, { finding, places: [...(found.get(key)?.places ?? []), place] });
-    }
-  }
-  return ['differs', 'unchecked'].flatMap((verdict) =>
-    [...found.values()].filter(({ finding }) => verdictOf(finding) === verdict),
-  );
-}
+const MOST_SHOWN = 12;
 
 export function VerificationResult({
   verification,
   subject,
-  recordNames,
+  records,
+  validTitle,
 }: VerificationResultProps): ReactNode {
   const { t } = useTranslation();
   const { language } = usePreferences();
-  const title = t(`proof.all_${verification.verdict}`);
+  const recordName = useRecordName();
+  const recordNames = records.map(({ record }) => recordName(record.statement));
+  const findings = placedFindings(verification);
+  const title =
+    (verification.verdict === 'valid' && validTitle) || t(`proof.all_${verification.verdict}`);
   useAnnouncement(title);
 
   function nameOf(places: number[]): string | undefined {
@@ -56,7 +53,7 @@ export function VerificationResult({
           title: t(`proof.${verification[aspect].verdict}`),
         }))}
       />
-      {distinctFindings(verification).map(({ finding, places }, index) => (
+      {findings.slice(0, MOST_SHOWN).map(({ finding, places }, index) => (
         <Banner
           key={index}
           {...verdictLooks[verdictOf(finding)]}
@@ -64,6 +61,9 @@ export function VerificationResult({
           message={wordFinding(finding, language)}
         />
       ))}
+      {findings.length > MOST_SHOWN && (
+        <Banner message={t('proof.moreFindings', { number: findings.length - MOST_SHOWN })} />
+      )}
     </Column>
   );
 }

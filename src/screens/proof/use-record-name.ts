@@ -1,16 +1,8 @@
-import { statementOf } from '@giaplai/core/contracts/lookups';
-import type { Subject } from '@giaplai/core/contracts/records/contract';
-import type { ContractState } from '@giaplai/core/contracts/state';
-import { useTranslation } from 'react-i18next';
-import { useVocabulary } from '@/hooks/use-vocabulary';
+import { recordName } from '@giaplai/client/evidence/report/record-blocks';
+import type { Statement } from '@giaplai/core/contracts/statements';
+import { usePreferences } from '@/contexts/PreferencesContext';
 
-export function useRecordName(state: ContractState): (subject: Subject) => string {
-  const { t } = useTranslation();
-  const vocabulary = useVocabulary();
-  return (subject) => {
-    const statement = statementOf(state, subject);
-    return statement.subject === 'version'
-      ? t('proof.contractRecord', { number: statement.versionNumber })
-      : vocabulary.eventType(statement.terms.type);
-  };
+export function useRecordName(): (statement: Statement) => string {
+  const { language } = usePreferences();
+  return (statement) => recordName(statement, language);
 }

@@ -51,6 +51,13 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/account/devices')}
         />
       </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="shield-checkmark-outline"
+          label={t('common.verifyContract')}
+          onPress={() => router.push('/verify')}
+        />
+      </ListGroup>
       <AppearanceGroup />
       <ListGroup>
         <ListRow

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,14 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen title={t('account.signIn')} header="none" width={wide ? 'wide' : 'narrow'}>
       <Column gap="xs" style={styles.page}>
-        <Row justify="flex-end">
+        <Row justify="space-between" wrap>
+          <Button
+            label={t('common.verifyContract')}
+            icon="shield-checkmark-outline"
+            variant="plain"
+            compact
+            onPress={() => router.push('/verify')}
+          />
           <Button
             label={languageNames[other]}
             icon="globe-outline"

@@ -1,15 +1,20 @@
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Platform } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
-import { Screen } from '@/components/Screen';
+import { Screen, type ScreenProps } from '@/components/Screen';
+
+interface CameraGateProps extends Partial<Pick<ScreenProps, 'title' | 'backTo' | 'children'>> {
+  reason?: string;
+}
 
 /** Asks for the camera, and explains what to do for as long as it is refused. */
-export function CameraGate({ children }: PropsWithChildren): ReactNode {
+export function CameraGate({ children, reason, ...heading }: CameraGateProps): ReactNode {
   const { t } = useTranslation();
+  const why = reason ?? t('identity.cameraWhy');
   const [permission, ask, recheck] = useCameraPermissions({ get: false, request: true });
   const isRefused = permission?.granted === false;
   useEffect(() => {
@@ -35,16 +40,16 @@ export function CameraGate({ children }: PropsWithChildren): ReactNode {
           };
   const { advice, ...action } = remedy;
   return (
-    <Screen title={t('identity.title')} backTo="/identity" width="narrow">
+    <Screen title={t('identity.title')} backTo="/identity" width="narrow" {...heading}>
       {isRefused ? (
         <EmptyState
           icon="camera-outline"
           title={t('identity.cameraTitle')}
-          message={`${t('identity.cameraWhy')} ${advice}`}
+          message={`${why} ${advice}`}
           action={action}
         />
       ) : (
-        <LoadingState label={t('identity.cameraWhy')} />
+        <LoadingState label={why} />
       )}
     </Screen>
   );

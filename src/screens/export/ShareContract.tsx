@@ -1,0 +1,77 @@
+import { exportPackage } from '@giaplai/client/evidence/export-package';
+import { conversionBy } from '@giaplai/client/evidence/report/conversion';
+import { reportHtml } from '@giaplai/client/evidence/report/html';
+import { proofReport } from '@giaplai/client/evidence/report/proof-report';
+import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { loadSignedPdfSource } from '@giaplai/client/pdf/signed-pdf-source';
+import { currentVersion } from '@giaplai/core/contracts/lookups';
+import type { ContractState } from '@giaplai/core/contracts/state';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import type { Verification } from '@giaplai/core/verification/verify';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreferences } from '@/contexts/PreferencesContext';
+import { useDevice } from '@/contexts/SessionContext';
+import { evidenceTools } from '@/documents/engine/evidence-tools';
+import { mediaTypes } from '@/documents/media-types';
+import { printHtml, saveFile } from '@/platform/files';
+import { ShareSheet, type ShareChoice } from './ShareSheet';
+
+interface ShareContractProps {
+  state: ContractState;
+  /** What this device has just found, to be printed on the proof. */
+  verification?: Verification | null;
+  children(open: () => void): ReactNode;
+}
+
+export function ShareContract({
+  state,
+  verification = null,
+  children,
+}: ShareContractProps): ReactNode {
+  const { t } = useTranslation();
+  const { language } = usePreferences();
+  const device = useDevice();
+  const { id, title, concludedAt } = state.contract;
+
+  const signedPdf: ShareChoice = {
+    icon: 'document-text-outline',
+    label: t('exporting.signedPdf'),
+    detail: t('exporting.signedPdfHint'),
+    async share(onProgress) {
+      const source = await loadSignedPdfSource(device, state, {
+        onProgress: (fraction) => onProgress(0.9 * fraction),
+      });
+      refuseUnless(source, 'not_found');
+      const bytes = await evidenceTools.assembleSignedPdf(source);
+      await saveFile({ name: `${title}.pdf`, mediaType: mediaTypes.pdf, bytes });
+    },
+  };
+  const proof: ShareChoice = {
+    icon: 'cube-outline',
+    label: t('exporting.proofPdf'),
+    detail: t('exporting.proofPdfHint'),
+    async share() {
+      const report = proofReport(state, await conversionBy(device, state), verification, language);
+      await printHtml(reportHtml(report), `${report.title} - ${title}.pdf`);
+    },
+  };
+  const evidence: ShareChoice = {
+    icon: 'archive-outline',
+    label: t('exporting.package'),
+    detail: t('exporting.packageHint'),
+    // Fetched afresh, because the package says that it holds every record up to now.
+    share: async (onProgress) =>
+      saveFile(
+        await exportPackage(device, await fetchContract(device, id), evidenceTools, onProgress),
+      ),
+  };
+
+  const hasPdf = !!currentVersion(state).statement.basePdfSha256;
+  const choices = concludedAt ? [...(hasPdf ? [signedPdf] : []), proof, evidence] : [proof];
+  return (
+    <ShareSheet title={t('exporting.share')} note={t('exporting.unsealed')} choices={choices}>
+      {children}
+    </ShareSheet>
+  );
+}

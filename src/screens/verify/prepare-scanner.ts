@@ -1,0 +1,2 @@
+/** A phone's own scanner needs nothing. */
+export async function prepareScanner(): Promise<void> {}

@@ -1,0 +1,46 @@
+import { verifierRelyingOn } from '@giaplai/client/evidence/app-verifier';
+import type { PackageCheck } from '@giaplai/client/evidence/report/proof-report';
+import { verifyPackage } from '@giaplai/client/evidence/verify-package';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { packageLimits } from '@giaplai/core/evidence/layout';
+import { hex } from '@scure/base';
+import { useState } from 'react';
+import { useVisitor } from '@/contexts/SessionContext';
+import { evidenceTools } from '@/documents/engine/evidence-tools';
+import { useAction, type ActionState } from '@/hooks/use-action';
+import { pickFile } from '@/platform/files';
+import { haptics } from '@/platform/haptics';
+import type { PickedFile } from '@/platform/types';
+
+interface PackageChecking extends ActionState {
+  choose(): Promise<void>;
+  forget(): void;
+  fileName: string;
+  check: PackageCheck | null;
+}
+
+export function usePackageCheck(): PackageChecking {
+  const visitor = useVisitor();
+  const [fileName, setFileName] = useState('');
+  const [check, setCheck] = useState<PackageCheck | null>(null);
+  const checking = useAction(async ({ name, size, read }: PickedFile) => {
+    setCheck(null);
+    setFileName(name);
+    refuseUnless(size <= packageLimits.bytes, 'package_too_large');
+    const [bytes, verifier] = await Promise.all([
+      read(),
+      verifierRelyingOn(visitor, evidenceTools),
+    ]);
+    const checked = await verifyPackage(bytes, verifier);
+    const file = { name, sha256: hex.encode(await visitor.crypto.sha256(bytes)) };
+    setCheck({ file, checkedAt: new Date().toISOString(), ...checked });
+    haptics.tap();
+  });
+
+  // Any type may be picked, since mail and chat apps give zips several.
+  async function choose(): Promise<void> {
+    const picked = await pickFile();
+    if (picked) await checking.run(picked);
+  }
+  return { ...checking, choose, forget: () => setCheck(null), fileName, check };
+}
