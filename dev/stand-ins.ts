@@ -9,6 +9,7 @@ import { fixedSigningCode } from './fixed-signing-code';
 import { devIdentity } from './identity/stand-in-checker';
 import type { Inbox } from './mail/inbox';
 import { localProviders } from './providers/local-providers';
+import { localReach } from './webhook-reach';
 
 type Basics = 'db' | 'pool' | 'clock' | 'log' | 'publicUrl';
 
@@ -31,6 +32,7 @@ export function standIns(around: Surroundings): Omit<Services, Basics> {
     signingProviders: localProviders(devWallets(around.db)),
     pki: devPki(around),
     identity: devIdentity(),
+    webhooks: localReach,
     codes: { signingCode: () => fixedSigningCode },
   };
 }

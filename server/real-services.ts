@@ -12,6 +12,7 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { smsGateway } from './sms/settings';
 import { turnRelay } from './video/turn';
+import { webhookReach } from './webhooks/reach';
 
 export async function realServices(settings: Settings): Promise<Services> {
   const log = createLog(settings.LOG_LEVEL);
@@ -32,5 +33,6 @@ export async function realServices(settings: Settings): Promise<Services> {
     signingProviders: settings.SIGNING_PROVIDERS.map((entry) => createProvider(entry)),
     chain: await connectChain(settings, log),
     pki: realPki(db, settings),
+    webhooks: webhookReach(settings.WEBHOOK_ALLOWED_NETWORKS),
   };
 }

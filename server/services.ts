@@ -11,6 +11,7 @@ import type { IdentityService } from './identity/identity-service';
 import type { Mailer } from './mail/mailer';
 import type { SmsGateway } from './sms/gateway';
 import type { TurnRelay } from './video/turn';
+import type { WebhookReach } from './webhooks/reach';
 
 /** All that the server needs from outside. Whoever starts it chooses what stands behind each. */
 export interface Services {
@@ -34,4 +35,5 @@ export interface Services {
   /** The remote-signing services that signers are offered. */
   signingProviders: SigningProvider[];
   pki: Pki;
+  webhooks: WebhookReach;
 }

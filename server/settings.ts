@@ -8,6 +8,7 @@ import { mailSettings } from './mail/settings';
 import { SetupError } from './setup-error';
 import { smsSettings } from './sms/settings';
 import { turnSettings } from './video/turn';
+import { webhookSettings } from './webhooks/reach';
 
 const secureOrigin = /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:|$)/;
 
@@ -35,6 +36,7 @@ const settingsSchema = z.object({
   ...chainSettings,
   ...providerSettings,
   ...pkiSettings,
+  ...webhookSettings,
 });
 
 export const settingNames = Object.keys(settingsSchema.shape);

@@ -9,13 +9,17 @@ import { files } from './files/subject';
 import { http } from './http/subject';
 import { desk } from './identity/desk/subject';
 import { identity } from './identity/subject';
+import { integrations } from './integrations/subject';
 import { mail } from './mail/subject';
 import { notices } from './notices/subject';
+import { organisations } from './organisations/subject';
+import { privacy } from './privacy/subject';
 import { signing } from './signing/subject';
 import { sms } from './sms/subject';
 import type { Subject } from './subject';
 import { templates } from './templates/subject';
 import { video } from './video/subject';
+import { webhooks } from './webhooks/subject';
 
 const features: Subject[] = [
   // Accounts call the hooks of these, in this order.
@@ -35,6 +39,10 @@ const features: Subject[] = [
   anchors,
   evidence,
   templates,
+  organisations,
+  integrations,
+  webhooks,
+  privacy,
 ];
 
 export const subjects: Subject[] = [accounts(features), ...features];

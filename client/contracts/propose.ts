@@ -5,15 +5,18 @@ import { faultInLineUp } from '@giaplai/core/contracts/line-up';
 import { partyAt, subjectOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { versionStatementSchema, type VersionStatement } from '@giaplai/core/contracts/statements';
-import { inviteeSchema } from '@giaplai/core/contracts/terms';
+import { inviteeSchema, type Capacity } from '@giaplai/core/contracts/terms';
 import { randomId } from '@giaplai/core/crypto/ids';
 import { parseOrRefuse, refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
+import type { Organisation } from '@giaplai/core/organisations/organisation';
+import { partiesDroppedBy } from '@giaplai/core/organisations/seats';
 import { hex } from '@scure/base';
 import type { Device } from '../device';
 import type { StoredFile, TransferOptions } from '../files/stored-file';
 import { uploadFile } from '../files/upload';
 import { attest } from '../keys/account-keys';
+import { declarationFor } from '../organisations/stewards';
 import { sealJson } from '../sealing/sealed-json';
 import { imagesShownIn, loadBody, type Body, type ContractContent } from './content';
 import { manifestPlace, pinnedReaders, wrapFor, type Reader } from './content-keys';
@@ -28,6 +31,8 @@ export interface Proposal {
   content: ContractContent;
   /** Keep it the same across retries, and a lost reply makes one version. */
   versionId?: string;
+  /** Makes the contract this organisation's, and admits the stewards that it lists. */
+  organisation?: Organisation;
 }
 
 async function storeBody(device: Device, contractId: string, body: Body): Promise<StoredFile> {
@@ -61,19 +66,22 @@ async function storeBasePdf(
   );
 }
 
-/** A signer whom this version drops gets no key to it. */
-function readersOfNext({ user, keys }: Device, state: ContractState, emails: string[]): Reader[] {
+/** Whoever this version drops gets no key to it. */
+function readersOfNext(
+  { user, keys }: Device,
+  state: ContractState,
+  signers: Capacity[],
+): Reader[] {
   if (state.contract.status === 'draft')
     return [{ id: user.id, publicKey: keys.publicKey, signingKey: keys.signingKey }];
-  return pinnedReaders(state).filter(
-    ({ email }) => partyAt(state, email)?.role !== 'signer' || emails.includes(email),
-  );
+  const dropped = partiesDroppedBy(state, user.id, signers);
+  return pinnedReaders(state).filter(({ id }) => dropped.every(({ userId }) => userId !== id));
 }
 
 /** Sends a saved draft as version 1, or proposes the next version. */
 export async function proposeVersion(
   device: Device,
-  { contractId, basedOn, content, versionId = randomId(device.crypto) }: Proposal,
+  { contractId, basedOn, content, organisation, versionId = randomId(device.crypto) }: Proposal,
   options?: TransferOptions,
 ): Promise<ContractState> {
   const { api, crypto, keys, user } = device;
@@ -113,7 +121,7 @@ export async function proposeVersion(
   const readers = readersOfNext(
     device,
     basedOn ? await fetchContract(device, contractId) : state,
-    parties.map(({ email }) => email),
+    statement.signers,
   );
   const ownPin = acts.pin(contractId, { ...keys, email: user.email, isReviewer: false });
   const proposed = await api.call(commandEndpoints.propose, {
@@ -136,6 +144,7 @@ export async function proposeVersion(
       .map((viewer) => admissionOf(device, contractId, viewer)),
     pins: basedOn ? [] : [{ userId: user.id, act: attest(keys, ownPin) }],
     keys: await wrapFor(readers, contractId, subject, contentKey),
+    actingFor: organisation && declarationFor(device, contractId, organisation),
   });
   return shareIfPossible(device, proposed);
 }

@@ -39,6 +39,11 @@ export const acts = {
   approve: (statement: Statement): Claim => ({ kind: 'approve', statement }),
   sign: (statement: Statement, signing: Signing): Claim => ({ kind: 'sign', statement, signing }),
   admit: (contractId: string, email: string): Claim => ({ kind: 'admit', contractId, email }),
+  actFor: (contractId: string, organisationId: string): Claim => ({
+    kind: 'act-for',
+    contractId,
+    organisationId,
+  }),
   pin: (
     contractId: string,
     reader: PublicKeys & { email: string; isReviewer: boolean },

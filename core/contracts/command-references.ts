@@ -7,7 +7,10 @@ export function addressesNamedBy(command: Command): string[] {
       return [
         ...command.statement.signers,
         ...command.newViewers.map(({ capacity }) => capacity),
+        ...(command.actingFor?.admissions ?? []),
       ].map(({ email }) => email);
+    case 'actForOrganisation':
+      return command.admissions.map(({ email }) => email);
     case 'addViewer':
       return [command.capacity.email];
     case 'grantCourtAccess':
@@ -19,6 +22,11 @@ export function addressesNamedBy(command: Command): string[] {
     default:
       return [];
   }
+}
+
+export function organisationNamedBy(command: Command): string | undefined {
+  if (command.type === 'propose') return command.actingFor?.organisationId;
+  return command.type === 'actForOrganisation' ? command.organisationId : undefined;
 }
 
 /** The uploads that must be whole before a command is accepted, and are kept once it is. */

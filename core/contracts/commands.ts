@@ -24,6 +24,14 @@ const keysSchema = z
   )
   .max(keysPerRequest);
 const viewerSchema = z.object({ capacity: capacitySchema, admission: attestationSchema });
+const declarationSchema = z.object({
+  organisationId: idSchema,
+  act: attestationSchema,
+  /** One for each of the organisation's stewards. */
+  admissions: z
+    .array(z.object({ email: capacitySchema.shape.email, admission: attestationSchema }))
+    .max(limits.parties),
+});
 const grantDaysSchema = z.int().min(1).max(730).default(defaultGrantDays);
 export const caseNumberSchema = lineSchema(1, 100);
 
@@ -53,6 +61,7 @@ export const commandInputs = {
     newViewers: z.array(viewerSchema).max(limits.parties, failsAs('too_many_parties')),
     pins: pinsSchema,
     keys: keysSchema,
+    actingFor: declarationSchema.optional(),
   }),
   approve: z.object({ versionId: idSchema, act: attestationSchema }),
   decline: z.object({}),
@@ -71,6 +80,8 @@ export const commandInputs = {
   resolveComment: z.object({ commentId: idSchema, resolved: z.boolean() }),
   addViewer: viewerSchema,
   removeViewer: z.object({ partyId: idSchema }),
+  actForOrganisation: declarationSchema,
+  moveOwnership: z.object({ partyId: idSchema }),
   shareKeys: z.object({ pins: pinsSchema, keys: keysSchema }),
   createLink: inviteLinkSchema.pick({ email: true, signingKey: true, keys: true, act: true }),
   redeemLink: z.object({ act: attestationSchema, keys: keysSchema }),
@@ -108,9 +119,14 @@ export type SignatureInput = z.output<typeof signatureInputSchema>;
 interface ServerCommands {
   /** After the signing code, or the certificate and its signature, has been checked. */
   sign: SignatureInput & { signatureBlobRef: string; certificate: CertificateDetails | null };
-  /** After checking that the actor belongs to the organisation. */
-  actForOrganisation: { organisationId: string };
-  moveOwnership: { partyId: string };
+  /** Someone has left this organisation or, with none, closed their account. */
+  vacateSeat: {
+    userId: string;
+    organisation: { id: string; taxCode: string } | null;
+    /** The first of these who is on their side takes over as owner. */
+    heirIds: string[];
+  };
+  endStewardship: { userId: string };
   confirmAnchor: { anchorId: string; txId: string; blockTime: string; inclusion: Inclusion };
   failAnchor: { anchorId: string };
   /** Asks nothing itself: every decision first applies what time and new accounts have changed. */

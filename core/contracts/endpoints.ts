@@ -49,6 +49,13 @@ export const commandEndpoints = {
   ),
   addViewer: command('addViewer', inputs.addViewer, writerRoles, 'Add a viewer'),
   removeViewer: command('removeViewer', inputs.removeViewer, writerRoles, 'Remove a viewer'),
+  actForOrganisation: command(
+    'actForOrganisation',
+    inputs.actForOrganisation,
+    writerRoles,
+    'Act for your organisation, and admit its stewards',
+  ),
+  moveOwnership: command('moveOwnership', inputs.moveOwnership, inPerson, 'Name another owner'),
   shareKeys: command('shareKeys', inputs.shareKeys, writerRoles, 'Wrap keys for other readers'),
   createLink: command('createLink', inputs.createLink, writerRoles, 'Make an invitation link'),
   redeemLink: command('redeemLink', inputs.redeemLink, inPerson, 'Use an invitation link'),

@@ -1,4 +1,4 @@
-import { hasBeen, isLive, openClaims, partyAt, standsAt } from './lookups';
+import { hasBeen, isLive, isUnderWay, openClaims, partyAt, standsAt } from './lookups';
 import type { ContractEvent } from './records/event';
 import type { BaseStatus } from './records/contract';
 import type { ContractState } from './state';
@@ -56,7 +56,8 @@ export function typeFits(state: ContractState, type: EventType): boolean {
     case 'call_off':
       return scheduledEvents(state).length > 0;
     case 'representative_change':
-      return contract.concludedAt !== null;
+      // Also once it was abandoned, since a claim can still be made and has to be answered.
+      return hasBeen(contract, 'agreed') && !isUnderWay(contract);
   }
 }
 

@@ -8,6 +8,7 @@ export const happeningKindSchema = z.enum([
   'invited',
   'party_joined',
   'party_removed',
+  'party_left',
   'ownership_moved',
   'access_shared',
   'key_confirmed',

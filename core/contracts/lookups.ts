@@ -18,12 +18,21 @@ export function activeParties(state: ContractState): Party[] {
   return state.parties.filter((party) => party.removedAt === null);
 }
 
+/** Leaves out the seats whose holders have gone. */
+export function presentParties(state: ContractState): Party[] {
+  return activeParties(state).filter((party) => !party.leftAt);
+}
+
+export function ownerSeat(state: ContractState): Party | undefined {
+  return activeParties(state).find((party) => party.userId === state.contract.ownerId);
+}
+
 export function signersOf(state: ContractState): Party[] {
   return activeParties(state).filter((party) => party.role === 'signer');
 }
 
 export function partyOf(state: ContractState, userId: string): Party | undefined {
-  return activeParties(state).find((party) => party.userId === userId);
+  return presentParties(state).find((party) => party.userId === userId);
 }
 
 export function partyAt(state: ContractState, email: string): Party | undefined {
@@ -105,6 +114,15 @@ export function standsAt(
 /** Sent, and neither concluded nor abandoned. */
 export function isUnderWay(contract: Contract): boolean {
   return standsAt(contract, 'negotiating', 'agreed', 'signing');
+}
+
+/** Whether its parties may still have to act on it. */
+export function isOpen(contract: Contract): boolean {
+  return (
+    isUnderWay(contract) ||
+    (isLive(contract) && !contract.termEnded) ||
+    contract.status === 'disputed'
+  );
 }
 
 /** Concluded and not ended. */

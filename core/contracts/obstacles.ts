@@ -1,8 +1,21 @@
 import type { Person } from '../accounts/user';
 import { dateInVietnam } from '../calendar';
 import type { ErrorCode } from '../errors/catalogue';
+import { isAdministrator, type Organisation } from '../organisations/organisation';
+import { couldActFor } from '../organisations/seats';
 import { currentSigners, eventKinds, typeFits } from './event-kinds';
-import { hasBeen, hasSigned, isUnderWay, partyAt, partyOf, signersOf, standsAt } from './lookups';
+import {
+  activeParties,
+  hasBeen,
+  hasSigned,
+  isUnderWay,
+  ownerSeat,
+  personOf,
+  partyAt,
+  partyOf,
+  signersOf,
+  standsAt,
+} from './lookups';
 import { currentPin } from './readers';
 import type { CourtGrant } from './records/access';
 import type { Party } from './records/contract';
@@ -11,8 +24,8 @@ import type { ContractState } from './state';
 import type { EventType } from './statements';
 
 export interface Actor extends Person {
-  /** The ids of the organisations that they administer. */
-  administers?: readonly string[];
+  /** Those that they belong to. They can be left out where no organisation is concerned. */
+  organisations?: readonly Organisation[];
 }
 
 /** One person looking at one contract at one moment. */
@@ -39,14 +52,19 @@ const notPinned = ({ state, actor }: Situation): Obstacle =>
 export function administers(it: Situation, party: Party): boolean {
   return (
     party.side === ownParty(it)?.side &&
-    (it.actor.administers ?? []).some((id) => id === party.organisationId)
+    (it.actor.organisations ?? []).some(
+      (organisation) =>
+        organisation.id === party.organisationId && isAdministrator(organisation, it.actor.id),
+    )
   );
 }
 
 const administersSigner = (it: Situation): boolean =>
   signersOf(it.state).some((signer) => administers(it, signer));
 const notManager = (it: Situation): Obstacle =>
-  isOwner(it) || administersSigner(it) ? null : notSigner(it);
+  isOwner(it) || activeParties(it.state).some((party) => administers(it, party))
+    ? null
+    : notSigner(it);
 
 function notVerifiedToSign({ state, actor }: Situation): Obstacle {
   return (
@@ -117,9 +135,34 @@ export const obstacleTo = {
     ),
 
   removeViewer: (it: Situation, viewer: Party): Obstacle =>
-    unless(viewer.role === 'viewer', 'forbidden') ??
+    unless(viewer.role === 'viewer' && !viewer.isSteward, 'forbidden') ??
     (viewer.userId === it.actor.id ? null : obstacleTo.manageViewers(it, viewer.side)) ??
     unless(viewer.userId !== it.state.contract.ownerId, 'owner_not_party'),
+
+  actForOrganisation(it: Situation, organisation: Organisation): Obstacle {
+    const own = ownParty(it);
+    if (!own) return 'forbidden';
+    if (own.organisationId === organisation.id) return notPinned(it);
+    const isOnOtherSide = activeParties(it.state).some(
+      ({ organisationId, side }) => organisationId === organisation.id && side !== own.side,
+    );
+    return (
+      // Or someone about to leave could take a contract out of their employer's hands.
+      unless(!own.organisationId, 'forbidden') ??
+      (isOwner(it) ? null : notSigner(it)) ??
+      unless(couldActFor(own, organisation) && !isOnOtherSide, 'organisation_mismatch') ??
+      notPinned(it)
+    );
+  },
+
+  moveOwnership(it: Situation, heir: Party): Obstacle {
+    const owner = ownerSeat(it.state);
+    const isPerson = !heir.leftAt && personOf(it.state, heir.userId)?.role === 'party';
+    return (
+      unless(isOwner(it) || (owner && administers(it, owner)), 'owner_only') ??
+      unless(isPerson && heir.side === owner?.side, 'forbidden')
+    );
+  },
 
   proposeEvent(it: Situation, type: EventType): Obstacle {
     const isStatusProposal = (kind: EventType): boolean =>

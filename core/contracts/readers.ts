@@ -1,6 +1,6 @@
 import type { Person } from '../accounts/user';
 import { areSameKeys } from '../crypto/public-keys';
-import { activeParties, allSubjects, partyOf, personOf, subjectIdOf } from './lookups';
+import { allSubjects, ownerSeat, partyOf, personOf, presentParties, subjectIdOf } from './lookups';
 import type { CourtGrant, Pin, WrappedKey } from './records/access';
 import type { Subject } from './records/contract';
 import type { ContractState } from './state';
@@ -22,7 +22,7 @@ export function maySee(state: ContractState, userId: string, now: Date): boolean
 
 /** Everyone to whom content keys are due. */
 export function readersOf(state: ContractState): Person[] {
-  const parties = activeParties(state).flatMap((party) => {
+  const parties = presentParties(state).flatMap((party) => {
     const person = personOf(state, party.userId);
     const mustVerify =
       party.role === 'viewer' && state.contract.requireVerifiedViewers && person?.role === 'party';
@@ -111,8 +111,7 @@ export function stateSeenBy(state: ContractState, user: Person): ContractState {
     ...grants.map(({ courtUserId }) => courtUserId),
   ]);
   const isOwnersSide =
-    contract.ownerId === user.id ||
-    partyOf(state, user.id)?.side === partyOf(state, contract.ownerId)?.side;
+    contract.ownerId === user.id || partyOf(state, user.id)?.side === ownerSeat(state)?.side;
   return {
     ...state,
     contract: isOwnersSide ? contract : { ...contract, externalRef: null },

@@ -35,7 +35,7 @@ export function actionAwaitedFrom(
   state: ContractState,
   party: Party | undefined,
 ): AwaitedAction | null {
-  if (party?.role !== 'signer') return null;
+  if (party?.role !== 'signer' || party.leftAt) return null;
   const { contract, events } = state;
   if (standsAt(contract, 'negotiating') && !party.approvedVersionId) return 'approve';
   if (standsAt(contract, 'agreed', 'signing') && !party.signedAt && isTurnOf(state, party))

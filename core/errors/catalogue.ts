@@ -10,6 +10,7 @@ import { eventErrors } from './events';
 import { evidenceErrors } from './evidence';
 import { generalErrors } from './general';
 import { identityErrors } from './identity';
+import { organisationErrors } from './organisations';
 import { sealingErrors } from './sealing';
 import { signingErrors } from './signing';
 
@@ -25,6 +26,7 @@ export const errorCatalogue = {
   ...eventErrors,
   ...evidenceErrors,
   ...identityErrors,
+  ...organisationErrors,
   ...sealingErrors,
   ...signingErrors,
   ...certificateErrors,

@@ -18,6 +18,10 @@ export const sentences: Record<HappeningKind, Sentence> = {
     vi: '{actor} đã đưa {person} ra khỏi hợp đồng.',
     en: '{actor} removed {person} from the contract.',
   },
+  party_left: {
+    vi: '{person} không còn thay mặt bên mình trong hợp đồng.',
+    en: '{person} no longer acts for their side.',
+  },
   ownership_moved: {
     vi: '{actor} đã chuyển quyền quản lý hợp đồng cho {person}.',
     en: '{actor} made {person} the owner.',

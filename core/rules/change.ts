@@ -46,6 +46,21 @@ export function demandOwnAct(change: ActorChange, claim: Claim, act: Attestation
   );
 }
 
+/** A steward is on every contract of an organisation, and so hears only what may need them. */
+const toldToStewards: HappeningKind[] = [
+  'party_left',
+  'event_scheduled',
+  'event_effective',
+  'term_ending',
+  'court_granted',
+];
+
+function hearsOf({ state }: Change, kind: HappeningKind, party: Party): boolean {
+  const looksOn =
+    party.isSteward && party.role === 'viewer' && party.userId !== state.contract.ownerId;
+  return !party.leftAt && (!looksOn || toldToStewards.includes(kind));
+}
+
 /** Adds to the history, and gives notice to the parties named (all, by default) but the actor. */
 export function announce(
   change: Change,
@@ -55,6 +70,7 @@ export function announce(
 ): void {
   const actorId = change.actor?.id ?? null;
   const recipients = parties
+    .filter((party) => hearsOf(change, kind, party))
     .filter(({ userId }) => userId === null || userId !== actorId)
     .map(({ inviteEmail, userId }) => ({ email: inviteEmail, userId }));
   change.announcements.push({ kind, actorId, at: change.at, detail, recipients });

@@ -14,12 +14,16 @@ import { declineEvent, withdrawEvent } from './event-proposals';
 import { shareKeys } from './keys';
 import { createLink, redeemLink } from './links';
 import { approve, decline, propose, withdraw } from './negotiation';
-import { actForOrganisation, addViewer, moveOwnership, remind, removeViewer } from './parties';
+import { actForOrganisation, endStewardship, moveOwnership, vacateSeat } from './organisations';
+import { addViewer, remind, removeViewer } from './parties';
 import { sign } from './signing';
 
 const immer = new Immer({ autoFreeze: false });
 
-type ActorCommandName = Exclude<keyof CommandInputs, 'catchUp' | 'confirmAnchor' | 'failAnchor'>;
+type ActorCommandName = Exclude<
+  keyof CommandInputs,
+  'catchUp' | 'confirmAnchor' | 'failAnchor' | 'vacateSeat' | 'endStewardship'
+>;
 
 const rules: {
   [Name in ActorCommandName]: (change: ActorChange, input: CommandInputs[Name]) => void;
@@ -86,6 +90,8 @@ export function decide(
     if (command.type === 'catchUp') return;
     if (command.type === 'confirmAnchor') confirmAnchor(change, command);
     else if (command.type === 'failAnchor') failAnchor(change, command);
+    else if (command.type === 'vacateSeat') vacateSeat(change, command);
+    else if (command.type === 'endStewardship') endStewardship(change, command);
     else applyAsActor({ ...change, actor }, command.type, command);
     catchUp(change);
   });

@@ -16,7 +16,7 @@ import { refuseUnless } from '../errors/refusal';
 import { addAnchor } from './anchors';
 import { announce, type Change } from './change';
 import { detailOf } from './detail';
-import { removeParty, seatSigner } from './parties';
+import { passAffiliation, seatSigner, unseatSigner } from './parties';
 import { moveTo, reflectClaims } from './status';
 
 export function isDue(event: ContractEvent, now: Date): boolean {
@@ -31,10 +31,10 @@ function replaceRepresentative(
   const outgoing = partyAt(state, terms.outgoingEmail);
   refuseUnless(outgoing, 'event_target_invalid');
   const successor = seatSigner(change, { ...capacityOf(outgoing), ...terms.successor });
-  successor.organisationId = outgoing.organisationId;
-  removeParty(change, outgoing);
+  passAffiliation(outgoing, successor);
+  unseatSigner(change, outgoing);
   // A mistyped address must not leave a side with nobody who can act for it.
-  refuseUnless(successor.userId, 'successor_without_account');
+  refuseUnless(successor.userId && !successor.leftAt, 'successor_without_account');
   if (state.contract.ownerId === outgoing.userId) state.contract.ownerId = successor.userId;
 }
 

@@ -1,7 +1,7 @@
 import type { Person } from '../accounts/user';
 import { acts } from '../contracts/acts';
 import type { CommandInputs, KeyInput, PinInput } from '../contracts/commands';
-import { activeParties, allSubjects, subjectIdOf } from '../contracts/lookups';
+import { allSubjects, presentParties, subjectIdOf } from '../contracts/lookups';
 import { activeGrants, currentPin, hasChangedKeys, readersOf } from '../contracts/readers';
 import type { WrappedKey } from '../contracts/records/access';
 import type { Attestation } from '../crypto/attestation';
@@ -90,7 +90,7 @@ export function shareKeys(change: ActorChange, { pins, keys }: CommandInputs['sh
 
 export function dropKeysOfFormerReaders({ state }: Change): void {
   const present = new Set([
-    ...activeParties(state).map(({ userId }) => userId),
+    ...presentParties(state).map(({ userId }) => userId),
     ...activeGrants(state).map(({ courtUserId }) => courtUserId),
   ]);
   if (state.pins.every(({ userId }) => present.has(userId))) return;

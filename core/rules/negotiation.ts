@@ -3,15 +3,17 @@ import { acts } from '../contracts/acts';
 import type { CommandInputs } from '../contracts/commands';
 import { currentSigners } from '../contracts/event-kinds';
 import { faultInLineUp } from '../contracts/line-up';
-import { currentVersion, hasBeen, signersOf } from '../contracts/lookups';
+import { activeParties, currentVersion, hasBeen, signersOf } from '../contracts/lookups';
 import { obstacleTo } from '../contracts/obstacles';
 import { currentPin } from '../contracts/readers';
 import type { Capacity } from '../contracts/terms';
 import { isSameJson } from '../crypto/canonical';
 import { refuseIf, refuseUnless } from '../errors/refusal';
+import { partiesDroppedBy } from '../organisations/seats';
 import { actingParty, announce, demandOwnAct, newRecord, note, type ActorChange } from './change';
 import { storeKeysOfNewSubject, storePins } from './keys';
-import { admitViewer, demandSoundLineUp, removeParty, seatSigner } from './parties';
+import { actForOrganisation } from './organisations';
+import { admitViewer, demandSoundLineUp, removeParty, seatSigner, unseatSigner } from './parties';
 import { abandon, moveTo } from './status';
 
 /** After a claim, rewriting the other side's signers could take away their court access. */
@@ -33,14 +35,25 @@ function reseat(
   { statement: { signers }, newViewers }: CommandInputs['propose'],
 ): void {
   refuseIf(faultInLineUp(signers.map((signer) => ({ ...signer, role: 'signer' }))));
-  for (const party of signersOf(change.state)) {
+  const { state, actor } = change;
+  const dropped = partiesDroppedBy(state, actor.id, signers);
+  for (const party of signersOf(state)) {
     party.approvedVersionId = null;
     party.signedAt = null;
-    if (!signers.some(({ email }) => email === party.inviteEmail)) removeParty(change, party);
   }
-  for (const signer of signers) seatSigner(change, signer);
+  for (const party of dropped) removeParty(change, party);
+  for (const party of signersOf(state))
+    if (!signers.some(({ email }) => email === party.inviteEmail)) unseatSigner(change, party);
+  const seated = signers.map((signer) => seatSigner(change, signer));
+  for (const party of activeParties(state)) {
+    if (party.role === 'signer' || !party.isSteward) continue;
+    // An organisation's stewards follow its signers to another side.
+    party.side =
+      seated.find(({ organisationId }) => organisationId === party.organisationId)?.side ??
+      party.side;
+  }
   for (const viewer of newViewers) admitViewer(change, viewer);
-  demandSoundLineUp(change.state);
+  demandSoundLineUp(state);
 }
 
 export function propose(change: ActorChange, input: CommandInputs['propose']): void {
@@ -58,6 +71,7 @@ export function propose(change: ActorChange, input: CommandInputs['propose']): v
   if (contract.status === 'draft') {
     refuseIf(obstacleTo.draft(actor));
     refuseUnless(actor.signingKey === contract.founderKey, 'signature_invalid');
+    refuseUnless(input.actingFor || actor.role !== 'integration', 'organisation_required');
   } else {
     refuseIf(obstacleTo.revise(change));
     for (const { capacity } of input.newViewers)
@@ -97,6 +111,7 @@ export function propose(change: ActorChange, input: CommandInputs['propose']): v
   storePins(change, input.pins);
   refuseUnless(currentPin(state, actor), 'readers_changed');
   storeKeysOfNewSubject(change, versionId, input.keys);
+  if (input.actingFor) actForOrganisation(change, input.actingFor);
 }
 
 export function approve(change: ActorChange, { versionId, act }: CommandInputs['approve']): void {

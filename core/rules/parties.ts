@@ -1,8 +1,8 @@
 import { acts } from '../contracts/acts';
 import type { CommandInputs, ViewerInput } from '../contracts/commands';
 import { faultInLineUp } from '../contracts/line-up';
-import { activeParties, byId, partyAt, partyOf } from '../contracts/lookups';
-import { administers, obstacleTo } from '../contracts/obstacles';
+import { activeParties, byId, ownerSeat, partyAt } from '../contracts/lookups';
+import { obstacleTo } from '../contracts/obstacles';
 import type { Party } from '../contracts/records/contract';
 import type { ContractState } from '../contracts/state';
 import { actionAwaitedFrom } from '../contracts/summary';
@@ -27,7 +27,12 @@ function accountAt({ people }: ContractState, email: string, role: PartyRole): s
     : null;
 }
 
-export function addParty(change: Change, { email, ...capacity }: Capacity, role: PartyRole): Party {
+export function addParty(
+  change: Change,
+  { email, ...capacity }: Capacity,
+  role: PartyRole,
+  particulars?: Partial<Party>,
+): Party {
   const party: Party = {
     ...newRecord(change),
     ...capacity,
@@ -35,12 +40,16 @@ export function addParty(change: Change, { email, ...capacity }: Capacity, role:
     inviteEmail: email,
     role,
     organisationId: null,
+    affiliation: null,
+    isSteward: false,
     admission: null,
     approvedVersionId: null,
     signedAt: null,
     invitedAt: change.at,
     remindedAt: null,
+    leftAt: null,
     removedAt: null,
+    ...particulars,
   };
   change.state.parties.push(party);
   if (email !== change.actor?.email) announce(change, 'invited', { email }, [party]);
@@ -63,6 +72,16 @@ export function removeParty(change: Change, party: Party): void {
   party.removedAt = change.at;
 }
 
+/** A steward who stops signing goes on reading. */
+export function unseatSigner(change: Change, signer: Party): void {
+  if (signer.isSteward) Object.assign(signer, { role: 'viewer', authority: null });
+  else removeParty(change, signer);
+}
+
+export function passAffiliation({ organisationId, affiliation }: Party, to: Party): void {
+  if (!to.organisationId) Object.assign(to, { organisationId, affiliation });
+}
+
 export function demandSoundLineUp(state: ContractState): void {
   refuseIf(
     faultInLineUp(
@@ -73,12 +92,12 @@ export function demandSoundLineUp(state: ContractState): void {
       })),
     ),
   );
-  refuseUnless(partyOf(state, state.contract.ownerId), 'owner_not_party');
+  refuseUnless(ownerSeat(state), 'owner_not_party');
 }
 
 export function admitViewer(change: ActorChange, { capacity, admission }: ViewerInput): void {
   demandOwnAct(change, acts.admit(change.state.contract.id, capacity.email), admission);
-  addParty(change, capacity, 'viewer').admission = admission;
+  addParty(change, capacity, 'viewer', { admission });
 }
 
 export function addViewer(change: ActorChange, viewer: ViewerInput): void {
@@ -111,33 +130,6 @@ export function remind(change: ActorChange, { partyId }: CommandInputs['remind']
   );
   party.remindedAt = change.at;
   announce(change, party.userId ? 'reminded' : 'invited', { email: party.inviteEmail }, [party]);
-}
-
-export function actForOrganisation(
-  change: ActorChange,
-  { organisationId }: CommandInputs['actForOrganisation'],
-): void {
-  const party = actingParty(change);
-  // Otherwise someone about to leave could take a contract out of their employer's hands.
-  refuseUnless((party.organisationId ?? organisationId) === organisationId, 'forbidden');
-  party.organisationId = organisationId;
-}
-
-export function moveOwnership(
-  change: ActorChange,
-  { partyId }: CommandInputs['moveOwnership'],
-): void {
-  const { contract } = change.state;
-  const owner = partyOf(change.state, contract.ownerId);
-  const heir = byId(activeParties(change.state), partyId);
-  if (heir.userId === contract.ownerId) return;
-  refuseUnless(
-    owner && (owner.userId === change.actor.id || administers(change, owner)),
-    'owner_only',
-  );
-  refuseUnless(heir.userId && heir.side === owner.side, 'forbidden');
-  contract.ownerId = heir.userId;
-  announce(change, 'ownership_moved', { email: heir.inviteEmail });
 }
 
 export function bindNewAccounts(change: Change): void {

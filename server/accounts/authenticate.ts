@@ -14,11 +14,11 @@ const liveSession = `
   from sessions join users on users.id = sessions.user_id
   where sessions.token_hash = $1 and sessions.expires_at > $2`;
 
-const findSession = prepared<User & { sessionId: string; unlocked: boolean }>(`
+const findSession = prepared<User & { sessionId: string; unlocked: boolean; readOnly: boolean }>(`
   select sessions.id as "sessionId", unlocked, users.id, email, full_name as "fullName", phone,
     role, language, court_name as "courtName", kyc_status as "kycStatus",
     kyc_method as "kycMethod", kyc_verified_at as "kycVerifiedAt", public_key as "publicKey",
-    signing_key as "signingKey", users.created_at as "createdAt"
+    signing_key as "signingKey", users.created_at as "createdAt", read_only as "readOnly"
   ${liveSession}`);
 
 /** The values of $1 and $2 in `callerIdSql`. */
@@ -30,11 +30,13 @@ export function callerValues({ clock }: Services, token: string): [Buffer, strin
 export async function authenticate(
   services: Services,
   token: string,
-  { access }: Pick<Endpoint, 'access'>,
+  { access, method }: Pick<Endpoint, 'access' | 'method'>,
 ): Promise<{ user: User; sessionId: string }> {
   const [session] = token ? await findSession(services.pool, callerValues(services, token)) : [];
   refuseUnless(session, 'unauthenticated');
-  const { sessionId, unlocked, ...user } = session;
+  const { sessionId, unlocked, readOnly, ...user } = session;
+  refuseUnless(!readOnly || method === 'get', 'forbidden');
+  refuseUnless(access !== 'locked' || user.role !== 'integration', 'forbidden');
   if (typeof access !== 'string') {
     refuseUnless(unlocked, 'session_locked');
     refuseUnless(access.includes(user.role), 'forbidden');

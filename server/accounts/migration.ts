@@ -41,6 +41,7 @@ export const accountsMigration = `
     token_hash bytea not null unique,
     device_name text not null,
     unlocked boolean not null,
+    read_only boolean not null default false,
     begun_with text not null default 'password',
     created_at timestamptz not null,
     last_seen_at timestamptz not null,

@@ -9,7 +9,7 @@ export interface SealedSeeds {
   seedUnderRecoveryCode: string;
 }
 
-export type WayIn = 'password' | 'mail' | 'sms';
+export type WayIn = 'password' | 'mail' | 'sms' | 'api_key';
 
 export interface AccountTables {
   /** Holds nothing secret: a whole row is a `User`. */
@@ -24,6 +24,7 @@ export interface AccountTables {
     deviceName: string;
     /** Whether the device has shown that it can use the account key. */
     unlocked: boolean;
+    readOnly: Generated<boolean>;
     begunWith: Generated<WayIn>;
     createdAt: string;
     lastSeenAt: string;

@@ -12,6 +12,7 @@ import { readContract } from '../contracts/read';
 import type { Database } from '../database/connect';
 import { spendAttempt, type RateLimit } from '../http/rate-limit';
 import type { Call } from '../http/route';
+import { actorOn } from '../organisations/membership';
 import type { Services } from '../services';
 import { refuseIfLocked, signingLockOf } from '../signing/lock';
 import { demandSignable } from '../signing/signable';
@@ -51,7 +52,8 @@ export async function admitSigner(
   { contractId, statement }: { contractId: string; statement: Statement },
 ): Promise<Signatory> {
   const state = await readContract(services, user, contractId);
-  demandSignable({ state, actor: user, now: services.clock.now() }, statement);
+  const actor = await actorOn(services.db, state, user);
+  demandSignable({ state, actor, now: services.clock.now() }, statement);
   refuseIfLocked(await signingLockOf(services, user.id));
   await spendAttempt(services, certificateSteps, user.id);
   return { user, statement };
@@ -83,7 +85,8 @@ export async function admitAttempt(
   const { signing } = act.signature;
   const { before, after } = await prepareCommand(services, orderFor(attempt, notYetMade), trx);
   refuseUnless(before, 'not_found');
-  demandSignable({ state: before, actor: user, now: services.clock.now() }, statement);
+  const actor = await actorOn(trx, before, user);
+  demandSignable({ state: before, actor, now: services.clock.now() }, statement);
   refuseUnless(
     isSameJson(statementOf(after, act.signature), statement) &&
       signing.method === 'certificate' &&

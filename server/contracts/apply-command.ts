@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addressesNamedBy } from '@giaplai/core/contracts/command-references';
+import { addressesNamedBy, organisationNamedBy } from '@giaplai/core/contracts/command-references';
 import type { Command } from '@giaplai/core/contracts/commands';
 import type { Actor } from '@giaplai/core/contracts/obstacles';
 import type { ContractState } from '@giaplai/core/contracts/state';
@@ -8,6 +8,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { decide } from '@giaplai/core/rules/decide';
 import type { Database } from '../database/connect';
 import { keepFilesNamedBy } from '../files/keep-files';
+import { actorOn } from '../organisations/membership';
 import type { Services } from '../services';
 import { chargeAllowance } from './allowance';
 import { lockContract } from './locks';
@@ -29,10 +30,17 @@ export interface PreparedCommand {
 /** Locks and decides, and leaves the storing to a caller who has one more check to make. */
 export async function prepareCommand(
   services: Services,
-  { contractId, command, actor }: Order,
+  { contractId, command, actor: user }: Order,
   trx: Database,
 ): Promise<PreparedCommand> {
-  const before = await lockContract(trx, contractId, addressesNamedBy(command));
+  const organisationId = organisationNamedBy(command);
+  // An organisation is held like an address, so that its members cannot change meanwhile.
+  const before = await lockContract(
+    trx,
+    contractId,
+    addressesNamedBy(command).concat(organisationId ?? []),
+  );
+  const actor = user && (await actorOn(trx, before, user, organisationId));
   const surroundings = { now: services.clock.now(), randomBytes, isAttested };
   const decision = decide(before, command, actor, surroundings);
   // A new contract's id is derived from its founder's key, and must be the one that was locked.

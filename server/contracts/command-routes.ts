@@ -21,6 +21,7 @@ const recognisedByRules = new Set<DeviceCommandName>([
   'propose',
   'approve',
   'comment',
+  'actForOrganisation',
   'shareKeys',
   'createLink',
   'grantCourtAccess',

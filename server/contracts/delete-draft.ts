@@ -27,3 +27,23 @@ export async function deleteDraft(
   const revision = state.contract.revision + 1;
   await publish(trx, [{ userId: actor.id, topic: 'contract', contractId, revision, lost: true }]);
 }
+
+/** For an account that is ending. */
+export async function deleteDraftsOf(
+  services: Services,
+  trx: Database,
+  userId: string,
+): Promise<void> {
+  const owner = await trx
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const drafts = await trx
+    .selectFrom('listRows')
+    .select('contractId')
+    .where((where) => where.and({ userId, tab: 'drafts' }))
+    .orderBy('contractId')
+    .execute();
+  for (const { contractId } of drafts) await deleteDraft(services, trx, owner, contractId);
+}

@@ -60,6 +60,8 @@ export const contractsMigration = `
     name text,
     organisation text,
     organisation_id uuid,
+    affiliation json,
+    is_steward boolean not null default false,
     tax_code text,
     job_title text,
     authority json,
@@ -69,6 +71,7 @@ export const contractsMigration = `
     signed_at timestamptz,
     invited_at timestamptz not null,
     reminded_at timestamptz,
+    left_at timestamptz,
     removed_at timestamptz
   );
   create index on parties (user_id);

@@ -5,6 +5,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { instant } from '../clock';
 import { logCourtRead, type CourtRead } from '../court/log-read';
 import { prepared } from '../database/prepared';
+import { refuseLeaver } from '../organisations/membership';
 import type { Services } from '../services';
 import { catchUp, isBehind } from './catch-up';
 import { loadState } from './load-state';
@@ -17,6 +18,7 @@ export async function readContract(
 ): Promise<ContractState> {
   const stored = await loadState(services, contractId);
   refuseUnless(stored && maySee(stored, user.id, services.clock.now()), 'not_found');
+  await refuseLeaver(services.db, stored, user.id);
   const state = isBehind(services, stored.contract) ? await catchUp(services, contractId) : stored;
   await logCourtRead(services, user, contractId, 'records');
   return stateSeenBy(state, user);

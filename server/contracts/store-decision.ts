@@ -6,7 +6,9 @@ import { wakeAnchorWorker } from '../anchors/wake';
 import type { Database } from '../database/connect';
 import { publish } from '../feed/publish';
 import { giveNotices } from '../notices/give-notices';
+import { confirmTaxCodes } from '../organisations/confirm-tax-code';
 import type { Services } from '../services';
+import { queueDeliveries } from '../webhooks/queue';
 import { dropListRows, storeListRows } from './list-rows';
 import { storeState } from './store-state';
 
@@ -29,6 +31,8 @@ export async function storeDecision(
     await trx.insertInto('history').values(entries).execute();
   }
   const notified = await giveNotices(services, trx, state, named);
+  await queueDeliveries(trx, state, announcements);
+  await confirmTaxCodes(trx, before, state);
 
   const readers = state.people.filter(({ id }) => maySee(state, id, services.clock.now()));
   await storeListRows(trx, state, readers);

@@ -8,11 +8,14 @@ import { feedMigration } from '../feed/migration';
 import { filesMigration } from '../files/migration';
 import { httpMigration } from '../http/migration';
 import { identityMigration } from '../identity/migration';
+import { integrationsMigration } from '../integrations/migration';
 import { noticesMigration } from '../notices/migration';
+import { organisationsMigration } from '../organisations/migration';
 import { signingMigration } from '../signing/migration';
 import { smsMigration } from '../sms/migration';
 import { templatesMigration } from '../templates/migration';
 import { videoMigration } from '../video/migration';
+import { webhooksMigration } from '../webhooks/migration';
 
 /** SQL scripts, each run once, in the order of their names. */
 export const migrations: Record<string, string> = {
@@ -31,4 +34,7 @@ export const migrations: Record<string, string> = {
   '042-sms': smsMigration,
   '050-templates': templatesMigration,
   '060-certificates': certificatesMigration,
+  '070-organisations': organisationsMigration,
+  '071-integrations': integrationsMigration,
+  '072-webhooks': webhooksMigration,
 };

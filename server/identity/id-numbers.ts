@@ -34,7 +34,7 @@ export async function isVerifiedNumber(
 export interface NumberHistory {
   /** Null for an account that was never verified. */
   isSameAsBefore: boolean | null;
-  /** The addresses of other accounts that this number verifies. */
+  /** The addresses of other open accounts that this number verifies. */
   otherAccounts: string[];
 }
 
@@ -48,6 +48,7 @@ export async function historyOfNumber(
     .selectFrom('verifiedNumbers')
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'email', 'numberHash'])
+    .where('userId', 'in', db.selectFrom('credentials').select('userId'))
     .where(({ or }) => or({ userId, numberHash }))
     .execute();
   return {

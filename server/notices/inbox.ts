@@ -8,15 +8,31 @@ import { publish } from '../feed/publish';
 import type { Call } from '../http/route';
 import type { Services } from '../services';
 
-/** A reviewer keeps nothing of a contract, not even its title, once their access has ended. */
+/** A reviewer or a leaver keeps nothing of a contract, not even its title, once access has ended. */
 function inboxOf({ db, clock }: Pick<Services, 'db' | 'clock'>, user: Person) {
   const granted = db
     .selectFrom('listRows')
     .select('contractId')
     .where('userId', '=', user.id)
     .where('readableUntil', '>', instant(clock));
+  const left = db
+    .selectFrom('parties')
+    .select('contractId')
+    .where('userId', '=', user.id)
+    .where('leftAt', 'is not', null)
+    .where(({ exists, not, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('listRows')
+            .whereRef('listRows.contractId', '=', 'parties.contractId')
+            .where('listRows.userId', '=', user.id),
+        ),
+      ),
+    );
   const own = db.selectFrom('notices').where('userId', '=', user.id);
-  return user.role === 'court' ? own.where('contractId', 'in', granted) : own;
+  return user.role === 'court'
+    ? own.where('contractId', 'in', granted)
+    : own.where('contractId', 'not in', left);
 }
 
 export async function listNotices({

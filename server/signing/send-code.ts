@@ -5,6 +5,7 @@ import { readContract } from '../contracts/read';
 import { refundAttempt, spendAttempt } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { sendLetter } from '../mail/send';
+import { actorOn } from '../organisations/membership';
 import { smsLineTo } from '../sms/sms-line';
 import { codeLetter } from './code-letter';
 import { storeCode, unusedCodes } from './codes';
@@ -19,7 +20,8 @@ export async function sendSigningCode({
   input: { contractId, statement, channel },
 }: Call<SendCode>): Promise<OutputOf<SendCode>> {
   const state = await readContract(services, user, contractId);
-  demandSignable({ state, actor: user, now: services.clock.now() }, statement);
+  const actor = await actorOn(services.db, state, user);
+  demandSignable({ state, actor, now: services.clock.now() }, statement);
   refuseIfLocked(await signingLockOf(services, user.id));
   const sms = channel === 'sms' ? smsLineTo(services, user) : null;
   await spendAttempt(services, unusedCodes, user.id);

@@ -62,14 +62,20 @@ export const partySchema = capacitySchema.omit({ email: true }).extend({
   userId: idSchema.nullable(),
   inviteEmail: emailSchema,
   role: partyRoleSchema,
-  /** The organisation on this server that the party has said they act for. */
+  /** The organisation on this server for which the seat is held. */
   organisationId: idSchema.nullable(),
+  /** A member's signed word that the contract is that organisation's. */
+  affiliation: attestationSchema.nullable(),
+  /** On the contract as its administrator, or as an integration that reads all its contracts. */
+  isSteward: z.boolean(),
   /** A viewer's addition, signed by the party who made it. Signers are in the statement. */
   admission: attestationSchema.nullable(),
   approvedVersionId: idSchema.nullable(),
   signedAt: instantSchema.nullable(),
   invitedAt: instantSchema,
   remindedAt: instantSchema.nullable(),
+  /** When its holder left the organisation or closed their account, and lost all access. */
+  leftAt: instantSchema.nullable(),
   removedAt: instantSchema.nullable(),
 });
 export type Party = z.output<typeof partySchema>;

@@ -6,7 +6,7 @@ import type { Database } from '../../database/connect';
 import type { Call } from '../../http/route';
 import { openCapture } from '../captures';
 
-/** The only way that a picture leaves the server, and the view is logged before it does. */
+/** The view is logged before the picture leaves the server. */
 export async function viewCapture(call: Call<typeof deskEndpoints.capture>): Promise<Uint8Array> {
   const { services, user, input, address } = call;
   const capture = await services.db

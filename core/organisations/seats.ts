@@ -1,0 +1,56 @@
+import { activeParties, ownerSeat, partyAt, partyOf } from '../contracts/lookups';
+import type { Party } from '../contracts/records/contract';
+import type { ContractState } from '../contracts/state';
+import type { Capacity } from '../contracts/terms';
+import { memberOf, stewardsOf, type Member, type Organisation } from './organisation';
+
+/** A seat that names another company is never this one's. */
+export function couldActFor(
+  seat: Pick<Capacity, 'taxCode'>,
+  { taxCode }: Pick<Organisation, 'taxCode'>,
+): boolean {
+  return (seat.taxCode ?? taxCode) === taxCode;
+}
+
+export function stewardsMissingFrom(state: ContractState, organisation: Organisation): Member[] {
+  return stewardsOf(organisation).filter(({ email }) => !partyAt(state, email));
+}
+
+/** The seats on a side that are, or should now be, held for the organisation by its members. */
+export function membersSeats(
+  state: ContractState,
+  organisation: Organisation,
+  side: string,
+): Party[] {
+  return activeParties(state).filter((party) => {
+    const member = memberOf(organisation, party.userId);
+    if (!member || party.side !== side) return false;
+    if (party.organisationId) return party.organisationId === organisation.id;
+    return couldActFor(party, organisation) && (member.isSteward || party.role === 'signer');
+  });
+}
+
+/**
+ * Who leaves the contract when a revision names these signers: those who no longer sign, and the
+ * stewards of an organisation that no longer takes part.
+ */
+export function partiesDroppedBy(
+  state: ContractState,
+  authorId: string,
+  signers: Pick<Capacity, 'email' | 'taxCode'>[],
+): Party[] {
+  const parties = activeParties(state);
+  const signs = (party: Party): boolean => signers.some(({ email }) => email === party.inviteEmail);
+  const isRepresented = (party: Party): boolean =>
+    signs(party) || signers.some(({ taxCode }) => taxCode && taxCode === party.taxCode);
+  const remaining = new Set(
+    [ownerSeat(state), partyOf(state, authorId), ...parties.filter(isRepresented)].map(
+      (party) => party?.organisationId,
+    ),
+  );
+  return parties.filter(
+    (party) =>
+      !signs(party) &&
+      (party.isSteward ? !remaining.has(party.organisationId) : party.role === 'signer'),
+  );
+}

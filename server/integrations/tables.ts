@@ -1,0 +1,10 @@
+import type { ApiKey } from '@giaplai/core/integrations/endpoints';
+
+export interface IntegrationTables {
+  apiKeys: Omit<ApiKey, 'fingerprint'> & {
+    organisationId: string;
+    keyHash: Buffer;
+    /** The account made for its holder when it first connected. */
+    userId: string | null;
+  };
+}
