@@ -26,7 +26,7 @@ const certificatesApi = serverApi.injectEndpoints({
       CertificateFindings,
       { statement: Statement; signature: Signature }
     >({
-      keepUnusedDataFor: 60,
+      keepUnusedDataFor: 0,
       query:
         ({ statement, signature }) =>
         (device) =>

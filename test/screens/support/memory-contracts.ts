@@ -1,3 +1,4 @@
+import { certificateEndpoints } from '@giaplai/core/certificates/endpoints';
 import type { User } from '@giaplai/core/accounts/user';
 import type { Command } from '@giaplai/core/contracts/commands';
 import { commandEndpoints, contractEndpoints } from '@giaplai/core/contracts/endpoints';
@@ -84,6 +85,8 @@ export function answerContractCalls(api: MemoryApi) {
   const inMinutes = (minutes: number) =>
     new Date(api.now().getTime() + minutes * 60_000).toISOString();
   const secondsLeft = signingCodeRules.lockMinutes * 60;
+  api.on(certificateEndpoints.methods, () => ({ providers: [], usbToken: false }));
+  api.on(certificateEndpoints.latestRequest, () => ({ request: null }));
   api.on(signingEndpoints.lock, (_, { user }) =>
     attemptsLeft(user) > 0
       ? { lockedUntil: null, secondsLeft: 0 }
