@@ -18,6 +18,7 @@ import { signerApp } from './providers/signer-app';
 import { signerPage, signerPagePath } from './providers/signer-page';
 import { seed, testLogins } from './sample/seed';
 import { startServer } from './start-server';
+import { verifyCommand } from './verify-command';
 
 function lanAddress(): string {
   const found = Object.values(networkInterfaces())
@@ -77,6 +78,7 @@ async function main(): Promise<void> {
   console.log(`Signing code: ${fixedSigningCode}`);
   console.log(`Mail, with sign-in codes: ${server.url}${inboxPath}`);
   console.log(`Remote signing, with accounts: ${server.url}${signerPagePath}`);
+  console.log(`To check a package: ${await verifyCommand(node, data.dataDir)}`);
   if (flags.lan)
     console.log(
       `In the phone's development build, open ${metroUrl.replace('localhost', lanAddress())}`,

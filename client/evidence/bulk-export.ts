@@ -12,22 +12,24 @@ import type { PlainFile } from '../files/stored-file';
 import { exportPackage } from './export-package';
 import type { EvidenceTools } from './tools';
 
-type Entry = ContractSummary & { file?: string; sha256?: string; leftOutBecause?: string };
+type Entry = ContractSummary & { file?: string; sha256?: string; note?: string };
 
 const columns: RegisterColumn<Entry>[] = [
   { vi: 'Tệp hồ sơ', en: 'Package', cell: ({ file }) => file },
   { vi: 'Mã băm của hồ sơ', en: 'Package’s SHA-256', cell: ({ sha256 }) => sha256 },
   {
-    vi: 'Lý do không có hồ sơ',
-    en: 'Why it has no package',
-    cell: ({ leftOutBecause }) => leftOutBecause,
+    vi: 'Ghi chú',
+    en: 'Note',
+    cell: ({ note }) => note,
   },
 ];
 
 export interface BulkProgress {
   total: number;
+  done: number;
   exported: number;
-  leftOut: number;
+  /** Contracts with no package, or with one that lacks a file. */
+  noted: number;
   savedParts: number;
   isFinished: boolean;
 }
@@ -53,8 +55,9 @@ export function bulkExport(
   const entries: Entry[] = [];
   const progress = {
     total: contracts.length,
+    done: 0,
     exported: 0,
-    leftOut: 0,
+    noted: 0,
     savedParts: 0,
     isFinished: false,
   };
@@ -66,7 +69,7 @@ export function bulkExport(
         !standsAt(contract, 'draft', 'negotiating', 'agreed', 'signing'),
         'nothing_to_export',
       );
-      const { name, bytes } = await exportPackage(
+      const { name, bytes, leftOut } = await exportPackage(
         device,
         await fetchContract(device, contract.id),
         tools,
@@ -74,7 +77,10 @@ export function bulkExport(
       const file = `${String(entries.length + 1).padStart(4, '0')}-${name}`;
       part.members.push([file, bytes]);
       part.size += bytes.length;
-      return { ...contract, file, sha256: hex.encode(await device.crypto.sha256(bytes)) };
+      const note = leftOut.length
+        ? wordRefusal('package_incomplete', { number: leftOut.length }, language)
+        : '';
+      return { ...contract, file, note, sha256: hex.encode(await device.crypto.sha256(bytes)) };
     } catch (error) {
       const isPassing = isRefusal(
         error,
@@ -84,7 +90,7 @@ export function bulkExport(
         'unauthenticated',
       );
       if (isPassing || !isRefusal(error)) throw error;
-      return { ...contract, leftOutBecause: wordRefusal(error.code, error.details, language) };
+      return { ...contract, note: wordRefusal(error.code, error.details, language) };
     }
   }
 
@@ -94,7 +100,9 @@ export function bulkExport(
       if (part.size >= partBytes || signal?.aborted) break;
       const entry = await entryFor(contract);
       entries.push(entry);
-      progress[entry.file ? 'exported' : 'leftOut'] += 1;
+      progress.done += 1;
+      if (entry.file) progress.exported += 1;
+      if (entry.note) progress.noted += 1;
       onProgress?.({ ...progress });
     }
     if (signal?.aborted) return { ...progress };

@@ -1,7 +1,7 @@
 import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
 import { signaturesOn, subjectIdOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import {
   attachmentName,
   packageLimits,
@@ -11,29 +11,29 @@ import {
   type Members,
 } from '@giaplai/core/evidence/layout';
 import { membersFrom, type PackedRecord } from '@giaplai/core/evidence/record-members';
-import {
-  checkFiles,
-  documentFilesOf,
-  examineFiles,
-  type FileSource,
-} from '@giaplai/core/verification/files';
+import type { FileFault } from '@giaplai/core/verification/evidence';
+import { documentFilesOf, examineFiles, type FileSource } from '@giaplai/core/verification/files';
 import { openPades } from '../certificates/evidence';
 import type { Device } from '../device';
 import { storedFilesOf } from '../verification/stored-files';
 
-function rethrow(error: unknown): never {
+/** A party can upload a file that never opens. That must not keep the others from their evidence. */
+function ifDamaged(error: unknown): 'damaged' {
+  if (isRefusal(error, 'content_altered', 'format_unknown', 'not_found')) return 'damaged';
   throw error;
 }
 
-/** Fetches and decrypts every file that an anchored record names. One that fails stops the export. */
+/** Fetches and decrypts every file that an anchored record names. */
 export async function collectRecords(
   device: Device,
   state: ContractState,
   onProgress: (fraction: number) => void,
-): Promise<{ records: PackedRecord[]; members: Members }> {
+): Promise<{ records: PackedRecord[]; members: Members; leftOut: string[] }> {
   const members: Members = new Map();
   let size = 0;
-  function add(path: string, bytes: Uint8Array): void {
+  const leftOut: string[] = [];
+  function add(path: string, bytes: Uint8Array | FileFault): void {
+    if (typeof bytes === 'string') return void leftOut.push(path);
     size += bytes.length;
     refuseUnless(size <= packageLimits.bytes, 'package_too_large');
     members.set(path, bytes);
@@ -51,21 +51,22 @@ export async function collectRecords(
   const records: PackedRecord[] = [];
   for (const { anchor, record } of anchored) {
     const folder = recordFolder(records.length);
-    const stored = storedFilesOf(device, state, anchor, rethrow);
+    const stored = storedFilesOf(device, state, anchor, ifDamaged);
     const keeping: FileSource = async (file) => {
       const { name, content } = await stored(file);
       const ending = file.role === 'attachment' ? attachmentName(name) : '';
-      if (typeof content !== 'string')
-        add(pathOf(folder, record.statement, file) + ending, content);
+      add(pathOf(folder, record.statement, file) + ending, content);
       if (file.role !== 'image') onProgress(++fetched / wanted);
       return { name, content };
     };
     const files = await examineFiles(record, keeping, device.crypto);
-    refuseUnless(checkFiles(files, files).length === 0, 'content_altered');
 
     for (const [index, signature] of signaturesOn(state, subjectIdOf(anchor)).entries()) {
       if (signature.signing.method === 'certificate' && signature.signing.pdf)
-        add(paths.pdfUpdate(folder, index), (await openPades(device, state, signature)).update);
+        add(
+          paths.pdfUpdate(folder, index),
+          await openPades(device, state, signature).then(({ update }) => update, ifDamaged),
+        );
     }
     const packed = { folder, record, anchor, files };
     for (const member of membersFrom(packed)) add(...member);

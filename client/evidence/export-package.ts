@@ -22,6 +22,11 @@ import { conversionBy } from './report/conversion';
 import { packageReport, type History } from './report/package-report';
 import type { EvidenceTools } from './tools';
 
+export interface ExportedPackage extends PlainFile {
+  /** The paths of files that could not be opened. A package that lacks any does not verify in full. */
+  leftOut: string[];
+}
+
 async function fetchHistory({ api }: Device, contractId: string): Promise<History> {
   const [happenings, notices] = await Promise.all([
     allPages((page) => api.call(contractEndpoints.history, { contractId, ...page })),
@@ -36,12 +41,12 @@ export async function exportPackage(
   state: ContractState,
   tools: EvidenceTools,
   onProgress?: (fraction: number) => void,
-): Promise<PlainFile> {
+): Promise<ExportedPackage> {
   const { id: contractId, title, concludedAt } = state.contract;
   refuseUnless(concludedAt, 'nothing_to_export');
   const hashOf = async (bytes: Uint8Array): Promise<string> =>
     hex.encode(await device.crypto.sha256(bytes));
-  const [{ records, members }, history, conversion] = await Promise.all([
+  const [{ records, members, leftOut }, history, conversion] = await Promise.all([
     collectRecords(device, state, (fraction) => onProgress?.(0.8 * fraction)),
     fetchHistory(device, contractId),
     conversionBy(device, state),
@@ -58,7 +63,7 @@ export async function exportPackage(
 
   const sums = await hashMembers(device.crypto, contents);
   const report = await tools.typesetReport(
-    packageReport({ state, records, members: contents, sums, history, conversion }),
+    packageReport({ state, records, members: contents, sums, leftOut, history, conversion }),
   );
   const list = writeSums(new Map([[paths.report, await hashOf(report)], ...sums]));
   const manifest: Manifest = {
@@ -83,5 +88,5 @@ export async function exportPackage(
   );
   onProgress?.(1);
   const name = [portableName(title), contractId.slice(0, 8)].filter(Boolean).join('-');
-  return { name: `${name}.zip`, mediaType: 'application/zip', bytes };
+  return { name: `${name}.zip`, mediaType: 'application/zip', bytes, leftOut };
 }

@@ -6,6 +6,11 @@ export const evidenceErrors = {
     vi: 'Hợp đồng chưa được tất cả các bên ký nên chưa có hồ sơ chứng cứ.',
     en: 'Not everyone has signed this contract, so it has no evidence package.',
   },
+  package_incomplete: {
+    status: 422,
+    vi: 'Hồ sơ đã được lưu nhưng thiếu {number} tệp không mở được. Báo cáo và kết quả đối chiếu sẽ nêu rõ các tệp đó.',
+    en: 'The package was saved without the files that could not be opened ({number}). Its report names them, and so will a check.',
+  },
   not_a_package: {
     status: 422,
     vi: 'Tệp này không phải hồ sơ chứng cứ Giáp Lai. Hãy chọn tệp .zip do một bên của hợp đồng xuất ra.',

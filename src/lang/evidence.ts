@@ -36,9 +36,9 @@ export const exporting = {
   progress: { vi: '{{done}} trên {{total}} hợp đồng', en: '{{done}} of {{total}} contracts' },
   nextPart: { vi: 'Xuất tiếp phần {{number}}', en: 'Continue with part {{number}}' },
   finished: { vi: 'Số hồ sơ đã xuất: {{number}}', en: 'Packages exported: {{number}}' },
-  leftOut: {
-    vi: 'Số hợp đồng không có hồ sơ: {{number}}. Lý do được ghi trong register.csv.',
-    en: 'Contracts without a package: {{number}}. The reasons are in register.csv.',
+  noted: {
+    vi: 'Số hợp đồng không có hồ sơ đầy đủ: {{number}}. Lý do được ghi trong register.csv.',
+    en: 'Contracts without a full package: {{number}}. The reasons are in register.csv.',
   },
 } as const satisfies Words;
 

@@ -29,6 +29,7 @@ interface Contents {
   records: PackedRecord[];
   members: Members;
   sums: Sums;
+  leftOut: string[];
   history: History;
   conversion: Conversion;
 }
@@ -110,6 +111,7 @@ export function packageReport({
   records,
   members,
   sums,
+  leftOut,
   history,
   conversion,
 }: Contents): Report {
@@ -130,7 +132,13 @@ export function packageReport({
       },
       ...unrecordedEvents(state),
       { title: 'Lịch sử', blocks: [historyTable(history)] },
-      { title: 'Danh mục tài liệu', blocks: [fileIndex(members, sums)] },
+      {
+        title: 'Danh mục tài liệu',
+        blocks: [
+          ...leftOut.map((path) => ({ text: `Không mở được nên không có trong hồ sơ: ${path}` })),
+          fileIndex(members, sums),
+        ],
+      },
       {
         title: 'Cách đối chiếu và giới hạn',
         blocks: guidance(conversion.system.url).map((text) => ({ text })),

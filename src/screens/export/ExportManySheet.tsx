@@ -22,7 +22,6 @@ export function ExportManySheet({
   const { t } = useTranslation();
   const [scope, setScope] = useState<(typeof scopes)[number]>('listed');
   const { register, packages, progress } = useBulkExport(scope === 'listed' ? filter : {});
-  const done = progress ? progress.exported + progress.leftOut : 0;
 
   const footer = progress?.isFinished ? (
     <Button label={t('common.done')} onPress={onClose} />
@@ -65,8 +64,8 @@ export function ExportManySheet({
       )}
       {progress?.isFinished === false && (
         <ProgressBar
-          label={t('exporting.progress', { done, total: progress.total })}
-          value={done / (progress.total || 1)}
+          label={t('exporting.progress', { ...progress })}
+          value={progress.done / (progress.total || 1)}
         />
       )}
       {progress?.isFinished && (
@@ -75,8 +74,8 @@ export function ExportManySheet({
           message={t('exporting.finished', { number: progress.exported })}
         />
       )}
-      {!!progress?.leftOut && (
-        <Banner tone="warning" message={t('exporting.leftOut', { number: progress.leftOut })} />
+      {!!progress?.noted && (
+        <Banner tone="warning" message={t('exporting.noted', { number: progress.noted })} />
       )}
       <ActionError action={packages.error ? packages : register} />
     </Sheet>

@@ -6,7 +6,7 @@ import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { loadSignedPdfSource } from '@giaplai/client/pdf/signed-pdf-source';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Verification } from '@giaplai/core/verification/verify';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,11 +60,17 @@ export function ShareContract({
     icon: 'archive-outline',
     label: t('exporting.package'),
     detail: t('exporting.packageHint'),
-    // Fetched afresh, because the package says that it holds every record up to now.
-    share: async (onProgress) =>
-      saveFile(
-        await exportPackage(device, await fetchContract(device, id), evidenceTools, onProgress),
-      ),
+    async share(onProgress) {
+      // Fetched afresh, because the package says that it holds every record up to now.
+      const { leftOut, ...file } = await exportPackage(
+        device,
+        await fetchContract(device, id),
+        evidenceTools,
+        onProgress,
+      );
+      await saveFile(file);
+      if (leftOut.length) throw new Refusal('package_incomplete', { number: leftOut.length });
+    },
   };
 
   const hasPdf = !!currentVersion(state).statement.basePdfSha256;

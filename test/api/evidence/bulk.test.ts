@@ -44,7 +44,8 @@ test('many contracts are saved in parts with a register, and a lost connection l
   expect(await saveNextPart()).toEqual({
     total: 3,
     exported: 2,
-    leftOut: 1,
+    noted: 1,
+    done: 3,
     savedParts: 2,
     isFinished: true,
   });
@@ -56,7 +57,7 @@ test('many contracts are saved in parts with a register, and a lost connection l
   expect(rows.map(({ Title }) => Title)).toEqual(["'=Mua cà phê", 'Chưa ký', 'Thuê kho']);
   expect(rows[1]).toMatchObject({
     Package: '',
-    'Why it has no package': expect.stringContaining('Not everyone has signed'),
+    Note: expect.stringContaining('Not everyone has signed'),
   });
   expect(parts.map(Object.keys)).toEqual([
     ['register.csv', rows[0].Package],

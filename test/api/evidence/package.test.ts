@@ -14,6 +14,7 @@ import { canonicalBytes } from '@giaplai/core/crypto/canonical';
 import { wordFinding } from '@giaplai/core/verification/findings';
 import { placedFindings } from '@giaplai/core/verification/placed-findings';
 import { DAY } from '@giaplai/server/clock';
+import { partKey } from '@giaplai/server/files/part-key';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { testAuthority } from '../../../dev/certificates/authority';
 import { nodeResources } from '../../../dev/documents/resources';
@@ -183,6 +184,21 @@ test('a court reviewer exports a package that verifies', async () => {
     tools,
   );
   expect(await findingsOn(bytes)).toEqual([]);
+});
+
+test('an event’s file that never opens is left out, and the contract’s own record still verifies', async () => {
+  const key = partKey({
+    contractId: state.contract.id,
+    fileId: state.events[0].attachmentRef,
+    part: 0,
+  });
+  const stored = await server.services.files.get(key);
+  stored[40] ^= 1;
+  await server.services.files.put(key, stored);
+  const { bytes, leftOut } = await exportPackage(anh, state, tools);
+  expect(leftOut).toEqual(['records/0002/attachments/01-']);
+  const { verification } = await verifyPackage(bytes, verifier);
+  expect(verification.records.map(({ verdict }) => verdict)).toEqual(['valid', 'differs', 'valid']);
 });
 
 test('with the server stopped, the command reads the chain itself and exits 0 only when all hold', async () => {

@@ -17,7 +17,7 @@ export const expoCamera = {
   useCameraPermissions: () => [camera.permission, ask, ask],
   CameraView({ ref, onCameraReady }) {
     useImperativeHandle(ref, () => ({ takePictureAsync: async () => savePicture('3000x4000') }));
-    useEffect(() => onCameraReady(), []);
+    useEffect(() => onCameraReady?.(), []);
     return null;
   },
 };
