@@ -6,10 +6,14 @@ import { projectRoot } from '../dev/expo';
 import { exportApp, prepareForServing } from './build/app';
 import { checkRelease } from './build/check-release';
 import { buildServer } from './build/server';
+import { buildServiceWorker } from './build/service-worker';
 
 const targets: Record<string, (outdir: string) => Promise<void>> = {
   server: buildServer,
-  web: (outdir) => exportApp(outdir, ['--platform=web']),
+  async web(outdir) {
+    await exportApp(outdir, ['--platform=web']);
+    await buildServiceWorker(outdir);
+  },
   // The bundles only, to catch what a phone cannot import. Hermes has no compiler for Arm Linux.
   phones: (outdir) => exportApp(outdir, ['--platform=ios', '--platform=android', '--no-bytecode']),
 };

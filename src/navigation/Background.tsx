@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { prepareOfflineStart } from '@/platform/offline-start';
 import { useFreshAccount } from '@/session/use-fresh-account';
 import { useChangeFeed } from '@/store/feed';
 import { useOutbox } from '@/store/outbox';
+import { useUnsentDrafts } from '@/store/unsent-drafts';
 
 /** What runs for as long as someone is signed in, whichever screen shows. */
 export function Background(): ReactNode {
   useFreshAccount();
   useChangeFeed();
   useOutbox();
+  useUnsentDrafts();
+  useEffect(() => prepareOfflineStart(), []);
   return null;
 }

@@ -55,3 +55,14 @@ export interface ReturnLink {
   get(): string | null;
   set(href: string | null): void;
 }
+
+export type PrepareOfflineStart = () => void;
+
+export interface CrashReports {
+  /** Only a phone app that was built with Firebase's files can send any. */
+  isBuiltIn(): boolean;
+  /** The error as a report may show it. */
+  conceal(error: unknown): unknown;
+  start(): Promise<void>;
+  setAgreed(agreed: boolean): Promise<void>;
+}

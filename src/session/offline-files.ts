@@ -2,6 +2,7 @@ import type { Api } from '@giaplai/client/api/api';
 import type { InputOf, OutputOf } from '@giaplai/core/api/endpoint';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
+import { connection } from '@/platform/connection';
 import type { Shelf } from '@/platform/types';
 import type { SealedStorage } from './sealed-storage';
 
@@ -39,6 +40,9 @@ export async function withOfflineFiles(
         return api.call(endpoint, input, options);
       const { fileId, part } = input as InputOf<typeof fileEndpoints.downloadPart>;
       const name = `${fileId}.${part}`;
+      // On a link that is up but dead, each part would first wait out the timeout.
+      const atHand = !connection.isOnline() && (await shelf.read(name));
+      if (atHand) return atHand as OutputOf<typeof endpoint>;
       try {
         const answer = await api.call(endpoint, input, options);
         // A full disk must not stop anyone reading.

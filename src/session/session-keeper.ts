@@ -41,9 +41,9 @@ export class SessionKeeper {
     try {
       const session = await loadSession();
       if (session) await this.open(session);
-      removeTemporaryFiles();
     } finally {
       if (!this.state) this.publish({ current: null });
+      removeTemporaryFiles();
     }
   }
 

@@ -11,7 +11,8 @@ export function watchedApi(api: Api, onExpired: () => void): Api {
         return await api.call(endpoint, input, options);
       } catch (error) {
         if (isRefusal(error, 'unauthenticated')) onExpired();
-        if (isRefusal(error, 'unreachable') && connection.isOnline()) connection.recheck();
+        if (isRefusal(error, 'unreachable', 'timed_out') && connection.isOnline())
+          connection.recheck();
         throw error;
       }
     },

@@ -21,6 +21,9 @@ import type { AppThunk } from './store';
 const RETRY_MS = 5000;
 const { queued, dropped, marked } = outboxSlice.actions;
 
+export const mayPassLater = (error: unknown): boolean =>
+  isRefusal(error) && (error.status >= 500 || error.status === 401 || error.status === 429);
+
 /** Throws a `Refusal` if the text is empty or too long. */
 export const queueComment =
   (
@@ -54,8 +57,7 @@ const send =
       dispatch(rememberContract(await postComment(device, state, comment)));
       dispatch(dropped(id));
     } catch (error) {
-      if (isRefusal(error) && (error.status >= 500 || error.status === 401 || error.status === 429))
-        return false;
+      if (mayPassLater(error)) return false;
       dispatch(marked({ id, refusal: failureOf(error) }));
     }
     return true;

@@ -59,6 +59,8 @@ export async function openProfile(
     locale: language === 'vi' ? 'vi-VN' : 'en-GB',
     timezoneId: 'Asia/Ho_Chi_Minh',
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
+    // Each profile would fetch the whole app once more.
+    serviceWorkers: 'block',
     ...options,
   });
   // Held open and silent: Metro's page reloads when these close, and on an edit if they work.

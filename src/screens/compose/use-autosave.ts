@@ -7,6 +7,7 @@ import { useDevice } from '@/contexts/SessionContext';
 import { useOnline } from '@/hooks/use-online';
 import { failureOf, type Failure } from '@/lang/failure';
 import { useContractChange } from '@/store/contracts';
+import { useDraftOnScreen } from '@/store/unsent-drafts';
 import type { Desk } from './use-desk';
 import { baseOf, contentOf, isUnchanged } from './work';
 
@@ -28,6 +29,7 @@ export function useAutosave(desk: Desk, latestSaveId: string | null): Autosave {
   const [error, setError] = useState<Failure | null>(null);
   const turns = useRef<Promise<unknown>>(Promise.resolve());
   const { contractId, nonce, terms, parties, body, attachments } = desk.work;
+  useDraftOnScreen(contractId);
 
   const catchUp = async (): Promise<void> => {
     const state = await changeContract(() => fetchContract(device, contractId));
