@@ -28,6 +28,10 @@ export const primitives: Primitives = {
   },
   async decryptGcm({ key, nonce, additionalData }, ciphertext) {
     const sealed = AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES);
-    return aesDecryptAsync(sealed, await AESEncryptionKey.import(key), { additionalData });
+    const plaintext = await aesDecryptAsync(sealed, await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+    // On Android this is the whole buffer that the cipher asked for, which may be longer.
+    return plaintext.subarray(0, ciphertext.length - TAG_BYTES);
   },
 };

@@ -10,7 +10,9 @@ export const usesWebView = Platform.OS !== 'web';
  * They must therefore hold nothing that a party wrote: a component asks for content by a function.
  */
 export const webView: DOMProps = {
-  useExpoDOMWebView: false,
+  // On Android, react-native-webview hands over the first props after the page has read them, and
+  // the page stays blank: https://github.com/expo/expo/issues/47373
+  useExpoDOMWebView: Platform.OS === 'android',
   style: { flex: 1 },
   scrollEnabled: false,
   contentInsetAdjustmentBehavior: 'never',
