@@ -5,6 +5,7 @@ import { contracts } from './shots/contracts';
 import { drafting } from './shots/drafting';
 import { evidence } from './shots/evidence';
 import { identity } from './shots/identity';
+import { info } from './shots/info';
 import { proof } from './shots/proof';
 
 export const shotsByArea: Record<string, Shots> = {
@@ -14,5 +15,6 @@ export const shotsByArea: Record<string, Shots> = {
   drafting,
   evidence,
   identity,
+  info,
   proof,
 };

@@ -21,6 +21,7 @@ const STORAGE_KEY = 'giaplai.preferences';
 const choicesSchema = z.object({
   language: languageSchema.optional(),
   theme: z.enum(['system', 'light', 'dark']).optional(),
+  crashReportsAgreedAt: z.string().optional(),
 });
 type Choices = z.infer<typeof choicesSchema>;
 
@@ -29,6 +30,7 @@ export interface Preferences {
   theme: Scheme | 'system';
   /** The theme in effect. */
   scheme: Scheme;
+  crashReportsAgreedAt?: string;
   choose(choices: Choices): void;
 }
 
@@ -45,7 +47,7 @@ async function storedChoices(): Promise<Choices> {
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
   const [choices, setChoices] = useState<Choices | null>(null);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { language = deviceLanguage(), theme = 'system' } = choices ?? {};
+  const { language = deviceLanguage(), theme = 'system', crashReportsAgreedAt } = choices ?? {};
   const scheme = theme === 'system' ? systemScheme : theme;
 
   const choose = useCallback((chosen: Choices) => {
@@ -62,8 +64,8 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   useEffect(() => appearance.apply({ language, theme, scheme }), [language, theme, scheme]);
 
   const preferences = useMemo(
-    () => ({ language, theme, scheme, choose }),
-    [language, theme, scheme, choose],
+    () => ({ language, theme, scheme, crashReportsAgreedAt, choose }),
+    [language, theme, scheme, crashReportsAgreedAt, choose],
   );
   return choices && <PreferencesContext value={preferences}>{children}</PreferencesContext>;
 }

@@ -60,6 +60,10 @@ export const account = {
   resend: { vi: 'Gửi lại mã', en: 'Resend code' },
   resent: { vi: 'Đã gửi mã mới', en: 'A new code is on its way' },
 
+  acceptsTerms: {
+    vi: 'Khi tạo tài khoản, bạn chấp nhận Điều khoản sử dụng. Trang Quyền riêng tư cho biết dữ liệu của bạn được dùng thế nào.',
+    en: 'By creating an account you accept the terms of use. The privacy notice says how your data is used.',
+  },
   detailsTitle: { vi: 'Tạo tài khoản', en: 'Create your account' },
   detailsIntro: {
     vi: 'Đã xác nhận {{email}}. Địa chỉ này chưa có tài khoản.',

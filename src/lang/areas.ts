@@ -28,6 +28,8 @@ import { eventAction, eventCaution, eventEffect, eventGist, eventPrompt } from '
 import { events } from './events';
 import { exporting, verify } from './evidence';
 import { history, inbox } from './inbox';
+import { info } from './info/labels';
+import { lock } from './lock';
 import { nextStep } from './next-step';
 import { party } from './party';
 import { electronic, sign } from './sign';
@@ -38,6 +40,8 @@ export const areas = {
   account,
   common,
   settings,
+  info,
+  lock,
   status,
   contractType,
   role,

@@ -8,6 +8,7 @@ import { SessionProvider } from '@/contexts/SessionContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { DocumentEngineHost } from '@/documents/engine/DocumentEngineHost';
 import { connection } from '@/platform/connection';
+import { AppLock } from '@/screens/lock/AppLock';
 import { GestureRoot } from './GestureRoot';
 import { RootStack } from './RootStack';
 
@@ -20,7 +21,9 @@ export function AppRoot(visitor: Visitor): ReactNode {
         <SessionProvider visitor={visitor}>
           <ToastProvider>
             <ConfirmProvider>
-              <RootStack />
+              <AppLock>
+                <RootStack />
+              </AppLock>
             </ConfirmProvider>
           </ToastProvider>
         </SessionProvider>

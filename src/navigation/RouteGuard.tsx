@@ -14,6 +14,7 @@ const audiences: Partial<Record<string, Audience>> = {
   unlock: 'locked',
   verify: 'anyone',
   check: 'anyone',
+  info: 'anyone',
   '+not-found': 'anyone',
 };
 

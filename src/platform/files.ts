@@ -7,8 +7,15 @@ import { safeFileName } from './file-name';
 import type { Files } from './types';
 
 const SHARED = 'Shared';
-/** Ours, and those that the picker and the printer write to. */
-const TEMPORARY_FOLDERS = [SHARED, 'DocumentPicker', 'Print'];
+/** Ours, and those that the pickers, the printer and the camera write to. */
+const TEMPORARY_FOLDERS = [
+  SHARED,
+  'DocumentPicker',
+  'Print',
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+];
 const A4_POINTS = { width: 595, height: 842 };
 /** For iOS. Android takes its margins from the page's own styles. */
 const margins = { top: 45, right: 45, bottom: 45, left: 45 };

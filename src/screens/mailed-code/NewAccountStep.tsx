@@ -9,9 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormText } from '@/components/FormFields';
 import { StepScreen } from '@/components/StepScreen';
+import { Text } from '@/components/Text';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useVisitor } from '@/contexts/SessionContext';
 import { useSubmit } from '@/hooks/use-submit';
+import { LegalLinks } from '../info/LegalLinks';
 
 const schema = z.object({ fullName: fullNameSchema, password: newPasswordSchema });
 
@@ -60,6 +62,10 @@ export function NewAccountStep({ proved, onCreated, onBack }: NewAccountStepProp
         enterKeyHint="go"
         onSubmitEditing={submit.run}
       />
+      <Text variant="note" tone="secondary">
+        {t('account.acceptsTerms')}
+      </Text>
+      <LegalLinks />
     </StepScreen>
   );
 }

@@ -8,6 +8,8 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
+import { InfoGroup } from '../info/InfoGroup';
+import { ThisPhoneGroup } from '../lock/ThisPhoneGroup';
 import { AccountGroup } from './AccountGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 
@@ -58,7 +60,9 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/verify')}
         />
       </ListGroup>
+      <ThisPhoneGroup />
       <AppearanceGroup />
+      <InfoGroup />
       <ListGroup>
         <ListRow
           icon="log-out-outline"

@@ -12,6 +12,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useWide } from '@/hooks/use-wide';
 import { languageNames } from '@/lang/i18n';
 import { layout, space } from '@/theme';
+import { LegalLinks } from '../info/LegalLinks';
 import { Assurances } from './Assurances';
 import { SignInForm } from './SignInForm';
 
@@ -70,6 +71,7 @@ export function SignInScreen(): ReactNode {
             <SignInForm />
           </Column>
         </Column>
+        <LegalLinks />
       </Column>
     </Screen>
   );

@@ -1,0 +1,9 @@
+import type { Words } from '../words';
+
+export const info = {
+  title: { vi: 'Thông tin', en: 'Information' },
+  faq: { vi: 'Câu hỏi thường gặp', en: 'Frequently asked questions' },
+  revised: { vi: 'Cập nhật ngày {{date}}', en: 'Updated {{date}}' },
+  operator: { vi: 'Đơn vị vận hành', en: 'Operator' },
+  server: { vi: 'Máy chủ', en: 'Server' },
+} satisfies Words;

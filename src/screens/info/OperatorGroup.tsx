@@ -1,0 +1,29 @@
+import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { useVisitor } from '@/contexts/SessionContext';
+import { useOnline } from '@/hooks/use-online';
+import { serverUrl } from '@/platform/server-url';
+
+/** Offline, the server's address alone says whose service this is. */
+export function OperatorGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useVisitor();
+  const online = useOnline();
+  const [operator, setOperator] = useState<string>();
+  useEffect(() => {
+    if (!online) return;
+    api.call(evidenceEndpoints.system, {}).then(
+      (system) => setOperator(system.operator),
+      () => undefined,
+    );
+  }, [api, online]);
+  return (
+    <ListGroup>
+      {operator && <ListRow icon="business-outline" label={t('info.operator')} value={operator} />}
+      <ListRow icon="server-outline" label={t('info.server')} value={new URL(serverUrl()).host} />
+    </ListGroup>
+  );
+}

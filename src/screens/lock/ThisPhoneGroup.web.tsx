@@ -1,0 +1,4 @@
+/** A browser has neither the lock nor crash reports. */
+export function ThisPhoneGroup(): null {
+  return null;
+}
