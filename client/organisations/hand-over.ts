@@ -39,6 +39,11 @@ export async function handOverByRevision(
   state: ContractState,
   { outgoing, successor, attachments = [] }: HandOver,
 ): Promise<ContractState> {
+  const seated = partyAt(state, successor.email);
+  refuseUnless(
+    !seated || (seated.role === 'viewer' && seated.side === outgoing.side),
+    'party_repeated',
+  );
   const { contractId, id: basedOn } = currentVersion(state);
   const version = await openVersion(device, state, basedOn);
   // A steward stays on as a viewer, and so can stay the owner.

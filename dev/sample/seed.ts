@@ -3,6 +3,8 @@ import { grantCourtAccess } from '@giaplai/client/contracts/court';
 import type { Device } from '@giaplai/client/device';
 import { exportPdf } from '@giaplai/client/export/pdf';
 import type { PlainFile } from '@giaplai/client/files/stored-file';
+import { createOrganisation } from '@giaplai/client/organisations/organisations';
+import { actForOrganisation } from '@giaplai/client/organisations/stewards';
 import { bodyOf, heading } from '@giaplai/core/body/builders';
 import type { BodyDocument } from '@giaplai/core/body/schema';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
@@ -15,6 +17,7 @@ import { cast, sampleCourt } from './cast';
 import { signWithCertificate } from './certificate-steps';
 import { deals, inDays, sketchOf, type Deal } from './deals';
 import { haggle } from './haggle';
+import { sampleCompany } from './organisation-steps';
 import { agreeContract, concludeContract, draftContract, recordEvent, sendContract } from './steps';
 
 export const testLogins = Object.values(cast);
@@ -110,5 +113,10 @@ export async function seed(server: DevServer): Promise<Sample> {
     invited: await sendContract([an, cuong], sketchOf(deals.invited)),
     negotiating: await haggle(an, binh),
   };
+  const organisation = await createOrganisation(an, sampleCompany);
+  for (const name of Object.keys(contracts) as (keyof typeof contracts)[]) {
+    if (name !== 'draft')
+      contracts[name] = await actForOrganisation(an, contracts[name].contract.id, organisation);
+  }
   return { people, contracts };
 }

@@ -6,6 +6,7 @@ import { drafting } from './shots/drafting';
 import { evidence } from './shots/evidence';
 import { identity } from './shots/identity';
 import { info } from './shots/info';
+import { organisation } from './shots/organisation';
 import { proof } from './shots/proof';
 
 export const shotsByArea: Record<string, Shots> = {
@@ -16,5 +17,6 @@ export const shotsByArea: Record<string, Shots> = {
   evidence,
   identity,
   info,
+  organisation,
   proof,
 };

@@ -31,6 +31,9 @@ import { history, inbox } from './inbox';
 import { info } from './info/labels';
 import { lock } from './lock';
 import { nextStep } from './next-step';
+import { integrations } from './integrations';
+import { handOver, organisation, register } from './organisation';
+import { privacy } from './privacy';
 import { party } from './party';
 import { electronic, sign } from './sign';
 import { signature } from './signature';
@@ -80,4 +83,9 @@ export const areas = {
   negotiation,
   compare,
   phone,
+  organisation,
+  register,
+  handOver,
+  integrations,
+  privacy,
 };

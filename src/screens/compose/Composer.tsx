@@ -24,6 +24,7 @@ import type { Desk } from './use-desk';
 interface ComposerProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'backTo'> {
   desk: Desk;
   ownerEmail?: string;
+  aboveParties?: ReactNode;
   startsInText?: boolean;
   notice?: ReactNode;
   send: { label: string; note: string; action: Action; disabled?: boolean };
@@ -34,6 +35,7 @@ interface ComposerProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'backTo
 export function Composer({
   desk,
   ownerEmail,
+  aboveParties,
   startsInText = false,
   notice,
   send,
@@ -116,7 +118,9 @@ export function Composer({
           contentContainerStyle={styles.fields}
         >
           <TermsFields control={desk.form.control} />
-          <PartiesField desk={desk} ownerEmail={ownerEmail} />
+          <PartiesField desk={desk} ownerEmail={ownerEmail}>
+            {aboveParties}
+          </PartiesField>
           <BodyField
             desk={desk}
             source={source}

@@ -1,4 +1,5 @@
 import { draftRefOf } from '@giaplai/client/contracts/drafts';
+import { fetchOrganisations } from '@giaplai/client/organisations/organisations';
 import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
@@ -12,6 +13,8 @@ import { useOnline } from '@/hooks/use-online';
 import { useSubmit } from '@/hooks/use-submit';
 import { forgetContract, useContract } from '@/store/contracts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { organisationNamedIn, stewardsJoining } from '../organisation/seats/acting-for';
+import { ActingForField } from '../organisation/seats/ActingForField';
 import { Composer } from './Composer';
 import { useAutosave } from './use-autosave';
 import { useDesk } from './use-desk';
@@ -27,7 +30,8 @@ export function DraftComposer({
   onSaved?(contractId: string): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { api, user } = useDevice();
+  const device = useDevice();
+  const { api, user } = device;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
@@ -49,7 +53,17 @@ export function DraftComposer({
       const { parties, body, attachments } = desk.current();
       const content = { terms, parties, body, attachments };
       demandSendable(content);
-      const addresses = parties.map(({ email }) => email).filter((email) => email !== user.email);
+      const organisation = organisationNamedIn(
+        parties,
+        user.email,
+        await fetchOrganisations(device),
+      );
+      const addresses = [
+        ...parties.map(({ email }) => email).filter((email) => email !== user.email),
+        ...stewardsJoining(organisation, parties).map(({ role, email, fullName }) =>
+          role === 'integration' ? fullName : email,
+        ),
+      ];
       if (
         !(await confirm({
           title: t('compose.sendTitle'),
@@ -61,7 +75,7 @@ export function DraftComposer({
       await autosave.saveNow();
       // Changes from another device came in just now, and the user has yet to see them.
       if (desk.current().parties !== parties) return;
-      await propose(null, content);
+      await propose(null, content, organisation);
       desk.close();
       toast.show(t('compose.invitesSent'));
       router.dismissTo(`/contracts/${contractId}`);
@@ -101,6 +115,7 @@ export function DraftComposer({
       title={t(fresh.base.id ? 'status.draft' : 'compose.newContract')}
       subtitle={saving}
       ownerEmail={user.email}
+      aboveParties={<ActingForField desk={desk} />}
       notice={!sending.error && <ActionError action={autosave} />}
       send={{ label: t('compose.sendInvites'), note: t('compose.sealingNote'), action: sending }}
       discard={

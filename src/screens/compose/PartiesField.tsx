@@ -13,7 +13,15 @@ import { newParty, withParty } from '../parties/line-up';
 import { PartyFormSheet } from '../parties/PartyFormSheet';
 import type { Desk } from './use-desk';
 
-export function PartiesField({ desk, ownerEmail }: { desk: Desk; ownerEmail?: string }): ReactNode {
+export function PartiesField({
+  desk,
+  ownerEmail,
+  children,
+}: {
+  desk: Desk;
+  ownerEmail?: string;
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { user } = useSession();
@@ -26,6 +34,7 @@ export function PartiesField({ desk, ownerEmail }: { desk: Desk; ownerEmail?: st
 
   return (
     <Section title={t('party.section')} icon="people-outline">
+      {children}
       <ListGroup>
         {parties.map((party, index) => {
           const name = party.name ?? party.email;

@@ -5,6 +5,7 @@ import { faultInLineUp } from '@giaplai/core/contracts/line-up';
 import { canonicalHash } from '@giaplai/core/crypto/canonical';
 import { uuidFromHex } from '@giaplai/core/crypto/ids';
 import { refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
+import type { Organisation } from '@giaplai/core/organisations/organisation';
 import { hex } from '@scure/base';
 import { haptics } from '@/platform/haptics';
 import { useContractChange } from '@/store/contracts';
@@ -19,14 +20,14 @@ export function demandSendable({ terms, parties, body }: Content): void {
 
 export function useProposal(
   contractId: string,
-): (basedOn: string | null, content: Content) => Promise<void> {
+): (basedOn: string | null, content: Content, organisation?: Organisation) => Promise<void> {
   const changeContract = useContractChange();
-  return async (basedOn, content) => {
+  return async (basedOn, content, organisation) => {
     await changeContract((device) => {
       // The same proposal has the same id, so that sending it again after a lost reply is harmless.
       const secret = hex.encode(device.keys.personalKey);
       const versionId = uuidFromHex(canonicalHash({ secret, contractId, basedOn, content }));
-      return proposeVersion(device, { contractId, basedOn, content, versionId });
+      return proposeVersion(device, { contractId, basedOn, content, versionId, organisation });
     });
     haptics.success();
   };

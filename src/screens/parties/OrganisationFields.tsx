@@ -15,30 +15,18 @@ interface OrganisationFieldsProps {
   children: ReactNode;
 }
 
-export function OrganisationFields({ control, children }: OrganisationFieldsProps): ReactNode {
+export function AuthorityFields({ control, children }: OrganisationFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const [role, typedCode, basis] = useWatch({
+  const [role, basis] = useWatch({
     control,
-    name: ['role', 'taxCode', 'authority.basis'],
+    name: ['role', 'authority.basis'],
   });
-  const taxCode = taxCodeSchema.safeParse(typedCode).data;
   const bases = (['legal_representative', 'power_of_attorney'] as const).map((value) => ({
     value,
     label: t(`role.${value}`),
   }));
   return (
     <>
-      <FormText control={control} name="organisation" label={t('capacity.organisation')} />
-      <FormText
-        control={control}
-        name="taxCode"
-        label={t('capacity.taxCode')}
-        kind="number"
-        optional
-      />
-      {!!taxCode && !hasValidCheckDigit(taxCode) && (
-        <Banner tone="warning" message={t('parties.taxCodeDoubt')} />
-      )}
       <FormText control={control} name="jobTitle" label={t('capacity.jobTitle')} optional />
       {role === 'signer' && (
         <Field label={t('capacity.authority')} hint={t('parties.authorityHint')}>
@@ -74,6 +62,27 @@ export function OrganisationFields({ control, children }: OrganisationFieldsProp
           {children}
         </>
       )}
+    </>
+  );
+}
+
+export function OrganisationFields({ control, children }: OrganisationFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const taxCode = taxCodeSchema.safeParse(useWatch({ control, name: 'taxCode' })).data;
+  return (
+    <>
+      <FormText control={control} name="organisation" label={t('capacity.organisation')} />
+      <FormText
+        control={control}
+        name="taxCode"
+        label={t('capacity.taxCode')}
+        kind="number"
+        optional
+      />
+      {!!taxCode && !hasValidCheckDigit(taxCode) && (
+        <Banner tone="warning" message={t('parties.taxCodeDoubt')} />
+      )}
+      <AuthorityFields control={control}>{children}</AuthorityFields>
     </>
   );
 }

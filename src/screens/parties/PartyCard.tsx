@@ -20,6 +20,7 @@ import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { inGroups } from '@/lang/format';
 import { serverUrl } from '@/platform/server-url';
+import { useSeatRows } from '../organisation/seats/use-seat-rows';
 import { InviteLinkSheet } from './InviteLinkSheet';
 import { PartySummary } from './PartySummary';
 import type { LineUpChanges } from './use-line-up';
@@ -40,6 +41,7 @@ export function PartyCard({ situation, party, lineUp, onEdit }: PartyCardProps):
   const [link, setLink] = useState<string | null>(null);
   const [comparing, setComparing] = useState(false);
   const acting = useAction((act: () => Promise<unknown>) => act());
+  const seatRows = useSeatRows(situation, party);
   const { state, actor } = situation;
   const { id: partyId, contractId, inviteEmail: email, userId } = party;
   const person = personOf(state, userId);
@@ -92,6 +94,7 @@ export function PartyCard({ situation, party, lineUp, onEdit }: PartyCardProps):
             onPress={onEdit}
           />
         )}
+        {seatRows}
         {mayRemove && (
           <ListRow
             icon="person-remove-outline"

@@ -1,4 +1,4 @@
-import { nameOf } from '@giaplai/core/contracts/lookups';
+import { nameOf, personOf } from '@giaplai/core/contracts/lookups';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import type { Party } from '@giaplai/core/contracts/records/contract';
 import type { ReactNode } from 'react';
@@ -36,7 +36,7 @@ export function PartySummary({
           <Text variant="note" tone="secondary">
             {standing}
           </Text>
-          {name !== party.inviteEmail && (
+          {name !== party.inviteEmail && personOf(state, party.userId)?.role !== 'integration' && (
             <Text variant="note" tone="secondary" selectable>
               {party.inviteEmail}
             </Text>

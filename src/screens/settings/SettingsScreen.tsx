@@ -10,12 +10,14 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
 import { InfoGroup } from '../info/InfoGroup';
 import { ThisPhoneGroup } from '../lock/ThisPhoneGroup';
+import { OrganisationsGroup } from '../organisation/OrganisationsGroup';
+import { PrivacyGroup } from '../privacy/PrivacyGroup';
 import { AccountGroup } from './AccountGroup';
 import { AppearanceGroup } from './AppearanceGroup';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { signOut } = useSession();
+  const { signOut, user } = useSession();
   const confirm = useConfirm();
 
   async function askToSignOut(): Promise<void> {
@@ -31,6 +33,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('common.settings')} header="tab" grouped>
       <AccountGroup />
+      {user.role === 'party' && <OrganisationsGroup />}
       <ListGroup title={t('settings.security')}>
         <ListRow
           icon="finger-print-outline"
@@ -62,6 +65,7 @@ export function SettingsScreen(): ReactNode {
       </ListGroup>
       <ThisPhoneGroup />
       <AppearanceGroup />
+      {user.role === 'party' && <PrivacyGroup />}
       <InfoGroup />
       <ListGroup>
         <ListRow

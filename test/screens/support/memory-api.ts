@@ -15,12 +15,14 @@ import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Notice } from '@giaplai/core/notices/notice';
 import { withNames } from '@giaplai/core/notices/wording';
+import type { Organisation } from '@giaplai/core/organisations/organisation';
 import type { Announcement } from '@giaplai/core/rules/change';
 import { decide } from '@giaplai/core/rules/decide';
 import { nodePrimitives } from '../../../dev/node-primitives';
 import { answerAccountCalls } from './memory-accounts';
 import { answerContractCalls } from './memory-contracts';
 import { answerNoticeCalls } from './memory-notices';
+import { answerOrganisationCalls, organisationsOf } from './memory-organisations';
 import { phone } from './phone';
 
 export type TestPerson = Device & NewKeysSession & { password: string };
@@ -39,6 +41,7 @@ export class MemoryApi implements Api {
   /** The last sign-in code sent to each address. */
   readonly mailedCodes = new Map<string, string>();
   readonly contracts = new Map<string, ContractState>();
+  readonly organisations: Organisation[] = [];
   /** Newest first. */
   readonly history: (Omit<Notice, 'openedAt'> & Announcement)[] = [];
   /** The id of each contract or user that has changed, in order. */
@@ -56,6 +59,7 @@ export class MemoryApi implements Api {
     answerAccountCalls(this);
     answerContractCalls(this);
     answerNoticeCalls(this);
+    answerOrganisationCalls(this);
   }
 
   /** Sets how a call is answered, and returns the way to put the earlier answer back. */
@@ -134,7 +138,8 @@ export class MemoryApi implements Api {
   }
 
   /** Without an actor, it is the server's own command, such as `confirmAnchor`. */
-  apply(contractId: string, command: Command, actor: User | null = null): ContractState {
+  apply(contractId: string, command: Command, user: User | null = null): ContractState {
+    const actor = user && { ...user, organisations: organisationsOf(this, user) };
     const stored = this.contracts.get(contractId);
     const before = stored
       ? { ...stored, people: [...this.users.values()].map((user) => personSchema.parse(user)) }
