@@ -1,15 +1,13 @@
 import moment from 'moment';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { usePalette } from '@/hooks/use-palette';
 
 /** Counts by this device's clock, which need not agree with the server's. */
 export function TimeLeft({ seconds: atFirst }: { seconds: number }): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const [endsAt] = useState(() => Date.now() + atFirst * 1000);
   const [seconds, setSeconds] = useState(atFirst);
   useEffect(() => {
@@ -21,7 +19,7 @@ export function TimeLeft({ seconds: atFirst }: { seconds: number }): ReactNode {
   }, [endsAt]);
   return (
     <Row justify="center">
-      <ActivityIndicator aria-hidden color={palette.secondary} />
+      <Icon name="time-outline" tone="secondary" />
       <Text role="timer" variant="note" tone="secondary" style={{ fontVariant: ['tabular-nums'] }}>
         {t('certificate.timeLeft', { time: moment.utc(seconds * 1000).format('m:ss') })}
       </Text>
