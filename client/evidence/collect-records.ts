@@ -72,5 +72,5 @@ export async function collectRecords(
     for (const member of membersFrom(packed)) add(...member);
     records.push(packed);
   }
-  return { records, members };
+  return { records, members, leftOut };
 }

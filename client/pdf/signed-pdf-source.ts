@@ -2,7 +2,7 @@ import { acts } from '@giaplai/core/contracts/acts';
 import { currentVersion, signaturesOn } from '@giaplai/core/contracts/lookups';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import pMap from 'p-map';
 import { openPades } from '../certificates/evidence';
 import { openVersion } from '../contracts/open-version';
@@ -12,6 +12,12 @@ import { downloadFile } from '../files/download';
 import type { TransferOptions } from '../files/stored-file';
 import { openDrawing } from '../signing/electronic';
 import type { PdfSigner, SignedPdfSource } from './signed-pdf';
+
+/** Its signer has signed, so a drawing that never opens must not hold up the PDF. */
+function nullIfDamaged(error: unknown): null {
+  if (isRefusal(error, 'content_altered', 'format_unknown')) return null;
+  throw error;
+}
 
 /** The current version's base PDF and the signatures on it so far. Null if it has no base PDF. */
 export async function loadSignedPdfSource(
@@ -31,7 +37,10 @@ export async function loadSignedPdfSource(
     );
     const record = { signerIndex, signer, signedAt, certificate };
     if (signing.method === 'electronic')
-      return { ...record, drawing: await openDrawing(device, state, signature) };
+      return {
+        ...record,
+        drawing: await openDrawing(device, state, signature).catch(nullIfDamaged),
+      };
     return { ...record, pades: signing.pdf && (await openPades(device, state, signature)) };
   };
   const [basePdf, signers] = await Promise.all([

@@ -39,5 +39,6 @@ export const printHtml: Files['printHtml'] = async (html, name) => {
   await new Promise((onload) =>
     document.body.append(Object.assign(frame, { title: name, srcdoc: html, onload })),
   );
+  await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.print();
 };

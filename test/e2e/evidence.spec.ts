@@ -62,11 +62,17 @@ test('a party exports a signed contract, and a stranger verifies it without uplo
   await test.step('Field report: Non-Latin names break the evidence PDF', async () => {
     await press(party, 'Download or share');
     await press(party, /Proof \(PDF\)/);
-    const proof = party.frameLocator('iframe').locator('body');
-    const pdfs = [await textOf(members.get('report.pdf')), await textOf(signedPdf)];
-    for (const shown of [...names, title]) {
-      await expect(proof).toContainText(shown);
-      for (const text of pdfs) expect(text).toContain(shown);
+    await expect(party.getByRole('dialog')).toBeHidden();
+    const fontsLoaded = () => [...document.fonts].map(({ status }) => status);
+    expect(await party.frames()[1].evaluate(fontsLoaded)).toEqual(['loaded', 'loaded']);
+    const body = await party.locator('iframe').getAttribute('srcdoc');
+    const proof = await party.context().newPage();
+    await proof.route('**/print', (route) => route.fulfill({ contentType: 'text/html', body }));
+    await proof.goto('/print');
+    await proof.evaluate('document.fonts.ready');
+    for (const pdf of [await proof.pdf(), members.get('report.pdf'), signedPdf]) {
+      const text = await textOf(pdf);
+      for (const shown of [...names, title]) expect(text).toContain(shown);
     }
   });
 

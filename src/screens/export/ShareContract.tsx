@@ -1,6 +1,5 @@
 import { exportPackage } from '@giaplai/client/evidence/export-package';
 import { conversionBy } from '@giaplai/client/evidence/report/conversion';
-import { reportHtml } from '@giaplai/client/evidence/report/html';
 import { proofReport } from '@giaplai/client/evidence/report/proof-report';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { loadSignedPdfSource } from '@giaplai/client/pdf/signed-pdf-source';
@@ -14,7 +13,8 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { useDevice } from '@/contexts/SessionContext';
 import { evidenceTools } from '@/documents/engine/evidence-tools';
 import { mediaTypes } from '@/documents/media-types';
-import { printHtml, saveFile } from '@/platform/files';
+import { saveFile } from '@/platform/files';
+import { printReport } from './print-report';
 import { ShareSheet, type ShareChoice } from './ShareSheet';
 
 interface ShareContractProps {
@@ -51,10 +51,8 @@ export function ShareContract({
     icon: 'cube-outline',
     label: t('exporting.proofPdf'),
     detail: t('exporting.proofPdfHint'),
-    async share() {
-      const report = proofReport(state, await conversionBy(device, state), verification, language);
-      await printHtml(reportHtml(report), `${report.title} - ${title}.pdf`);
-    },
+    share: async () =>
+      printReport(proofReport(state, await conversionBy(device, state), verification, language)),
   };
   const evidence: ShareChoice = {
     icon: 'archive-outline',

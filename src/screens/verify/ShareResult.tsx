@@ -1,11 +1,11 @@
-import { reportHtml } from '@giaplai/client/evidence/report/html';
 import { checkReport, type PackageCheck } from '@giaplai/client/evidence/report/proof-report';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { usePreferences } from '@/contexts/PreferencesContext';
-import { printHtml, saveFile } from '@/platform/files';
+import { saveFile } from '@/platform/files';
+import { printReport } from '@/screens/export/print-report';
 import { ShareSheet, type ShareChoice } from '@/screens/export/ShareSheet';
 
 export function ShareResult({ check }: { check: PackageCheck }): ReactNode {
@@ -17,7 +17,7 @@ export function ShareResult({ check }: { check: PackageCheck }): ReactNode {
       icon: 'document-text-outline',
       label: 'PDF',
       detail: t('verify.asPdf'),
-      share: () => printHtml(reportHtml(checkReport(check, language)), `${name}.pdf`),
+      share: () => printReport(checkReport(check, language)),
     },
     {
       icon: 'code-slash-outline',
