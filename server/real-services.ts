@@ -4,7 +4,7 @@ import { createProvider } from './certificates/providers/create-provider';
 import { systemClock } from './clock';
 import { randomCodes } from './codes';
 import { connectDatabase } from './database/connect';
-import { openFolderStore } from './files/folder-store';
+import { openFileStore } from './files/open-store';
 import { ownIdentityService } from './identity/own-identity-service';
 import { createLog } from './log';
 import { smtpMailer } from './mail/smtp-mailer';
@@ -24,7 +24,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     log,
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SERVER_SECRET,
-    files: await openFolderStore(settings.FILES_DIR),
+    files: await openFileStore(settings),
     mail: smtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     sms: smsGateway(settings),
     codes: randomCodes,

@@ -5,6 +5,7 @@ import { providerSettings } from './certificates/providers/settings';
 import { fileSettings } from './files/settings';
 import { identitySettings } from './identity/settings';
 import { mailSettings } from './mail/settings';
+import { metricsSettings } from './metrics/settings';
 import { SetupError } from './setup-error';
 import { smsSettings } from './sms/settings';
 import { turnSettings } from './video/turn';
@@ -27,7 +28,9 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).default(0),
+  DRAIN_SECONDS: z.coerce.number('must be a number').min(0).max(600).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...metricsSettings,
   ...fileSettings,
   ...mailSettings,
   ...smsSettings,

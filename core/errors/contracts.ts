@@ -127,6 +127,11 @@ export const contractErrors = {
     vi: 'Người này hiện không có việc cần làm.',
     en: 'Nothing is waiting for this person.',
   },
+  invitation_limit_reached: {
+    status: 429,
+    vi: 'Bạn đã gửi hết số lời mời cho phép trong một ngày. Vui lòng thử lại vào ngày mai.',
+    en: 'You have sent as many invitations as one day allows. Please try again tomorrow.',
+  },
   reminded_recently: {
     status: 429,
     vi: 'Mỗi giờ chỉ gửi được một lời nhắc cho mỗi người.',

@@ -8,6 +8,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { decide } from '@giaplai/core/rules/decide';
 import type { Database } from '../database/connect';
 import { keepFilesNamedBy } from '../files/keep-files';
+import { countInvitations } from '../notices/invitation-limit';
 import { actorOn } from '../organisations/membership';
 import type { Services } from '../services';
 import { chargeAllowance } from './allowance';
@@ -53,6 +54,7 @@ export async function prepareCommand(
       if (actor) await keepFilesNamedBy(services, trx, { contractId, command, actorId: actor.id });
       if (actor && before) await chargeAllowance(trx, actor.id, before, decision.state);
       await storeDecision(services, trx, before, decision);
+      if (actor) await countInvitations(services, trx, actor, decision);
     },
   };
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-import { SetupError } from '../setup-error';
+import { HOUR } from '../clock';
 import type { FileStore } from './file-store';
+
+const UNFINISHED = 'unfinished';
 
 async function syncFolder(folder: string): Promise<void> {
   // Windows cannot flush a folder.
@@ -18,8 +20,9 @@ export function folderStore(root: string): FileStore {
   return {
     async put(key, bytes) {
       const path = pathOf(key);
-      const unfinished = `${path}.${randomUUID()}.tmp`;
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+      const unfinished = join(root, UNFINISHED, `${Date.now()}-${randomUUID()}`);
+      for (const file of [path, unfinished])
+        await mkdir(dirname(file), { recursive: true, mode: 0o700 });
       try {
         await writeFile(unfinished, bytes, { flush: true, mode: 0o600 });
         await rename(unfinished, path);
@@ -34,13 +37,10 @@ export function folderStore(root: string): FileStore {
   };
 }
 
-/** Tries the folder at once, so that a bad setting shows at start and not at the first upload. */
-export async function openFolderStore(root: string): Promise<FileStore> {
-  const store = folderStore(root);
-  const probe = `checks/start-${randomUUID()}`;
-  await store.put(probe, new Uint8Array(1)).catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(`FILES_DIR: cannot write to ${root} (${error.code}).`);
-  });
-  await store.delete(probe);
-  return store;
+/** What a server that was killed had half written. Another server may be writing the newer ones. */
+export async function deleteUnfinishedFiles(root: string): Promise<void> {
+  const folder = join(root, UNFINISHED);
+  for (const name of await readdir(folder)) {
+    if (parseInt(name) < Date.now() - HOUR) await rm(join(folder, name), { force: true });
+  }
 }

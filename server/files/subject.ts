@@ -1,6 +1,7 @@
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { route } from '../http/route';
 import type { Subject } from '../subject';
+import { checkFiles } from './check-command';
 import { abandonedUploadsJob } from './clean-up';
 import { downloadPart } from './download-part';
 import { paced } from './paced';
@@ -12,4 +13,5 @@ export const files: Subject = {
     route(fileEndpoints.downloadPart, downloadPart),
   ],
   jobs: [abandonedUploadsJob],
+  adminCommands: [checkFiles],
 };

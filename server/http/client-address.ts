@@ -10,9 +10,13 @@ function subscriberOf(address: string): string {
   return `${groups.slice(0, 4).join(':')}::/64`;
 }
 
+/** Some proxies add the caller's port, which is new with every connection. */
+const withoutPort = (address: string): string =>
+  address.replace(/^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/, '$1$2');
+
 /** Believes X-Forwarded-For only as far back as the operator's own proxies wrote it. */
 export function clientAddress(context: Context, proxyHops: number): string {
   const forwarded = proxyHops > 0 ? context.req.header('x-forwarded-for') : undefined;
   const address = forwarded?.split(',').at(-proxyHops) ?? getConnInfo(context).remote.address;
-  return subscriberOf(address?.trim() ?? '');
+  return subscriberOf(withoutPort(address?.trim() ?? ''));
 }

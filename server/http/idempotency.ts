@@ -2,12 +2,13 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Endpoint } from '@giaplai/core/api/endpoint';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
-import { instant, MINUTE } from '../clock';
+import { instant, SECOND } from '../clock';
 import { decryptAtRest, encryptAtRest, keyedHash } from '../secrets';
 import type { OpenCall, RouteOptions } from './route';
 
-/** A claim this old belonged to a server that died. */
-const ABANDONED_MS = 2 * MINUTE;
+const RENEW_MS = 5 * SECOND;
+/** A claim not renewed for this long belonged to a server that died. */
+const ABANDONED_MS = 30 * SECOND;
 const POLL_MS = 50;
 
 interface Attempt<C, Output> extends Pick<RouteOptions<C, Output>, 'onRepeat'> {
@@ -50,6 +51,22 @@ async function claimOrWait(
   }
 }
 
+function holdingClaim<Output>(
+  { services: { db, clock, log } }: OpenCall,
+  id: Buffer,
+  work: Promise<Output>,
+): Promise<Output> {
+  const renew = (): Promise<unknown> =>
+    db
+      .updateTable('idempotencyKeys')
+      .set({ claimedAt: instant(clock) })
+      .where('id', '=', id)
+      .execute()
+      .catch((err: unknown) => log.warn({ err }, 'idempotency key not renewed'));
+  const renewing = setInterval(renew, RENEW_MS);
+  return work.finally(() => clearInterval(renewing));
+}
+
 /** Runs a write once for each idempotency key. One that fails frees its key for another try. */
 export async function answerOnce<C extends OpenCall, Output>(
   attempt: Attempt<C, Output>,
@@ -70,7 +87,7 @@ export async function answerOnce<C extends OpenCall, Output>(
   const kept = await claimOrWait(call, id, keyedHash(secret, 'request', key, request));
   if (kept) return onRepeat?.(call) ?? JSON.parse(decryptAtRest(secret, purpose, kept).toString());
 
-  const output = await handler(call).catch(async (error: unknown) => {
+  const output = await holdingClaim(call, id, handler(call)).catch(async (error: unknown) => {
     await db.deleteFrom('idempotencyKeys').where('id', '=', id).execute();
     throw error;
   });

@@ -7,12 +7,13 @@ import { SetupError } from '../setup-error';
 export async function listen(
   host: string,
   port: number,
+  settings = 'PORT or HOST',
 ): Promise<{ socket: Server; port: number }> {
   // Longer than proxies keep an idle connection, so that none is closed just as it is reused.
   const socket = createServer({ keepAliveTimeout: 125_000, requestTimeout: 120_000 });
   await once(socket.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
-      `Cannot listen on ${host}:${port} (${error.code}). Set another PORT or HOST.`,
+      `Cannot listen on ${host}:${port} (${error.code}). Set another ${settings}.`,
     );
   });
   return { socket, port: (socket.address() as AddressInfo).port };

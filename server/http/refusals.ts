@@ -3,6 +3,7 @@ import type { Language } from '@giaplai/core/language';
 import type { Context } from 'hono';
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
+import { apiHeaders } from './headers';
 
 export function languageOf(context: Context): Language {
   return /^en\b/i.test(context.req.header('accept-language') ?? '') ? 'en' : 'vi';
@@ -16,9 +17,9 @@ export function answerError(error: unknown, context: Context, log: Logger): Resp
   const { code, details, status } = isRefusal(error) ? error : new Refusal('server_error');
   if (details.retryAfter) context.header('Retry-After', String(details.retryAfter));
   if (status === 401) context.header('WWW-Authenticate', 'Bearer');
-  context.header('Cache-Control', 'no-store');
   return context.json(
     { code, message: wordRefusal(code, details, languageOf(context)), details },
     status,
+    apiHeaders,
   );
 }

@@ -5,13 +5,22 @@ import { Refusal } from '@giaplai/core/errors/refusal';
 import type { Context, Hono } from 'hono';
 import type { Services } from '../services';
 import { clientAddress } from './client-address';
+import { apiHeaders } from './headers';
 import { readInput } from './read-input';
 import { answerError, languageOf } from './refusals';
 import { JsonText, type OpenCall, type Route } from './route';
 
+/** The operation's name, never the address asked for: that holds ids and search words. */
+export interface Answered {
+  operation: string;
+  status: number;
+  ms: number;
+}
+
 export interface ApiOptions {
   proxyHops: number;
   stopping: AbortSignal;
+  onAnswered?(answered: Answered): void;
 }
 
 interface Ending {
@@ -35,8 +44,7 @@ function respond(output: unknown): Response {
   return new Response(body as BodyInit, {
     headers: {
       'Content-Type': isBytes ? 'application/octet-stream' : 'application/json',
-      'Cache-Control': 'no-store',
-      'X-Content-Type-Options': 'nosniff',
+      ...apiHeaders,
     },
   });
 }
@@ -68,9 +76,10 @@ export function serveApi(
       .answer(services, token, read)
       .then(respond, (error) => answerError(error, context, services.log));
     ending?.release();
-    // The operation's name, never the address asked for: that holds ids and search words.
     const ms = Math.round(performance.now() - started);
-    services.log.info({ operation: route.endpoint.name, status: response.status, ms }, 'request');
+    const answered = { operation: route.endpoint.name, status: response.status, ms };
+    services.log.info(answered, 'request');
+    options.onAnswered?.(answered);
     return response;
   }
 

@@ -7,13 +7,4 @@ const forgetOldRequests = defineSchedule('forget-old-requests', HOUR, async ({ d
   await db.deleteFrom('rateLimits').where('resetsAt', '<', instant(clock)).execute();
 });
 
-export const http: Subject = {
-  jobs: [forgetOldRequests],
-  pages(app, { pool }) {
-    app.get('/health', async (context) => {
-      const isWell = await pool.query('select 1').then(Boolean, () => false);
-      context.header('Cache-Control', 'no-store');
-      return isWell ? context.json({ status: 'ok' }) : context.json({ status: 'no_database' }, 503);
-    });
-  },
-};
+export const http: Subject = { jobs: [forgetOldRequests] };

@@ -1,6 +1,7 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
+import { strictTransportSecurity } from './headers';
 
 /** Answers whatever is neither the API nor a page of the server's own. */
 export type WebApp = (request: Request) => Response | Promise<Response>;
@@ -8,7 +9,8 @@ export type WebApp = (request: Request) => Response | Promise<Response>;
 /** The keys live in this page, so it runs no script and calls no address but the server's. */
 const headers = secureHeaders({
   xFrameOptions: 'SAMEORIGIN',
-  strictTransportSecurity: 'max-age=31536000',
+  strictTransportSecurity,
+  permissionsPolicy: { camera: ['self'], microphone: ['self'], geolocation: [], payment: [] },
   contentSecurityPolicy: {
     defaultSrc: ["'self'"],
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -25,7 +27,7 @@ const headers = secureHeaders({
   },
 });
 
-const namedByContent = /^\/(_expo|assets)\/.*[-.][0-9a-f]{32}/;
+export const namedByContent = /^\/(_expo|assets)\/.*[-.][0-9a-f]{32}/;
 
 /** Serves the folder that `expo export` wrote. Any address of a screen gets the app's one page. */
 export function exportedWebApp(root: string): WebApp {

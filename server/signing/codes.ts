@@ -3,9 +3,10 @@ import type { Statement } from '@giaplai/core/contracts/statements';
 import { canonicalHash } from '@giaplai/core/crypto/canonical';
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { signingCodeRules } from '@giaplai/core/signing/endpoints';
-import { instant, MINUTE, SECOND } from '../clock';
+import { HOUR, instant, MINUTE, SECOND } from '../clock';
 import type { Database } from '../database/connect';
 import type { RateLimit } from '../http/rate-limit';
+import { defineSchedule } from '../jobs/job';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
 import { lockEndingAt, refuseIfLocked } from './lock';
@@ -18,6 +19,14 @@ export interface SigningCode {
 
 /** A code that signs is not counted, so this never slows someone with a pile to sign. */
 export const unusedCodes: RateLimit = { name: 'signing-code', attempts: 60, windowMs: 15 * MINUTE };
+
+export const expiredCodesJob = defineSchedule(
+  'forget-signing-codes',
+  HOUR,
+  async ({ db, clock }) => {
+    await db.deleteFrom('signingCodes').where('expiresAt', '<=', instant(clock)).execute();
+  },
+);
 
 function hashed(secret: string, { userId, statement, code }: SigningCode) {
   const statementHash = canonicalHash(statement);
@@ -35,11 +44,6 @@ export async function storeCode(
 ): Promise<string> {
   const expiresAt = instant(clock, signingCodeRules.validMinutes * MINUTE);
   const row = { ...hashed(secret, sent), expiresAt };
-  await db
-    .deleteFrom('signingCodes')
-    .where('userId', '=', sent.userId)
-    .where('expiresAt', '<=', instant(clock))
-    .execute();
   await db
     .insertInto('signingCodes')
     .values(row)

@@ -1,6 +1,7 @@
 import { signingEndpoints } from '@giaplai/core/signing/endpoints';
 import { route } from '../http/route';
 import type { Subject } from '../subject';
+import { expiredCodesJob } from './codes';
 import { signingLockOf } from './lock';
 import { sendSigningCode } from './send-code';
 import { signElectronically } from './sign-electronically';
@@ -11,4 +12,5 @@ export const signing: Subject = {
     route(signingEndpoints.sendCode, sendSigningCode),
     route(signingEndpoints.signElectronically, signElectronically, { onRepeat: 'run' }),
   ],
+  jobs: [expiredCodesJob],
 };

@@ -1,4 +1,9 @@
+import { randomInt } from 'node:crypto';
 import { apiPrefix } from '@giaplai/core/api/endpoint';
+import { freePort } from '../../dev/free-port';
+
+/** Below the ports of outgoing connections, so that none takes it while its server is starting. */
+export const steadyPort = (): Promise<number> => freePort(randomInt(10_000, 32_000));
 
 export interface RawAnswer {
   status: number;
