@@ -1,6 +1,9 @@
 import type { Words } from './words';
 
 export const common = {
+  about: { vi: 'Giới thiệu', en: 'About' },
+  termsOfUse: { vi: 'Điều khoản sử dụng', en: 'Terms of use' },
+  privacyNotice: { vi: 'Quyền riêng tư', en: 'Privacy notice' },
   appName: { vi: 'Giáp Lai', en: 'Giáp Lai' },
   contracts: { vi: 'Hợp đồng', en: 'Contracts' },
   desk: { vi: 'Bàn xác minh', en: 'Identity desk' },
