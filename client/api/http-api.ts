@@ -59,8 +59,9 @@ function outputOf(response: AxiosResponse): unknown {
       : jsonOf(response);
   }
   const { code, details, message } = refusalBodySchema.parse(jsonOf(response));
+  if (isErrorCode(code)) throw new Refusal(code, details, message);
   // A newer server may know codes that this app does not.
-  throw new Refusal(isErrorCode(code) ? code : 'forbidden', details, message);
+  throw new Refusal('forbidden', { serverMessage: message }, message);
 }
 
 export function createHttpApi(options: HttpApiOptions): Api {

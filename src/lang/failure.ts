@@ -19,5 +19,5 @@ export function failureOf(error: unknown): Failure {
 
 export function wordError(error: unknown, language: Language): string {
   const { code, details } = failureOf(error);
-  return wordRefusal(code, details, language);
+  return String(details.serverMessage ?? wordRefusal(code, details, language));
 }

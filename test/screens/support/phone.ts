@@ -2,6 +2,9 @@
 export const phone = {
   language: 'en',
   keychain: new Map<string, string>(),
+  hasScreenLock: true,
+  /** Whether the face or the finger is accepted. */
+  heldByOwner: true,
   online: true,
   networkListeners: new Set<() => void>(),
   clipboard: '',
@@ -16,6 +19,8 @@ export const phone = {
 export function resetPhone() {
   Object.assign(phone, {
     language: 'en',
+    hasScreenLock: true,
+    heldByOwner: true,
     online: true,
     clipboard: '',
     pickable: null,

@@ -65,6 +65,17 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => undefined),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: async () => Number(mockPhone.hasScreenLock),
+  authenticateAsync: async () => ({ success: mockPhone.heldByOwner }),
+}));
+
 jest.mock('expo-clipboard', () => ({
   async setStringAsync(text: string) {
     mockPhone.clipboard = text;
