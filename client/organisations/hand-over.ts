@@ -3,10 +3,11 @@ import { capacityOf, currentVersion, partyAt, partyOf } from '@giaplai/core/cont
 import type { Party } from '@giaplai/core/contracts/records/contract';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Capacity } from '@giaplai/core/contracts/terms';
-import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { nullIfRefused } from '../contracts/content-keys';
 import { openVersion } from '../contracts/open-version';
 import { proposeVersion } from '../contracts/propose';
+import { shareKeys } from '../contracts/sharing';
 import { addViewer } from '../contracts/viewers';
 import type { Device } from '../device';
 import type { StoredFile } from '../files/stored-file';
@@ -19,18 +20,31 @@ export interface HandOver {
   attachments?: StoredFile[];
 }
 
-/** A revision cannot drop the owner, so the successor becomes the owner first. */
-async function passOwnership(device: Device, state: ContractState, heir: Capacity): Promise<void> {
+function seatOf(state: ContractState, { outgoing, successor }: HandOver): Party | undefined {
+  const seat = partyAt(state, successor.email);
+  refuseUnless(!seat || (seat.role === 'viewer' && seat.side === outgoing.side), 'party_repeated');
+  return seat;
+}
+
+/**
+ * Adds the successor as a viewer, so that they have the keys before the outgoing signer loses them,
+ * and need nothing of the other side.
+ */
+export async function admitSuccessor(
+  device: Device,
+  state: ContractState,
+  { outgoing, successor }: HandOver,
+): Promise<ContractState> {
   const contractId = state.contract.id;
-  const seated = partyAt(state, heir.email);
-  const seat = seated ?? partyAt(await addViewer(device, contractId, heir), heir.email);
-  refuseUnless(seat, 'readers_changed');
-  const named = { contractId, partyId: seat.id };
-  if (!seat.userId) {
-    if (!seated) await device.api.call(commandEndpoints.removeViewer, named);
-    throw new Refusal('successor_without_account');
-  }
-  await device.api.call(commandEndpoints.moveOwnership, named);
+  const isSeated = seatOf(state, { outgoing, successor }) !== undefined;
+  const admitted = await (isSeated
+    ? shareKeys(device, state)
+    : addViewer(device, contractId, { ...capacityOf(outgoing), ...successor }));
+  const seat = partyAt(admitted, successor.email);
+  if (seat && !seat.userId && !isSeated)
+    await device.api.call(commandEndpoints.removeViewer, { contractId, partyId: seat.id });
+  refuseUnless(seat?.userId, 'successor_without_account');
+  return admitted;
 }
 
 /** Before a contract is concluded, a new signer takes a new version. */
@@ -39,16 +53,16 @@ export async function handOverByRevision(
   state: ContractState,
   { outgoing, successor, attachments = [] }: HandOver,
 ): Promise<ContractState> {
-  const seated = partyAt(state, successor.email);
-  refuseUnless(
-    !seated || (seated.role === 'viewer' && seated.side === outgoing.side),
-    'party_repeated',
-  );
+  const handOver = { outgoing, successor };
+  const seat = seatOf(state, handOver);
   const { contractId, id: basedOn } = currentVersion(state);
   const version = await openVersion(device, state, basedOn);
-  // A steward stays on as a viewer, and so can stay the owner.
-  if (outgoing.userId === state.contract.ownerId && !outgoing.isSteward)
-    await passOwnership(device, state, { ...capacityOf(outgoing), ...successor });
+  // A revision cannot drop the owner. A steward stays on as a viewer, and so can stay the owner.
+  if (outgoing.userId === state.contract.ownerId && !outgoing.isSteward) {
+    const heir = seat ?? seatOf(await admitSuccessor(device, state, handOver), handOver);
+    refuseUnless(heir?.userId, 'successor_without_account');
+    await device.api.call(commandEndpoints.moveOwnership, { contractId, partyId: heir.id });
+  }
   const parties = version.parties
     .filter(({ role }) => role === 'signer')
     .map((signer) =>

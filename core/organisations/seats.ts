@@ -1,4 +1,4 @@
-import { activeParties, ownerSeat, partyAt, partyOf } from '../contracts/lookups';
+import { activeParties, byId, ownerSeat, partyAt, partyOf } from '../contracts/lookups';
 import type { Party } from '../contracts/records/contract';
 import type { ContractState } from '../contracts/state';
 import type { Capacity } from '../contracts/terms';
@@ -10,6 +10,14 @@ export function couldActFor(
   { taxCode }: Pick<Organisation, 'taxCode'>,
 ): boolean {
   return (seat.taxCode ?? taxCode) === taxCode;
+}
+
+/** Whether this side has signed here with a certificate that carries the party's tax code. */
+export function isTaxCodeConfirmed(state: ContractState, { side, taxCode }: Party): boolean {
+  return state.signatures.some(
+    ({ certificate, partyId }) =>
+      !!taxCode && certificate?.taxCode === taxCode && byId(state.parties, partyId).side === side,
+  );
 }
 
 export function stewardsMissingFrom(state: ContractState, organisation: Organisation): Member[] {

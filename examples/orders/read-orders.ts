@@ -12,6 +12,14 @@ export class Problem extends Error {}
 
 export type DateOrder = 'dmy' | 'mdy';
 
+/** "1.18400000E+08" holds every digit. "1.18E+08" may have been rounded, and stays to be refused. */
+const writtenOut = (amount: string): string =>
+  amount
+    .trim()
+    .replace(/^(\d)[.,](\d+)E\+(\d+)$/i, (short, first, rest, power) =>
+      rest.length === Number(power) ? first + rest : short,
+    );
+
 const orderSchema = z.object({
   number: lineSchema(1, 100).toUpperCase(),
   buyer: lineSchema(1, 200),
@@ -27,7 +35,11 @@ const orderSchema = z.object({
   email: emailSchema,
   goods: lineSchema(1, 500),
   quantity: lineSchema(1, 100),
-  amount: moneySchema.pipe(z.number(failsAs('required'))),
+  amount: z
+    .string()
+    .overwrite(writtenOut)
+    .pipe(moneySchema)
+    .pipe(z.number(failsAs('required'))),
   deliverBy: lineSchema(1, 100),
 });
 export type Order = z.output<typeof orderSchema>;

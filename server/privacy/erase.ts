@@ -66,6 +66,12 @@ export async function eraseAccount(services: Services, trx: Database, user: User
     .executeTakeFirst();
   // The keyed hash of an ID number is all that can still tie a signature to one person.
   if (!hasSigned) await trx.deleteFrom('verifiedNumbers').where('userId', '=', user.id).execute();
+  if (!tookPart)
+    await trx
+      .updateTable('kycSessions')
+      .set({ fullName: '', note: null })
+      .where('userId', '=', user.id)
+      .execute();
   await trx
     .updateTable('users')
     .set({

@@ -128,8 +128,8 @@ export const handOver = {
     en: 'They will sign in place of {{name}}. The contract is not concluded yet, so this makes a new version, which every signer approves and signs afresh.',
   },
   byEvent: {
-    vi: 'Người mới sẽ ký thay {{name}} từ nay, và cần có tài khoản. Bạn ký xác nhận việc này, các bên khác được báo, chữ ký cũ vẫn giữ nguyên.',
-    en: 'They will sign in place of {{name}} from now on, and need an account. You sign the change, the other parties are told, and past signatures stand.',
+    vi: 'Người mới cần có tài khoản, được đọc hợp đồng ngay và sẽ ký thay {{name}}. Bạn ký xác nhận việc này, các bên khác được báo, chữ ký cũ vẫn giữ nguyên.',
+    en: 'They need an account, can read the contract at once, and will sign in place of {{name}}. You sign the change, the other parties are told, and past signatures stand.',
   },
   losesAccess: {
     vi: 'Sau đó bạn không mở được hợp đồng này nữa. Nếu cần bản sao, hãy xuất trước.',

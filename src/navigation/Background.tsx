@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { prepareOfflineStart } from '@/platform/offline-start';
 import { useFreshAccount } from '@/session/use-fresh-account';
 import { useChangeFeed } from '@/store/feed';
+import { useOrganisationUpkeep } from '@/store/organisations';
 import { useOutbox } from '@/store/outbox';
 import { useUnsentDrafts } from '@/store/unsent-drafts';
 
@@ -10,6 +11,7 @@ export function Background(): ReactNode {
   useFreshAccount();
   useChangeFeed();
   useOutbox();
+  useOrganisationUpkeep();
   useUnsentDrafts();
   useEffect(() => prepareOfflineStart(), []);
   return null;

@@ -9,6 +9,7 @@ import { failureOf, type Failure } from '@/lang/failure';
 import { dropFromLists } from './contracts-list';
 import { signalChange, useLive } from './feed-signals';
 import { useAppDispatch } from './hooks';
+import { useOwnOrganisations } from './organisations';
 import { serverApi } from './server-api';
 import type { AppThunk, RootState } from './store';
 import { unsentSlice } from './unsent-slice';
@@ -85,7 +86,11 @@ export function useContract(id: string | undefined): ContractQuery {
   const error = query.error && failureOf(query.error);
   const isMissing = !!error && ['not_found', 'forbidden', 'invalid_input'].includes(error.code);
   const state = isMissing ? undefined : query.currentData;
-  const situation = useMemo(() => state && { state, actor: user, now: new Date() }, [state, user]);
+  const organisations = useOwnOrganisations();
+  const situation = useMemo(
+    () => state && { state, actor: { ...user, organisations }, now: new Date() },
+    [state, user, organisations],
+  );
   return {
     situation,
     error: query.isFetching ? undefined : error,

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { EventFormValues } from '@/screens/events/event-form';
 
 export interface EventDraft {
-  values: EventFormValues;
+  values?: EventFormValues;
   /** Set once it has been reviewed, for the Sign screen to find. */
   reviewed?: OpenedEvent;
 }

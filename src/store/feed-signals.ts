@@ -1,7 +1,7 @@
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 
 /** A contract's id is a topic too. */
-export type Topic = 'everything' | 'lists' | 'notices' | (string & {});
+export type Topic = 'everything' | 'lists' | 'notices' | 'organisations' | (string & {});
 
 const counts = new Map<Topic, number>();
 const listeners = new Set<() => void>();

@@ -38,7 +38,7 @@ function keySharer(device: Device): () => void {
 }
 
 const apply =
-  ({ contracts, notices }: Changes): AppThunk =>
+  ({ contracts, notices, account }: Changes): AppThunk =>
   (dispatch, getState) => {
     for (const { id, revision, lost } of contracts) {
       if (lost) dispatch(forgetContract(id));
@@ -48,6 +48,7 @@ const apply =
     }
     if (contracts.length > 0) signalChange('lists');
     if (notices) signalChange('notices');
+    if (account) signalChange('organisations');
   };
 
 const follow =

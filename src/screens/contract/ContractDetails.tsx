@@ -2,6 +2,7 @@ import type { Situation } from '@giaplai/core/contracts/obstacles';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/Stack';
 import { EventsSection } from '@/screens/events/EventsSection';
+import { SeatBanners } from '@/screens/organisation/seats/SeatBanners';
 import { ChangedKeys } from './ChangedKeys';
 import { ContractVerdict } from './ContractVerdict';
 import { DocumentsSection } from './DocumentsSection';
@@ -23,6 +24,7 @@ export function ContractDetails({ situation }: { situation: Situation }): ReactN
       <ContractVerdict situation={situation} />
       <Column gap="sm">
         <NextStepCard situation={situation} />
+        <SeatBanners situation={situation} />
         <ChangedKeys state={state} />
         <NotarisationBanner type={state.contract.type} />
       </Column>

@@ -36,10 +36,14 @@ export function PartyBadges({ state, party }: { state: ContractState; party: Par
   const access = accessOf(state, party.userId);
   const person = personOf(state, party.userId);
   const stage = access === 'ready' ? progressOf(state.contract, party) : access;
+  if (party.leftAt)
+    return <StatusBadge tone="warning" icon="person-remove" label={t('organisation.left')} />;
   return (
     <Row wrap gap="xs">
       {stage && <StatusBadge {...looks[stage]} label={t(`party.${stage}`)} />}
-      {person ? (
+      {person?.role === 'integration' ? (
+        <StatusBadge tone="neutral" icon="code-slash" label={t('organisation.integration')} />
+      ) : person ? (
         <KycBadge status={person.kycStatus} />
       ) : (
         <StatusBadge {...looks.noAccount} label={t('party.noAccount')} />

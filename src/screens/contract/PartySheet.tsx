@@ -3,6 +3,7 @@ import type { Party } from '@giaplai/core/contracts/records/contract';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Authority } from '@giaplai/core/contracts/terms';
 import { fingerprintOf } from '@giaplai/core/crypto/public-keys';
+import { isTaxCodeConfirmed } from '@giaplai/core/organisations/seats';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -11,6 +12,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/use-format';
 import { inGroups } from '@/lang/format';
+import { TaxCodeBadge } from '@/screens/organisation/TaxCodeBadge';
 import { PartyBadges } from './PartyBadges';
 
 function AuthorityRow({ authority }: { authority: Authority }): ReactNode {
@@ -53,7 +55,11 @@ export function PartySheet({ state, party, onClose }: PartySheetProps): ReactNod
         <CardRow label={t('party.email')} value={party.inviteEmail} copyable />
         <CardRow label={t('party.namedAs')} value={party.name === name ? null : party.name} />
         <CardRow label={t('party.organisation')} value={party.organisation} />
-        <CardRow label={t('party.taxCode')} value={party.taxCode} copyable />
+        {!!party.taxCode && (
+          <CardRow label={t('party.taxCode')} value={party.taxCode} copyable>
+            <TaxCodeBadge isConfirmed={isTaxCodeConfirmed(state, party)} />
+          </CardRow>
+        )}
         <CardRow label={t('party.jobTitle')} value={party.jobTitle} />
         {party.authority && <AuthorityRow authority={party.authority} />}
       </Card>

@@ -11,6 +11,7 @@ const looks: Record<HappeningKind, [IconName, Tone]> = {
   invited: ['mail', 'primary'],
   party_joined: ['person-add', 'neutral'],
   party_removed: ['person-remove', 'neutral'],
+  party_left: ['exit', 'warning'],
   ownership_moved: ['swap-horizontal', 'neutral'],
   access_shared: ['key', 'neutral'],
   key_confirmed: ['key', 'warning'],

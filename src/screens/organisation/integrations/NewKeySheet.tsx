@@ -27,7 +27,7 @@ export function NewKeySheet({
   const [apiKey, setApiKey] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(apiKeyFieldsSchema),
-    defaultValues: { name: '', scopes: ['send'] },
+    defaultValues: { name: '', scopes: ['send' as const] },
   });
   const { field: scopes, fieldState } = useController({ control: form.control, name: 'scopes' });
   const submit = useSubmit(form, (fields) =>

@@ -1,6 +1,10 @@
 import { composeEvent } from '@giaplai/client/contracts/events';
 import type { StoredFile } from '@giaplai/client/files/stored-file';
-import { handOverByRevision, type HandOver } from '@giaplai/client/organisations/hand-over';
+import {
+  admitSuccessor,
+  handOverByRevision,
+  type HandOver,
+} from '@giaplai/client/organisations/hand-over';
 import { defaultEffectiveDate, faultInEvent } from '@giaplai/core/contracts/event-faults';
 import { capacityOf, isUnderWay, nameOf } from '@giaplai/core/contracts/lookups';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
@@ -60,7 +64,7 @@ export function HandOverForm({
     router.dismissTo(losesAccess ? '/' : `/contracts/${id}`);
   }
 
-  function goToSign(successor: HandOver['successor']): void {
+  async function goToSign(successor: HandOver['successor']): Promise<void> {
     const reviewed = composeEvent(device, state, {
       terms: { type: 'representative_change', outgoingEmail: outgoing.inviteEmail, successor },
       effectiveDate: defaultEffectiveDate(state.contract, new Date()),
@@ -72,6 +76,7 @@ export function HandOverForm({
       attachments,
     });
     refuseIf(faultInEvent(situation, reviewed.statement));
+    await change(() => admitSuccessor(device, state, { outgoing, successor }));
     dispatch(eventDraftsSlice.actions.kept({ form: `${id} hand-over`, reviewed }));
     router.replace(`/contracts/${id}/sign?event=${reviewed.statement.eventId}`);
   }
