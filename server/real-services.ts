@@ -1,4 +1,5 @@
 import { connectChain } from './anchors/connect-chain';
+import { phoneApps } from './app-links/settings';
 import { realPki } from './certificates/pki-settings';
 import { createProvider } from './certificates/providers/create-provider';
 import { systemClock } from './clock';
@@ -32,6 +33,7 @@ export async function realServices(settings: Settings): Promise<Services> {
     turn: turnRelay(settings),
     signingProviders: settings.SIGNING_PROVIDERS.map((entry) => createProvider(entry)),
     chain: await connectChain(settings, log),
+    phoneApps: phoneApps(settings),
     pki: realPki(db, settings),
     webhooks: webhookReach(settings.WEBHOOK_ALLOWED_NETWORKS),
   };

@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Chain } from './anchors/chain';
+import type { PhoneApps } from './app-links/settings';
 import type { Pki } from './certificates/pki';
 import type { SigningProvider } from './certificates/provider';
 import type { Clock } from './clock';
@@ -35,5 +36,6 @@ export interface Services {
   /** The remote-signing services that signers are offered. */
   signingProviders: SigningProvider[];
   pki: Pki;
+  phoneApps?: PhoneApps;
   webhooks: WebhookReach;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { chainSettings } from './anchors/settings';
+import { appLinkSettings } from './app-links/settings';
 import { pkiSettings } from './certificates/pki-settings';
 import { providerSettings } from './certificates/providers/settings';
 import { fileSettings } from './files/settings';
@@ -39,6 +40,7 @@ const settingsSchema = z.object({
   ...chainSettings,
   ...providerSettings,
   ...pkiSettings,
+  ...appLinkSettings,
   ...webhookSettings,
 });
 

@@ -1,5 +1,6 @@
 import { accounts } from './accounts/subject';
 import { anchors } from './anchors/subject';
+import { appLinks } from './app-links/subject';
 import { certificates } from './certificates/subject';
 import { contracts } from './contracts/subject';
 import { court } from './court/subject';
@@ -39,6 +40,7 @@ const features: Subject[] = [
   anchors,
   evidence,
   templates,
+  appLinks,
   organisations,
   integrations,
   webhooks,
