@@ -38,8 +38,9 @@ export async function withOfflineFiles(
     async call(endpoint, input, options) {
       if (endpoint.name !== fileEndpoints.downloadPart.name)
         return api.call(endpoint, input, options);
-      const { fileId, part } = input as InputOf<typeof fileEndpoints.downloadPart>;
-      const name = `${fileId}.${part}`;
+      const { contractId, fileId, part } = input as InputOf<typeof fileEndpoints.downloadPart>;
+      // A device chooses a file's id, which is unique only within its contract.
+      const name = `${contractId}.${fileId}.${part}`;
       // On a link that is up but dead, each part would first wait out the timeout.
       const atHand = !connection.isOnline() && (await shelf.read(name));
       if (atHand) return atHand as OutputOf<typeof endpoint>;

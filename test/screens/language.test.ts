@@ -1,24 +1,28 @@
+import { errorCatalogue } from '@giaplai/core/errors/catalogue';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { dateSchema } from '@giaplai/core/fields';
 import { areas } from '@/lang/areas';
+import { editor } from '@/lang/editor';
 import { formats } from '@/lang/format';
 import { readTypedDate, showTypedDate } from '@/lang/typed-date';
+import { viewer } from '@/lang/viewer';
 
 const { vi, en } = formats;
 
 test('every text is in both languages, with the same values in each', () => {
   // English may spell out a count of one.
-  const valuesIn = (text: string) => [...new Set(text.match(/{{(?!count}})\w+/g))].sort().join();
-  const faulty = Object.entries(areas).flatMap(([area, words]) =>
-    Object.entries(words)
-      .filter(
-        ([, text]) =>
-          !text.vi ||
-          !text.en ||
-          text.vi !== text.vi.normalize() ||
-          valuesIn(text.vi) !== valuesIn(text.en),
-      )
-      .map(([key]) => `${area}.${key}`),
+  const valuesIn = (text: string) => [...new Set(text.match(/{(?!count}})\w+/g))].sort().join();
+  const faulty = Object.entries({ ...areas, editor, viewer, errorCatalogue }).flatMap(
+    ([area, words]) =>
+      Object.entries(words)
+        .filter(
+          ([, text]) =>
+            !text.vi ||
+            !text.en ||
+            text.vi !== text.vi.normalize() ||
+            valuesIn(text.vi) !== valuesIn(text.en),
+        )
+        .map(([key]) => `${area}.${key}`),
   );
   expect(faulty).toEqual([]);
 });
