@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { HOUR } from '../clock';
+import { blobPath } from './blob-path';
 import type { FileStore } from './file-store';
 
 const UNFINISHED = 'unfinished';
@@ -14,9 +15,7 @@ async function syncFolder(folder: string): Promise<void> {
 }
 
 export function folderStore(root: string): FileStore {
-  // Spread by the name's first characters, so that no folder holds millions of entries.
-  const pathOf = (key: string): string =>
-    join(root, dirname(key), basename(key).slice(0, 3), basename(key));
+  const pathOf = (key: string): string => join(root, blobPath(key));
   return {
     async put(key, bytes) {
       const path = pathOf(key);

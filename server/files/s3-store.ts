@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { AwsClient } from 'aws4fetch';
 import { SECOND } from '../clock';
+import { blobPath } from './blob-path';
 import type { FileStore } from './file-store';
 
 /** Shorter than a device waits, so that it hears of a store that hangs. */
@@ -19,7 +20,7 @@ export function s3Store({ url, ...account }: S3Options): FileStore {
   const root = url.replace(/\/+$/, '');
 
   async function ask(method: string, key: string, body?: Uint8Array): Promise<Buffer> {
-    const response = await client.fetch(`${root}/${key}`, {
+    const response = await client.fetch(`${root}/${blobPath(key)}`, {
       method,
       body: body as BodyInit,
       // Signed, so that the store refuses bytes that changed on the way.

@@ -52,3 +52,24 @@ test('a queued letter waits out a mail server that is down, and arrives once', a
   await server.advance(HOUR);
   expect(server.inbox.to(to)).toMatchObject([{ subject: 'Hello' }]);
 });
+
+test('jobs go on after the queue fails to mark one as done, and that one is taken up again', async () => {
+  const to = 'steady@example.test';
+  const send = (subject: string) =>
+    queueLetter(server.db, { to, language: 'en', subject, paragraphs: [] });
+  const subjects = () => server.inbox.to(to).map(({ subject }) => subject);
+  const { pool } = server.services;
+  const patience = { timeout: 60_000 };
+
+  await pool.query(`create trigger fault before delete on graphile_worker._private_jobs
+    execute function refuse_change()`);
+  await send('First');
+  await expect.poll(() => server.logs.join(''), patience).toContain('Failed to complete jobs');
+  await pool.query('drop trigger fault on graphile_worker._private_jobs');
+  await send('Second');
+  await expect.poll(subjects, patience).toEqual(['First', 'Second']);
+
+  await pool.query(`update graphile_worker._private_jobs set locked_at = locked_at - interval '10 minutes'
+    where payload ->> 'subject' = 'First'`);
+  await expect.poll(subjects, patience).toEqual(['First', 'Second', 'First']);
+});

@@ -12,7 +12,7 @@ import { prepareForServing } from '../../../scripts/build/app';
 import { checkRelease } from '../../../scripts/build/check-release';
 import { buildServer } from '../../../scripts/build/server';
 import { createTestDatabase } from '../../support/database';
-import { callRaw } from '../../support/network';
+import { callRaw, steadyPort } from '../../support/network';
 
 // Inside the project, where the built server finds its packages.
 await mkdir(join(projectRoot, 'dist'), { recursive: true });
@@ -56,7 +56,12 @@ function run(program: string, env: NodeJS.ProcessEnv, ...args: string[]) {
 }
 
 test('the built server migrates, serves the API and the app, and stops when asked', async () => {
-  const { child, result, ended } = run('main.js', settings);
+  const METRICS_PORT = String(await steadyPort());
+  const { child, result, ended } = run('main.js', {
+    ...settings,
+    METRICS_PORT,
+    DRAIN_SECONDS: '3',
+  });
   await expect.poll(() => result.output, { timeout: 60_000 }).toContain('listening');
 
   await callRaw({ url }, 'POST', '/auth/send-code', { email: 'an@example.test' });
@@ -74,7 +79,17 @@ test('the built server migrates, serves the API and the app, and stops when aske
     expect((await fetch(url + path)).status, path).toBe(404);
   }
 
+  const metrics = await (await fetch(`http://127.0.0.1:${METRICS_PORT}/metrics`)).text();
+  expect(metrics).toMatch(/^giaplai_requests_total{operation="\w+",status="200"} 1$/m);
+  expect(metrics).toContain('giaplai_file_store_up 1');
+  expect(metrics).not.toMatch(/^giaplai.* NaN$/im);
+  expect(await (await fetch(`${url}/metrics`)).text()).toBe('<p>the page');
+
+  const statusOf = async (path: string) => (await fetch(url + path)).status;
+  expect(await statusOf('/ready')).toBe(200);
   child.kill('SIGTERM');
+  await expect.poll(() => result.output, { timeout: 60_000 }).toContain('stopping');
+  expect(await Promise.all(['/ready', '/api/v1/chain'].map(statusOf))).toEqual([503, 200]);
   expect((await ended).code).toBe(0);
 });
 
