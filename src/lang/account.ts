@@ -5,17 +5,17 @@ export const account = {
     vi: 'Đàm phán, ký và lưu giữ hợp đồng.',
     en: 'Negotiate, sign and keep your contracts.',
   },
-  sealedTitle: { vi: 'Chỉ các bên đọc được', en: 'Only the parties can read it' },
+  sealedTitle: { vi: 'Nội dung được giữ kín', en: 'The text stays private' },
   sealedText: {
-    vi: 'Nội dung được mã hóa ngay trên thiết bị của bạn.',
-    en: 'Content is encrypted on your own device.',
+    vi: 'Văn bản và tệp đính kèm được mã hóa ngay trên thiết bị của bạn.',
+    en: 'Text and attachments are encrypted on your own device.',
   },
   verifiedTitle: { vi: 'Biết rõ ai ký', en: 'Know who signs' },
   verifiedText: {
-    vi: 'Mọi người ký đều phải xác minh danh tính.',
+    vi: 'Người ký nào cũng phải xác minh danh tính.',
     en: 'Every signer has their identity verified.',
   },
-  provedTitle: { vi: 'Không ai tráo được trang nào', en: 'No page can be swapped' },
+  provedTitle: { vi: 'Tráo trang là phát hiện ngay', en: 'A swapped page shows' },
   provedText: {
     vi: 'Mã băm của bản đã ký được ghi lên blockchain.',
     en: 'The hash of what was signed is recorded on a blockchain.',

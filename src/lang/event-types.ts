@@ -92,7 +92,7 @@ export const eventEffect = {
     en: 'An appendix has the same force as the contract. It prevails where they differ, and the other terms stay as they are.',
   },
   suspension: {
-    vi: 'Các bên tạm ngừng thực hiện; hợp đồng vẫn còn hiệu lực và ngày kết thúc không đổi. Muốn tiếp tục thực hiện cũng cần mọi người ký đồng ý.',
+    vi: 'Các bên tạm ngừng thực hiện; hợp đồng vẫn còn hiệu lực và ngày kết thúc không đổi. Muốn tiếp tục thực hiện cũng cần các bên cùng ký.',
     en: 'Performance pauses. The contract lives on, and its end date does not move. Resuming needs every signer too.',
   },
   resume: {
@@ -124,7 +124,7 @@ export const eventEffect = {
     en: 'The claim is closed but stays on record. Court access already granted is not affected.',
   },
   call_off: {
-    vi: 'Việc đã lên lịch sẽ không diễn ra, nếu mọi người ký ký trước ngày việc đó có hiệu lực.',
+    vi: 'Việc đã lên lịch sẽ không diễn ra, nếu các bên ký đủ trước ngày việc đó có hiệu lực.',
     en: 'The scheduled event will not happen, provided that every signer signs before its date.',
   },
   representative_change: {

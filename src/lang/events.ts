@@ -8,7 +8,7 @@ export const events = {
     vi: 'Phụ lục, chấm dứt, khiếu nại…',
     en: 'Appendix, termination, claim…',
   },
-  agreedKinds: { vi: 'Cần mọi người ký đồng ý', en: 'Needs every signer' },
+  agreedKinds: { vi: 'Cần các bên cùng ký', en: 'Needs every signer' },
   ownKinds: { vi: 'Chỉ cần bạn ký', en: 'Needs only you' },
 
   effectiveDate: { vi: 'Ngày có hiệu lực', en: 'Effective date' },
@@ -39,11 +39,11 @@ export const events = {
   toSign: { vi: 'Tiếp tục để ký', en: 'Continue to sign' },
   whatItDoes: { vi: 'Điều gì sẽ xảy ra', en: 'What this will do' },
   needsAll: {
-    vi: 'Không có gì thay đổi cho tới khi mọi người ký đã ký. Sau đó, sự kiện có hiệu lực từ ngày {{date}}, hoặc từ chữ ký sau cùng nếu muộn hơn.',
+    vi: 'Không có gì thay đổi cho tới khi các bên ký đủ. Sau đó, sự kiện có hiệu lực từ ngày {{date}}, hoặc từ chữ ký sau cùng nếu muộn hơn.',
     en: 'Nothing changes until every signer has signed. It then takes effect on {{date}}, or with the last signature if that is later.',
   },
   needsAllNow: {
-    vi: 'Có hiệu lực ngay khi mọi người ký đã ký.',
+    vi: 'Có hiệu lực ngay khi các bên ký đủ.',
     en: 'It takes effect as soon as every signer has signed.',
   },
   needsYou: {

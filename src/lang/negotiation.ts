@@ -36,7 +36,7 @@ export const negotiation = {
     en: 'You have approved. Waiting for {{names}}.',
   },
   allApproved: {
-    vi: 'Mọi người ký đã chấp thuận phiên bản này.',
+    vi: 'Các bên đã chấp thuận phiên bản này.',
     en: 'Every signer has approved this version.',
   },
 
@@ -50,7 +50,7 @@ export const negotiation = {
   allComments: { vi: 'Tất cả ý kiến', en: 'All comments' },
   generalComment: { vi: 'Ý kiến chung về hợp đồng', en: 'Comment on the whole contract' },
   yourComment: { vi: 'Ý kiến của bạn', en: 'Your comment' },
-  yourReply: { vi: 'Trả lời của bạn', en: 'Your reply' },
+  yourReply: { vi: 'Câu trả lời của bạn', en: 'Your reply' },
   sendComment: { vi: 'Gửi ý kiến', en: 'Send comment' },
   sendReply: { vi: 'Gửi trả lời', en: 'Send reply' },
   reply: { vi: 'Trả lời', en: 'Reply' },

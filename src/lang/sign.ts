@@ -45,11 +45,11 @@ export const electronic = {
   sendCode: { vi: 'Gửi mã OTP', en: 'Send me a code' },
   codeTitle: { vi: 'Xác nhận chữ ký', en: 'Confirm your signature' },
   codeSent: {
-    vi: 'Mã OTP đã được gửi tới {{address}} và có giá trị trong {{minutes}} phút.',
+    vi: 'Mã OTP đã được gửi tới {{address}} và có hiệu lực trong {{minutes}} phút.',
     en: 'A code was sent to {{address}}. It is valid for {{minutes}} minutes.',
   },
   code: { vi: 'Mã OTP', en: 'One-time code' },
-  resend: { vi: 'Gửi lại mã', en: 'Resend the code' },
+  resend: { vi: 'Gửi lại mã', en: 'Resend code' },
   resent: { vi: 'Đã gửi mã mới', en: 'A new code was sent' },
   confirm: { vi: 'Xác nhận và ký', en: 'Confirm and sign' },
   signing: { vi: 'Đang ký…', en: 'Signing…' },
