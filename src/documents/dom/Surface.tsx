@@ -3,6 +3,7 @@ import { IS_DOM } from 'expo/dom';
 import { createContext, use, type CSSProperties, type ReactNode } from 'react';
 import type { Words } from '@/lang/words';
 import { brand, palettes, type Scheme } from '@/theme';
+import './serif';
 import './surface.css';
 import './written.css';
 

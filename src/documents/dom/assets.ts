@@ -2,11 +2,7 @@ import { loadPdfjs } from '@giaplai/client/pdf/open-pdf';
 import type { PdfjsOptions } from '@giaplai/client/pdf/resources';
 import { IS_DOM } from 'expo/dom';
 import type * as PdfJs from 'pdfjs-dist';
-
-/** A file that scripts/copy-document-assets put in public/, which phone builds carry too. */
-export function assetUrl(path: string): string {
-  return new URL(`${process.env.EXPO_BASE_URL || '/'}document-assets/${path}`, location.href).href;
-}
+import { assetUrl } from './asset-url';
 
 interface PreparedPdfjs {
   library: typeof PdfJs;

@@ -4,8 +4,8 @@
   margin: 0 auto;
   padding: 16px 16px 48px;
   font:
-    calc(1rem * var(--fontScale)) / 1.55 'Times New Roman',
-    'Liberation Serif',
+    calc(1rem * var(--fontScale)) / 1.55 Tinos,
+    'Times New Roman',
     'Noto Serif',
     serif;
   white-space: pre-wrap;

@@ -11,7 +11,8 @@ import type { DocumentResources } from '@giaplai/client/pdf/resources';
 import { assembleSignedPdf, type SignedPdfSource } from '@giaplai/client/pdf/signed-pdf';
 import { prepareNextUpdate } from '@giaplai/client/pdf/signing/next-update';
 import { Refusal } from '@giaplai/core/errors/refusal';
-import { assetUrl, preparePdfjs } from '../dom/assets';
+import { assetUrl } from '../dom/asset-url';
+import { preparePdfjs } from '../dom/assets';
 
 async function loadFont(name: string): Promise<Uint8Array> {
   // Unlike `fetch`, this also reads the file: addresses of a phone build.
