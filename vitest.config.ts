@@ -15,6 +15,7 @@ export default defineConfig({
       project('unit', '{core,client,companion}'),
       project('api', 'api'),
       project('interop', 'interop'),
+      project('faults', 'faults'),
     ],
   },
 });
