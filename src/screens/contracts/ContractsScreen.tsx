@@ -10,7 +10,6 @@ import { Row } from '@/components/Stack';
 import { StatusBadge } from '@/components/StatusBadge';
 import { useSession } from '@/contexts/SessionContext';
 import { useWide } from '@/hooks/use-wide';
-import { ExportManyButton } from '@/screens/export/ExportManyButton';
 import { ContractList } from './ContractList';
 import { ContractPane } from './ContractPane';
 import { useBrowsing } from './use-browsing';
@@ -40,20 +39,17 @@ export function ContractsScreen(): ReactNode {
       scroll={false}
       width={hasPane ? 'wide' : 'column'}
       actions={
-        <>
-          {!!browsing.overview?.latest && <ExportManyButton filter={browsing.query} />}
-          {user.role === 'court' ? (
-            <StatusBadge tone="neutral" icon="eye" label={t('contract.readOnly')} />
-          ) : (
-            <Button
-              compact
-              icon="add"
-              label={t('contracts.create')}
-              disabled={!!obstacleTo.draft(user)}
-              onPress={() => router.push('/contracts/new')}
-            />
-          )}
-        </>
+        user.role === 'court' ? (
+          <StatusBadge tone="neutral" icon="eye" label={t('contract.readOnly')} />
+        ) : (
+          <Button
+            compact
+            icon="add"
+            label={t('contracts.create')}
+            disabled={!!obstacleTo.draft(user)}
+            onPress={() => router.push('/contracts/new')}
+          />
+        )
       }
     >
       <Row grow gap="lg" align="stretch">

@@ -6,6 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { Segments } from '@/components/Segments';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { ExportManyButton } from '@/screens/export/ExportManyButton';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import type { Browsing } from './use-browsing';
@@ -31,6 +32,7 @@ export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
           variant={Object.values(filters).some(Boolean) ? 'filled' : 'outlined'}
           onPress={() => setFiltering(true)}
         />
+        <ExportManyButton filter={browsing.query} />
       </Row>
       {tab && (
         <Segments
