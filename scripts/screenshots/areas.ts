@@ -1,4 +1,4 @@
-import type { Shots } from './shot';
+import type { Shot, Shots } from './shot';
 import { account } from './shots/account';
 import { certificates } from './shots/certificates';
 import { contracts } from './shots/contracts';
@@ -9,7 +9,7 @@ import { info } from './shots/info';
 import { organisation } from './shots/organisation';
 import { proof } from './shots/proof';
 
-export const shotsByArea: Record<string, Shots> = {
+const shotsByArea: Record<string, Shots> = {
   account,
   certificates,
   contracts,
@@ -20,3 +20,8 @@ export const shotsByArea: Record<string, Shots> = {
   organisation,
   proof,
 };
+
+export const allShots: { name: string; shot: Shot }[] = Object.entries(shotsByArea).flatMap(
+  ([area, shots]) =>
+    Object.entries(shots).map(([name, shot]) => ({ name: `${area}/${name}`, shot })),
+);

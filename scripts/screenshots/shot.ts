@@ -20,6 +20,8 @@ export interface Shot {
   /** `{inForce}` stands for the id of that sample contract. */
   path: string;
   prepare?(scene: Scene): Promise<unknown>;
+  /** `prepare` takes a permission away, so the next shot needs a new page. */
+  spoilsPage?: boolean;
 }
 
 export type Shots = Record<string, Shot>;

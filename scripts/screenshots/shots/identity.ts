@@ -74,6 +74,7 @@ export const identity: Shots = {
   'camera-denied': {
     as: 'cuong',
     path: '/identity/capture',
+    spoilsPage: true,
     async prepare({ page, words, press }) {
       await page.context().clearPermissions();
       await page.context().grantPermissions([]);
