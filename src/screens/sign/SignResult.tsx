@@ -2,6 +2,7 @@ import { nameOf, signersOf } from '@giaplai/core/contracts/lookups';
 import type { Situation } from '@giaplai/core/contracts/obstacles';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import { summaryFor } from '@giaplai/core/contracts/summary';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -42,14 +43,15 @@ export function SignResult({
   const awaited = event
     ? yetToSign(state, event)
     : signersOf(state).filter(({ signedAt }) => !signedAt && contract.baseStatus === 'signing');
+  // Signing ends the negotiation, so its screens are not the place to return to.
+  const path = `/contracts/${contract.id}` as const;
+  const leave = (): void => (event ? goBack(path) : router.dismissTo(path));
   return (
     <SignFrame
       contract={contract}
       subtitle={event && contract.title}
       width="narrow"
-      footer={
-        <Button label={t('common.done')} onPress={() => goBack(`/contracts/${contract.id}`)} />
-      }
+      footer={<Button label={t('common.done')} onPress={leave} />}
     >
       <Verdict
         tone="success"
