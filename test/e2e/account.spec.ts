@@ -1,31 +1,10 @@
 import { accountEndpoints } from '@giaplai/core/accounts/endpoints';
-import type { Page } from '@playwright/test';
 import { sendContract } from '../../dev/sample/steps';
 import { accessibilityFaults } from '../support/accessibility';
+import { proveAddress, signInOnScreen, signUpOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import type { TestServer } from '../support/server';
-
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-const fill = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-
-async function signIn(page: Page, email: string, password: string) {
-  await fill(page, 'E-mail', email);
-  await fill(page, 'Password', password);
-  await page.keyboard.press('Enter');
-}
-
-async function proveAddress(page: Page, { inbox }: TestServer, email: string) {
-  await page.getByRole('button', { name: 'Send code' }).waitFor();
-  await fill(page, 'E-mail', email);
-  await press(page, 'Send code');
-  await page.getByRole('textbox', { name: 'One-time code' }).waitFor();
-  const { code } = await inbox.waitFor(email.trim().toLowerCase(), /^\d{6}$/m);
-  await fill(page, 'One-time code', code!.replace(/^.../, '$& '));
-  await press(page, 'Continue');
-}
+import { field, press } from '../support/drafting-screens';
 
 test('a link and its fragment survive signing up, and the recovery code resets the password elsewhere', async ({
   server,
@@ -39,14 +18,11 @@ test('a link and its fragment survive signing up, and the recovery code resets t
   await press(page, 'Sign up');
   await expect(page).toHaveURL('/sign-up');
   await page.reload();
-  await proveAddress(page, server, 'Binh.Tran@Example.test ');
-  await fill(page, 'Full name', 'Trần Thị Bình');
-  await fill(page, 'Password', 'the first password');
-  await press(page, 'Create account');
-  const code = await page.getByRole('group', { name: 'Recovery code' }).innerText();
-  await press(page, 'I have saved it');
-  await fill(page, 'Last 5 digits', code.slice(-5));
-  await press(page, 'Done');
+  const code = await signUpOnScreen(page, server, {
+    email: 'Binh.Tran@Example.test ',
+    fullName: 'Trần Thị Bình',
+    password: 'the first password',
+  });
   await expect(page).toHaveURL('/account/fingerprint#s3cr3t');
   const fingerprint = await page.getByRole('group', { name: 'Key fingerprint' }).innerText();
   expect(
@@ -56,14 +32,14 @@ test('a link and its fragment survive signing up, and the recovery code resets t
   const other = await open();
   await press(other, 'Forgot your password?');
   await proveAddress(other, server, 'binh.tran@example.test');
-  await fill(other, 'Recovery code', code);
+  await field(other, 'Recovery code').fill(code);
   await press(other, 'Unlock');
-  await fill(other, 'New password', 'mười hai con giáp');
+  await field(other, 'New password').fill('mười hai con giáp');
   await press(other, 'Save password');
   await expect(other).toHaveURL('/identity');
 
   await expect(page.getByText('You have been signed out')).toBeVisible();
-  await signIn(page, 'binh.tran@example.test', 'mười hai con giáp'.normalize('NFD'));
+  await signInOnScreen(page, 'binh.tran@example.test', 'mười hai con giáp'.normalize('NFD'));
   await expect(page.getByRole('group', { name: 'Key fingerprint' })).toHaveText(fingerprint);
 });
 
@@ -92,7 +68,7 @@ test('the cache is sealed, serves while the server is out of reach, and is gone 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await press(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await signIn(page, chi.user.email, chi.password);
+  await signInOnScreen(page, chi.user.email, chi.password);
   await expect(page.getByText('No contracts yet')).toBeVisible();
   expect(await browserStorage(page)).not.toContain(`cache-${an.user.id}`);
   expect((await an.api.call(accountEndpoints.listSessions, {})).items).toHaveLength(1);
