@@ -6,10 +6,12 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Column } from '@/components/Stack';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
+import { pickFile } from '@/platform/files';
 import { DocumentFrame } from './DocumentFrame';
 import { pack, unpack } from './dom/parcel';
 import { useLook, usesWebView, webView } from './dom/web-view';
@@ -45,6 +47,19 @@ export function BodyEditor({
     refuseUnless(picture, 'not_found');
     return pack(await downloadFile(device, contractId, picture), usesWebView);
   };
+  // Expo's web view on Android has no file chooser.
+  const pickPicture: EditorHost['pickPicture'] = async () => {
+    try {
+      const picked = await pickFile(['image/*']);
+      if (!picked) return pack(null, usesWebView);
+      const { name, mediaType, size } = picked;
+      refuseUnless(size <= limits.fileBytes, 'file_too_large');
+      return pack({ name, mediaType, bytes: await picked.read() }, usesWebView);
+    } catch (error) {
+      toast.error(error);
+      return pack(null, usesWebView);
+    }
+  };
   const storePicture: EditorHost['storePicture'] = async (picture) => {
     try {
       refuseUnless(images.length < limits.images, 'too_many_images');
@@ -74,6 +89,7 @@ export function BodyEditor({
           onChange={onChange}
           onNotice={setNotice}
           loadPicture={loadPicture}
+          pickPicture={Platform.OS === 'android' ? pickPicture : undefined}
           storePicture={storePicture}
         />
       </DocumentFrame>

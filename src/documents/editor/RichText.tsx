@@ -57,7 +57,7 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
   );
   useEffect(() => () => void report.flush(), [report]);
 
-  const insertPicture = async (file: File): Promise<void> => {
+  const insertPicture = async (file: Blob): Promise<void> => {
     const drawn = await redrawPicture(file).catch(() => null);
     if (!drawn) return host.onNotice('pictureUnreadable');
     const { width, height, mediaType, bytes } = drawn;
@@ -70,6 +70,12 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
       .command(afterSelection)
       .insertContent({ type: 'image', attrs: { sha256, width, height } })
       .run();
+  };
+
+  const pickInApp = async (): Promise<void> => {
+    const picked = host.pickPicture && unpack(await host.pickPicture());
+    if (picked)
+      await insertPicture(new Blob([picked.bytes as BlobPart], { type: picked.mediaType }));
   };
 
   const editor: Editor = useEditor({
@@ -120,7 +126,7 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
 
   return (
     <>
-      <Toolbar editor={editor} onPicture={insertPicture} />
+      <Toolbar editor={editor} onPicture={insertPicture} onPick={host.pickPicture && pickInApp} />
       <EditorContent editor={editor} className="scroller editor" />
     </>
   );

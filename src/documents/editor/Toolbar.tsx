@@ -33,9 +33,12 @@ function NodeText({ editor, position }: { editor: Editor; position: number }): R
 export function Toolbar({
   editor,
   onPicture,
+  onPick,
 }: {
   editor: Editor;
   onPicture(file: File): void;
+  /** Replaces the page's own file chooser. */
+  onPick?(): void;
 }): ReactNode {
   const word = useWords(words);
   const picker = useRef<HTMLInputElement>(null);
@@ -96,7 +99,7 @@ export function Toolbar({
           className="tool"
           title={word('picture')}
           aria-label={word('picture')}
-          onClick={() => picker.current?.click()}
+          onClick={onPick ?? (() => picker.current?.click())}
         >
           <Glyph name="picture" />
         </button>

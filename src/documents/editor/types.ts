@@ -17,6 +17,8 @@ export interface EditorHost {
   onChange(document: BodyDocument): void;
   onNotice(notice: EditorNotice): void;
   loadPicture(sha256: string): Promise<Parcel<Uint8Array>>;
+  /** Given where the page cannot open a file chooser itself. */
+  pickPicture?(): Promise<Parcel<PlainFile | null>>;
   /** Gives its hash, or nothing if it could not be stored. */
   storePicture(picture: Parcel<PlainFile>): Promise<string | undefined>;
 }

@@ -28,7 +28,8 @@ export function Cover({ children }: PropsWithChildren): ReactNode {
     </Column>
   );
   // iOS presents no modal while a sheet is open.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{page}</FullWindowOverlay>;
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{page}</FullWindowOverlay>;
   return (
     <Modal
       statusBarTranslucent
