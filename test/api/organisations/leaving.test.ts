@@ -1,0 +1,226 @@
+import { openVersion } from '@giaplai/client/contracts/open-version';
+import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { admitSuccessor, handOverByRevision } from '@giaplai/client/organisations/hand-over';
+import { admitNewStewards } from '@giaplai/client/organisations/stewards';
+import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
+import { partyAt, partyOf } from '@giaplai/core/contracts/lookups';
+import { accessOf } from '@giaplai/core/contracts/readers';
+import { feedEndpoints } from '@giaplai/core/feed/endpoints';
+import { organisationEndpoints as endpoints } from '@giaplai/core/organisations/endpoints';
+import { expect, test } from 'vitest';
+import {
+  enrol,
+  foundOrganisation,
+  sendForOrganisation,
+} from '../../../dev/sample/organisation-steps';
+import {
+  approveAll,
+  concludeContract,
+  draftContract,
+  recordEvent,
+  sendContract,
+  signAll,
+} from '../../../dev/sample/steps';
+import { serverForTests } from '../../support/api-server';
+import { listedIds, noticesOf, outcomeOf } from '../contracts/helpers';
+import { attempt, endpointsNaming, expectIntact, guardedEndpoints } from './helpers';
+
+const server = await serverForTests();
+
+async function company() {
+  const [boss, an, chi, binh] = await Promise.all([1, 2, 3, 4].map(() => server.signUp()));
+  const organisationId = await foundOrganisation(boss, [an, chi]);
+  const send = (sketch = {}) => sendForOrganisation(organisationId, [an, binh], sketch);
+  const agree = async (sketch = {}) => approveAll([an, binh], await send(sketch));
+  return {
+    boss,
+    an,
+    chi,
+    binh,
+    organisationId,
+    send,
+    agree,
+    conclude: async (sketch = {}) => signAll([an, binh], await agree(sketch)),
+    remove: ({ user }) =>
+      boss.api.call(endpoints.removeMember, { organisationId, userId: user.id }),
+    toChi: {
+      terms: {
+        type: 'representative_change' as const,
+        outgoingEmail: an.user.email,
+        successor: { email: chi.user.email },
+      },
+    },
+    successor: { email: chi.user.email, name: null, jobTitle: 'Phó giám đốc', authority: null },
+  };
+}
+
+test('a removed member gets nothing from any route, and keeps what is their own', async () => {
+  const { boss, an, binh, organisationId, conclude, remove } = await company();
+  const title = 'Bí mật của công ty';
+  const signed = await conclude({ terms: { title } });
+  const watched = await sendForOrganisation(organisationId, [boss, binh], {
+    terms: { title },
+    viewers: [an],
+  });
+  const own = [
+    await sendContract([an, binh]),
+    await draftContract([an, binh]),
+    await sendForOrganisation(organisationId, [boss, an]),
+  ];
+  const { cursor } = await an.api.call(feedEndpoints.changes, {});
+  await remove(an);
+  await server.runDueJobs();
+  const mails = server.inbox.to(an.user.email).length;
+  const later = await recordEvent([binh], await fetchContract(binh, signed.contract.id), {
+    terms: { type: 'breach_claim' },
+  });
+
+  for (const state of [signed, watched]) {
+    for (const endpoint of [...endpointsNaming('contractId'), ...endpointsNaming('organisationId')])
+      expect(await outcomeOf(attempt(an, endpoint, state, { organisationId })), endpoint.name).toBe(
+        'not_found',
+      );
+  }
+  for (const endpoint of guardedEndpoints.filter(({ method }) => method === 'get')) {
+    const answer = await attempt(an, endpoint, signed, { organisationId }).catch(
+      ({ code }) => code,
+    );
+    expect(JSON.stringify(answer), endpoint.name).not.toMatch(
+      new RegExp([title, signed.contract.id, watched.contract.id, 'server_error'].join('|')),
+    );
+  }
+  expect(
+    (await an.api.call(feedEndpoints.changes, { cursor, waitSeconds: 0 })).contracts,
+  ).toMatchObject([{ lost: true }, { lost: true }]);
+  expect(later.wrappedKeys.filter(({ userId }) => userId === an.user.id)).toEqual([]);
+  expect((await listedIds(an)).sort()).toEqual(own.map(({ contract }) => contract.id).sort());
+  await server.runDueJobs();
+  expect(server.inbox.to(an.user.email)).toHaveLength(mails);
+});
+
+test('a leaver is refused even before their seat has been vacated', async () => {
+  const { an, send } = await company();
+  const { id: contractId } = (await send()).contract;
+  await server.db
+    .updateTable('members')
+    .set({ leftAt: server.clock.now().toISOString() })
+    .where('userId', '=', an.user.id)
+    .execute();
+  expect(await outcomeOf(fetchContract(an, contractId))).toBe('not_found');
+  expect(await outcomeOf(an.api.call(commandEndpoints.withdraw, { contractId }))).toBe('not_found');
+});
+
+test('an administrator names a new representative, the other side is told, and signatures stand', async () => {
+  const { boss, an, chi, binh, organisationId, conclude, remove, toChi, successor } =
+    await company();
+  const { contract, signatures } = await conclude();
+  await remove(an);
+  const vacant = await fetchContract(boss, contract.id);
+  expect(vacant.contract.ownerId).toBe(boss.user.id);
+  const unrepresented = async () =>
+    (await boss.api.call(endpoints.register, { organisationId, group: 'unrepresented' })).items;
+  expect(await unrepresented()).toMatchObject([{ id: contract.id, representatives: [] }]);
+  expect(await outcomeOf(recordEvent([binh], vacant, toChi))).toBe('forbidden');
+
+  const outgoing = partyAt(vacant, an.user.email)!;
+  const changed = await recordEvent(
+    [boss],
+    await admitSuccessor(boss, vacant, { outgoing, successor }),
+    toChi,
+  );
+  const moved = await boss.api.call(commandEndpoints.moveOwnership, {
+    contractId: contract.id,
+    partyId: partyOf(changed, chi.user.id)!.id,
+  });
+  const ended = await recordEvent([chi, binh], moved, { terms: { type: 'termination' } });
+  expect(ended.contract).toMatchObject({ status: 'terminated', ownerId: chi.user.id });
+  expect(ended.signatures.slice(0, 2)).toEqual(signatures);
+  expect(await unrepresented()).toEqual([]);
+  expect(await noticesOf(binh, contract.id, 'party_left')).toHaveLength(1);
+  expect((await noticesOf(binh, contract.id, 'event_effective'))[0].detail.eventType).toBe(
+    'representative_change',
+  );
+  await expectIntact(binh, contract.id);
+});
+
+test('before conclusion the new representative comes by a revision, and a mistyped one can be put right', async () => {
+  const { boss, an, chi, binh, organisationId, agree, remove, successor } = await company();
+  const { contract } = await agree();
+  await remove(an);
+  let state = await fetchContract(boss, contract.id);
+  for (const [from, email] of [
+    [an.user.email, 'typo@example.test'],
+    ['typo@example.test', chi.user.email],
+  ])
+    state = await handOverByRevision(boss, state, {
+      outgoing: partyAt(state, from)!,
+      successor: { ...successor, email },
+    });
+  state = await signAll([chi, binh], await approveAll([chi, binh], state));
+  expect(state.contract.status).toBe('in_force');
+  expect(partyOf(state, chi.user.id)).toMatchObject({ organisationId, jobTitle: 'Phó giám đốc' });
+});
+
+test('a side can still answer a claim on a contract that was agreed and then abandoned', async () => {
+  const { boss, an, chi, binh, agree, remove, toChi } = await company();
+  const { id: contractId } = (await agree()).contract;
+  await binh.api.call(commandEndpoints.decline, { contractId });
+  await remove(an);
+  const state = await recordEvent([boss], await fetchContract(boss, contractId), toChi);
+  expect(
+    (await recordEvent([chi], state, { terms: { type: 'breach_claim' } })).contract.status,
+  ).toBe('disputed');
+});
+
+test('a member who was removed by mistake gets their seat back on rejoining', async () => {
+  const { boss, an, organisationId, send, remove } = await company();
+  const { contract } = await send();
+  await remove(an);
+  await server.runDueJobs();
+  await enrol(boss, organisationId, an);
+  await admitNewStewards(boss);
+  expect(accessOf(await fetchContract(an, contract.id), an.user.id)).toBe('ready');
+});
+
+test('a signer hands over their own seat, and an administrator who does so goes on reading', async () => {
+  const { boss, an, chi, binh, organisationId, successor } = await company();
+  const own = await sendContract([an, binh]);
+  const outgoing = partyOf(own, an.user.id)!;
+  expect(
+    await outcomeOf(
+      handOverByRevision(an, own, {
+        outgoing,
+        successor: { ...successor, email: 'nobody@example.test' },
+      }),
+    ),
+  ).toBe('successor_without_account');
+  const handed = await handOverByRevision(an, own, { outgoing, successor });
+  expect([handed.contract.ownerId, accessOf(handed, chi.user.id)]).toEqual([chi.user.id, 'ready']);
+  expect(await listedIds(an)).toEqual([]);
+
+  const bosses = await sendForOrganisation(organisationId, [boss, binh]);
+  const kept = await handOverByRevision(boss, bosses, {
+    outgoing: partyOf(bosses, boss.user.id)!,
+    successor,
+  });
+  expect([partyOf(kept, boss.user.id)?.role, accessOf(kept, boss.user.id)]).toEqual([
+    'viewer',
+    'ready',
+  ]);
+});
+
+test('the successor to a side’s only reader can read while the other side stays offline', async () => {
+  const { an, chi, binh, successor, toChi } = await company();
+  const signed = await concludeContract([an, binh]);
+  await recordEvent(
+    [an],
+    await admitSuccessor(an, signed, { outgoing: partyOf(signed, an.user.id)!, successor }),
+    toChi,
+  );
+  expect(await listedIds(an)).toEqual([]);
+  const state = await fetchContract(chi, signed.contract.id);
+  expect(JSON.stringify(await openVersion(chi, state, state.versions[0].id))).toContain(
+    'cà phê nhân',
+  );
+  await expectIntact(chi, signed.contract.id);
+});
