@@ -6,14 +6,14 @@ import { makeRecoveryCode } from './recovery-code';
 import type { Session, Visitor } from './session';
 
 async function setPassword(
-  { api, crypto }: Visitor,
+  visitor: Visitor,
   { token, user, seed }: Session,
   newPassword: string,
   currentSignInSecret?: string,
 ): Promise<void> {
-  const password = await makePasswordRecord(crypto, seed, newPassword);
+  const password = await makePasswordRecord(visitor, user.email, seed, newPassword);
   const attestation = attest(keysFromSeed(seed), accountClaims.setPassword(user.id, password));
-  await api
+  await visitor.api
     .withToken(token)
     .call(accountEndpoints.setPassword, { password, attestation, currentSignInSecret });
 }

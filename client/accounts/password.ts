@@ -1,8 +1,4 @@
-import {
-  passwordSaltBytes,
-  passwordSaltSchema,
-  type PasswordRecord,
-} from '@giaplai/core/accounts/credentials';
+import { passwordSaltSchema, type PasswordRecord } from '@giaplai/core/accounts/credentials';
 import { signInEndpoints } from '@giaplai/core/accounts/endpoints';
 import { newPasswordSchema, passwordSchema } from '@giaplai/core/accounts/fields';
 import type { Primitives, ScryptCost } from '@giaplai/core/crypto/primitives';
@@ -29,23 +25,30 @@ async function stretch(
   return { signInSecret: base64.encode(material.slice(0, 32)), sealingKey: material.slice(32) };
 }
 
+async function saltOf({ api }: Visitor, email: string): Promise<string> {
+  const { passwordSalt } = await api.call(signInEndpoints.getSalt, { email });
+  return passwordSaltSchema.parse(passwordSalt);
+}
+
 export async function stretchCurrentPassword(
-  { api, crypto }: Visitor,
+  visitor: Visitor,
   email: string,
   typed: string,
 ): Promise<StretchedPassword> {
   const password = parseOrRefuse(passwordSchema, typed);
-  const { passwordSalt } = await api.call(signInEndpoints.getSalt, { email });
-  return stretch(crypto, password, passwordSaltSchema.parse(passwordSalt));
+  return stretch(visitor.crypto, password, await saltOf(visitor, email));
 }
 
+/** Keeps the address's salt. Anyone can ask for it, so a new one would show that it has an account. */
 export async function makePasswordRecord(
-  crypto: Primitives,
+  visitor: Visitor,
+  email: string,
   seed: Uint8Array,
   typed: string,
 ): Promise<PasswordRecord> {
+  const { crypto } = visitor;
   const password = parseOrRefuse(newPasswordSchema, typed);
-  const passwordSalt = base64.encode(crypto.randomBytes(passwordSaltBytes));
+  const passwordSalt = await saltOf(visitor, email);
   const { signInSecret, sealingKey } = await stretch(crypto, password, passwordSalt);
   return {
     passwordSalt,

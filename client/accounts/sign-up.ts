@@ -4,7 +4,6 @@ import {
   type LockedSession,
   type ProvedAddress,
 } from '@giaplai/core/accounts/endpoints';
-import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import type { Language } from '@giaplai/core/language';
 import { attest, keysFromSeed } from '../keys/account-keys';
@@ -15,17 +14,18 @@ import type { NewKeysSession, Visitor } from './session';
 import { signIn } from './sign-in';
 
 async function makeKeys(
-  crypto: Primitives,
+  visitor: Visitor,
   email: string,
   password: string,
 ): Promise<{ keys: KeyRecord; seed: Uint8Array; recoveryCode: string }> {
+  const { crypto } = visitor;
   const seed = crypto.randomBytes(32);
   const own = keysFromSeed(seed);
   const { recoveryCode, seedUnderRecoveryCode } = await makeRecoveryCode(crypto, seed);
   const keys = {
     publicKey: own.publicKey,
     signingKey: own.signingKey,
-    password: await makePasswordRecord(crypto, seed, password),
+    password: await makePasswordRecord(visitor, email, seed, password),
     seedUnderRecoveryCode,
     attestation: attest(own, accountClaims.ownKeys(email, own)),
   };
@@ -37,8 +37,8 @@ export async function signUp(
   { email, ticket }: ProvedAddress,
   { fullName, password, language }: { fullName: string; password: string; language: Language },
 ): Promise<NewKeysSession> {
-  const { api, crypto, deviceName } = visitor;
-  const { keys, seed, recoveryCode } = await makeKeys(crypto, email, password);
+  const { api, deviceName } = visitor;
+  const { keys, seed, recoveryCode } = await makeKeys(visitor, email, password);
   try {
     const made = await api.call(signInEndpoints.signUp, {
       ticket,
@@ -58,11 +58,13 @@ export async function signUp(
 
 /** "Both lost": earlier contracts stay shut until another party confirms the new keys. */
 export async function replaceKeys(
-  { api, crypto }: Visitor,
+  visitor: Visitor,
   locked: LockedSession,
   newPassword: string,
 ): Promise<NewKeysSession> {
-  const { keys, seed, recoveryCode } = await makeKeys(crypto, locked.user.email, newPassword);
-  const user = await api.withToken(locked.token).call(signInEndpoints.replaceKeys, { keys });
+  const { keys, seed, recoveryCode } = await makeKeys(visitor, locked.user.email, newPassword);
+  const user = await visitor.api
+    .withToken(locked.token)
+    .call(signInEndpoints.replaceKeys, { keys });
   return { token: locked.token, user, seed, recoveryCode };
 }

@@ -29,7 +29,7 @@ export async function passwordColumns({
   return { ...rest, signInSecretHash: await hash(signInSecret) };
 }
 
-/** An address with no account gets a false salt that looks as random and is as stable. */
+/** Every address has a salt that nobody can predict, and devices keep it when they sign up. */
 export async function saltFor({ db, secret }: Services, email: string): Promise<string> {
   const falseSalt = keyedHash(secret, 'false-salt', email).toString('base64', 0, passwordSaltBytes);
   return (await findCredentials(db, email))?.passwordSalt ?? falseSalt;

@@ -1,4 +1,6 @@
+import { changePassword } from '@giaplai/client/accounts/credentials';
 import { sendCode, signIn, verifyCode } from '@giaplai/client/accounts/sign-in';
+import { signInEndpoints } from '@giaplai/core/accounts/endpoints';
 import { MINUTE } from '@giaplai/server/clock';
 import { expect, test } from 'vitest';
 import { serverForTests } from '../../support/api-server';
@@ -133,4 +135,16 @@ test('no answer and no mail tells whether an address has an account', async () =
     sent: { status: 200 },
     wrongPassword: { body: { code: 'credentials_wrong' } },
   });
+});
+
+test('someone who watches an address’s salt sees neither its sign-up nor a new password', async () => {
+  const email = 'watched@example.test';
+  const saltOf = (address: string) => server.api.call(signInEndpoints.getSalt, { email: address });
+  const before = await saltOf(email);
+  const owner = await server.signUp({ email });
+  expect(await saltOf(email)).toEqual(before);
+  const newPassword = 'một mật khẩu khác hẳn';
+  await changePassword(server, owner, { currentPassword: owner.password, newPassword });
+  expect(await saltOf(email)).toEqual(before);
+  expect(await saltOf('other@example.test')).not.toEqual(before);
 });
