@@ -10,7 +10,7 @@ export const limits = {
   writtenBodyBytes: 2 * MIB,
   /** One request each, small enough to beat the request timeout on a slow link. */
   partBytes: 512 * KIB,
-  /** What one side's signers, or its viewers, can add to one contract, apart from files. */
+  /** What a side's signers, its viewers or its remedies can add to a contract, apart from files. */
   recordBytesPerSide: 16 * MIB,
   parties: 50,
   attachments: 20,

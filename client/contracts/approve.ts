@@ -4,16 +4,18 @@ import { capacityOf, signersOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import { termsSchema, type Capacity } from '@giaplai/core/contracts/terms';
+import { isAttested } from '@giaplai/core/crypto/attestation';
 import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Device } from '../device';
+import { demandFilesOpen } from '../files/check-files';
 import { downloadFile } from '../files/download';
 import { attest } from '../keys/account-keys';
-import { loadBody } from './content';
-import { openVersion } from './open-version';
+import { imagesShownIn, loadBody } from './content';
+import { openVersion, provenStatement } from './open-version';
 
 /** Screens show the terms and signers from the server's records; a signature covers the statement. */
-export function demandShownAsStated(state: ContractState, statement: VersionStatement): void {
+function demandShownAsStated(state: ContractState, statement: VersionStatement): void {
   refuseUnless(statement.versionId === state.contract.currentVersionId, 'stale_version');
   const byEmail = (signers: Capacity[]): object =>
     Object.fromEntries(signers.map((signer) => [signer.email, signer]));
@@ -24,22 +26,55 @@ export function demandShownAsStated(state: ContractState, statement: VersionStat
   );
 }
 
-/** Approves only what this device has opened and found to match its statement. */
+/** Opens the body and every file, and finds that they are what the statement names. */
+async function checkVersion(
+  device: Device,
+  state: ContractState,
+  versionId: string,
+): Promise<VersionStatement> {
+  const { statement, body, basePdf, attachments } = await openVersion(device, state, versionId);
+  const { contractId } = statement;
+  demandShownAsStated(state, statement);
+  await demandFilesOpen(device, contractId, attachments);
+  if (basePdf && device.basePdfs) {
+    const source = { statement, body: await loadBody(device, contractId, body) };
+    await device.basePdfs.check(source, await downloadFile(device, contractId, basePdf));
+  } else {
+    await demandFilesOpen(
+      device,
+      contractId,
+      body.format === 'pdf' ? [body.file] : imagesShownIn(body),
+    );
+  }
+  return statement;
+}
+
 export async function approveVersion(
   device: Device,
   state: ContractState,
   versionId: string,
 ): Promise<ContractState> {
-  const { statement, body, basePdf } = await openVersion(device, state, versionId);
-  const { contractId } = statement;
-  demandShownAsStated(state, statement);
-  if (basePdf && device.basePdfs) {
-    const source = { statement, body: await loadBody(device, contractId, body) };
-    await device.basePdfs.check(source, await downloadFile(device, contractId, basePdf));
-  }
+  const statement = await checkVersion(device, state, versionId);
   return device.api.call(commandEndpoints.approve, {
-    contractId,
+    contractId: statement.contractId,
     versionId,
     act: attest(device.keys, acts.approve(statement)),
   });
+}
+
+/** Only this account's own signed approval spares the check, never the server's word for it. */
+export async function statementToSign(
+  device: Device,
+  state: ContractState,
+  versionId: string,
+): Promise<VersionStatement> {
+  const statement = provenStatement(state, versionId);
+  demandShownAsStated(state, statement);
+  const isApproved = state.approvals.some(
+    ({ versionId: approved, act }) =>
+      approved === versionId &&
+      act.signingKey === device.keys.signingKey &&
+      isAttested(acts.approve(statement), act),
+  );
+  return isApproved ? statement : checkVersion(device, state, versionId);
 }

@@ -91,7 +91,10 @@ export async function shareAllOwedKeys(device: Device): Promise<void> {
   let cursor: string | undefined;
   do {
     const page = await device.api.call(contractEndpoints.list, { only: 'owed_keys', cursor });
-    for (const { id } of page.items) await shareIfPossible(device, await fetchContract(device, id));
+    for (const { id } of page.items) {
+      const state = await fetchContract(device, id).catch(nullIfRefused);
+      if (state) await shareIfPossible(device, state);
+    }
     cursor = page.next ?? undefined;
   } while (cursor);
 }

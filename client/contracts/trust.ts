@@ -18,44 +18,39 @@ export interface Trust {
   isPinned(person: Person): boolean;
 }
 
-/** The founder's key, to which the id commits, and each key that such a key has vouched for. */
-function partyKeysOf({ contract, pins, links }: Keyring): Set<string> {
+/**
+ * Trusts the founder's key, to which the id commits, and each key that a trusted key has pinned.
+ * Trust only grows, so that nothing one party signs can take it from another.
+ */
+export function partySignatureCheck({ contract, pins, links }: Keyring): Trust['isPartySigned'] {
   refuseUnless(
     contractIdFor(contract.founderKey, contract.nonce) === contract.id,
     'content_altered',
   );
-  const vouchings = [
-    ...pins
-      .filter((pin) => !pin.isReviewer)
-      .map((pin) => ({ ...pin, claim: acts.pin(contract.id, pin) })),
-    ...links.map((link) => ({ ...link, claim: acts.link(contract.id, link) })),
-  ];
-  const keys = new Set([contract.founderKey]);
+  const partyKeys = new Set([contract.founderKey]);
+  const partyLinks: Keyring['links'] = [];
+  // A link's key may do one thing: pin the address that the link was made for.
+  const isByLink = (claim: Claim, act: Attestation): boolean =>
+    claim.kind === 'pin' &&
+    partyLinks.some((link) => link.signingKey === act.signingKey && link.email === claim.email);
+  const isPartySigned: Trust['isPartySigned'] = (claim, act) =>
+    !!act && (partyKeys.has(act.signingKey) || isByLink(claim, act)) && isAttested(claim, act);
+
   // A set's iterator also visits what is added on the way.
-  for (const voucher of keys) {
-    for (const { signingKey, claim, act } of vouchings) {
-      if (act.signingKey !== voucher || keys.has(signingKey)) continue;
-      if (isWithinReach(links, claim, act) && isAttested(claim, act)) keys.add(signingKey);
+  for (const voucher of partyKeys) {
+    const made = links.filter(
+      (link) =>
+        link.act.signingKey === voucher && isAttested(acts.link(contract.id, link), link.act),
+    );
+    partyLinks.push(...made);
+    const vouchers = new Set([voucher, ...made.map(({ signingKey }) => signingKey)]);
+    for (const pin of pins) {
+      if (pin.isReviewer || partyKeys.has(pin.signingKey) || !vouchers.has(pin.act.signingKey))
+        continue;
+      if (isPartySigned(acts.pin(contract.id, pin), pin.act)) partyKeys.add(pin.signingKey);
     }
   }
-  return keys;
-}
-
-/** A link's key may do one thing: pin the address that the link was made for. */
-function isWithinReach(links: Keyring['links'], claim: Claim, act: Attestation): boolean {
-  return links.every(
-    ({ signingKey, email }) =>
-      signingKey !== act.signingKey || (claim.kind === 'pin' && claim.email === email),
-  );
-}
-
-export function partySignatureCheck(keyring: Keyring): Trust['isPartySigned'] {
-  const partyKeys = partyKeysOf(keyring);
-  return (claim, act) =>
-    !!act &&
-    partyKeys.has(act.signingKey) &&
-    isWithinReach(keyring.links, claim, act) &&
-    isAttested(claim, act);
+  return isPartySigned;
 }
 
 function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySigned']): Capacity[] {

@@ -3,11 +3,11 @@ import type { SignatureInput } from '@giaplai/core/contracts/commands';
 import { subjectOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Statement } from '@giaplai/core/contracts/statements';
-import { demandShownAsStated } from '../contracts/approve';
+import { statementToSign } from '../contracts/approve';
 import { contentKeyOf } from '../contracts/content-keys';
 import { openEvent, sealEvent, type OpenedEvent } from '../contracts/events';
-import { provenStatement } from '../contracts/open-version';
 import type { Device } from '../device';
+import { demandFilesOpen } from '../files/check-files';
 import { attest } from '../keys/account-keys';
 
 /** What the Sign screen was opened for. */
@@ -18,6 +18,16 @@ export interface Signable {
   statement: Statement;
   contentKey: Uint8Array;
   newEvent: SignatureInput['newEvent'];
+}
+
+async function checkEvent(
+  device: Device,
+  state: ContractState,
+  eventId: string,
+): Promise<Statement> {
+  const { statement, attachments } = await openEvent(device, state, eventId);
+  await demandFilesOpen(device, state.contract.id, attachments);
+  return statement;
 }
 
 export async function prepareSignable(
@@ -35,9 +45,8 @@ export async function prepareSignable(
   }
   const statement =
     'eventId' in target
-      ? (await openEvent(device, state, target.eventId)).statement
-      : provenStatement(state, target.versionId);
-  if (statement.subject === 'version') demandShownAsStated(state, statement);
+      ? await checkEvent(device, state, target.eventId)
+      : await statementToSign(device, state, target.versionId);
   return {
     statement,
     contentKey: await contentKeyOf(device, state, subjectOf(statement)),

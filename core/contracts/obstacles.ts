@@ -59,7 +59,7 @@ export function administers(it: Situation, party: Party): boolean {
   );
 }
 
-const administersSigner = (it: Situation): boolean =>
+export const administersSigner = (it: Situation): boolean =>
   signersOf(it.state).some((signer) => administers(it, signer));
 const notManager = (it: Situation): Obstacle =>
   isOwner(it) || activeParties(it.state).some((party) => administers(it, party))

@@ -2,7 +2,7 @@ import type { Person } from '../accounts/user';
 import { areSameKeys } from '../crypto/public-keys';
 import { allSubjects, ownerSeat, partyOf, personOf, presentParties, subjectIdOf } from './lookups';
 import type { CourtGrant, Pin, WrappedKey } from './records/access';
-import type { Subject } from './records/contract';
+import type { Party, Subject } from './records/contract';
 import type { ContractState } from './state';
 
 export function activeGrants(state: ContractState): CourtGrant[] {
@@ -43,6 +43,11 @@ export function hasChangedKeys(state: ContractState, person: Person): boolean {
   return !currentPin(state, person) && state.pins.some((pin) => pin.email === person.email);
 }
 
+/** A viewer speaks for no side, because the owner may have seated them on it. */
+export function sideSpokenFor({ role, side }: Party): string | null {
+  return role === 'signer' ? side : null;
+}
+
 export interface KeyGap {
   reader: Person;
   subjects: Subject[];
@@ -53,7 +58,7 @@ export function keysOwedIn(state: ContractState): (holder: Person) => KeyGap[] {
   const subjects = allSubjects(state);
   const keysOfPin = new Map(state.pins.map(({ id }): [string, WrappedKey[]] => [id, []]));
   for (const key of state.wrappedKeys) keysOfPin.get(key.pinId)?.push(key);
-  const lackedBy = (person: Person, fromSide?: string): Subject[] => {
+  const lackedBy = (person: Person, fromSide?: string | null): Subject[] => {
     const keys = keysOfPin.get(currentPin(state, person)?.id ?? '') ?? [];
     const held = new Set(
       keys.filter((key) => !fromSide || key.wrappedBySide === fromSide).map(subjectIdOf),
@@ -63,8 +68,9 @@ export function keysOwedIn(state: ContractState): (holder: Person) => KeyGap[] {
   const gaps = readersOf(state).map((reader) => ({ reader, lacked: lackedBy(reader) }));
 
   return (holder) => {
-    const side = partyOf(state, holder.id)?.side;
-    if (!side) return [];
+    const seat = partyOf(state, holder.id);
+    if (!seat) return [];
+    const side = sideSpokenFor(seat);
     const notHeld = new Set(lackedBy(holder));
     return gaps.flatMap(({ reader, lacked }) => {
       const isOurReviewer = activeGrants(state).some(

@@ -1,3 +1,4 @@
+import { bytesToNumberLE } from '@noble/curves/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base64, hex } from '@scure/base';
@@ -22,11 +23,27 @@ export function fromPem(pem: string): Uint8Array {
 const pemSchema = (curve: Curve): z.ZodString =>
   z
     .string()
-    .regex(new RegExp(`^${armour(`${headers[curve]}[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=`)}$`));
+    .regex(new RegExp(`^${armour(`${headers[curve]}[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=`)}$`), {
+      abort: true,
+    });
+
+const FIELD = (1n << 255n) - 19n;
+const smallOrderPoints = [
+  0n,
+  1n,
+  FIELD - 1n,
+  325606250916557431795983626356110631294008115727848805560023387167927233504n,
+  39382357235489614581723060781553021112529911719440698176882885853963445705823n,
+];
+
+/** Nothing can be wrapped to the others, so one reader with such a key would stop every author. */
+function takesWrappedKeys(pem: string): boolean {
+  return !smallOrderPoints.includes((bytesToNumberLE(fromPem(pem)) % (1n << 255n)) % FIELD);
+}
 
 export const publicKeysSchema = z.object({
   /** X25519: content keys are wrapped to it. */
-  publicKey: pemSchema('x25519'),
+  publicKey: pemSchema('x25519').refine(takesWrappedKeys),
   /** Ed25519: acts are signed with it. */
   signingKey: pemSchema('ed25519'),
 });

@@ -2,7 +2,13 @@ import type { Person } from '../accounts/user';
 import { acts } from '../contracts/acts';
 import type { CommandInputs, KeyInput, PinInput } from '../contracts/commands';
 import { allSubjects, presentParties, subjectIdOf } from '../contracts/lookups';
-import { activeGrants, currentPin, hasChangedKeys, readersOf } from '../contracts/readers';
+import {
+  activeGrants,
+  currentPin,
+  hasChangedKeys,
+  readersOf,
+  sideSpokenFor,
+} from '../contracts/readers';
 import type { WrappedKey } from '../contracts/records/access';
 import type { Attestation } from '../crypto/attestation';
 import { fingerprintOf } from '../crypto/public-keys';
@@ -33,8 +39,9 @@ export function storePins(change: ActorChange, pins: PinInput[]): void {
 export function storeKeys(change: ActorChange, keys: KeyInput[]): void {
   const { state } = change;
   // Not only active parties: a revision may give its author's own seat to someone else.
-  const wrappedBySide = state.parties.findLast(({ userId }) => userId === change.actor.id)?.side;
-  refuseUnless(wrappedBySide, 'forbidden');
+  const seat = state.parties.findLast(({ userId }) => userId === change.actor.id);
+  refuseUnless(seat, 'forbidden');
+  const wrappedBySide = sideSpokenFor(seat);
   const slotOf = (key: WrappedKey): string =>
     `${subjectIdOf(key)} ${key.pinId} ${key.wrappedBySide}`;
   const filled = new Set(state.wrappedKeys.map(slotOf));

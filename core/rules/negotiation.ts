@@ -4,8 +4,8 @@ import type { CommandInputs } from '../contracts/commands';
 import { currentSigners } from '../contracts/event-kinds';
 import { faultInLineUp } from '../contracts/line-up';
 import { activeParties, currentVersion, hasBeen, signersOf } from '../contracts/lookups';
-import { obstacleTo } from '../contracts/obstacles';
-import { currentPin } from '../contracts/readers';
+import { administersSigner, obstacleTo } from '../contracts/obstacles';
+import { currentPin, sideSpokenFor } from '../contracts/readers';
 import type { Capacity } from '../contracts/terms';
 import { isSameJson } from '../crypto/canonical';
 import { refuseIf, refuseUnless } from '../errors/refusal';
@@ -18,7 +18,8 @@ import { abandon, moveTo } from './status';
 
 /** After a claim, rewriting the other side's signers could take away their court access. */
 function demandOtherSidesKept(change: ActorChange, signers: Capacity[]): void {
-  const ownSide = actingParty(change).side;
+  const seat = actingParty(change);
+  const ownSide = administersSigner(change) ? seat.side : sideSpokenFor(seat);
   const others = (list: Capacity[]): string[] =>
     list
       .filter(({ side }) => side !== ownSide)

@@ -176,7 +176,7 @@ export const contractsMigration = `
     user_id uuid not null,
     pin_id uuid not null,
     encrypted_key text not null,
-    wrapped_by_side text not null,
+    wrapped_by_side text,
     foreign key (contract_id, pin_id) references pins
   );
 
@@ -203,9 +203,9 @@ export const contractsMigration = `
   create table allowances (
     contract_id uuid not null references contracts,
     side text not null,
-    role text not null,
+    purse text not null,
     used_bytes integer not null,
-    primary key (contract_id, side, role)
+    primary key (contract_id, side, purse)
   );
 
   create table list_rows (

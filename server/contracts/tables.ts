@@ -34,6 +34,9 @@ export type ContractTables = {
 } & {
   contracts: Contract;
   history: NamedHappening & Ordered & { contractId: string };
-  allowances: Pick<Party, 'contractId' | 'side' | 'role'> & { usedBytes: number };
+  allowances: Pick<Party, 'contractId' | 'side'> & {
+    purse: Party['role'] | 'remedy';
+    usedBytes: number;
+  };
   listRows: ListRow;
 };

@@ -25,7 +25,8 @@ export const wrappedKeySchema = z.object({
   userId: idSchema,
   pinId: idSchema,
   encryptedKey: encryptedKeySchema,
-  wrappedBySide: sideSchema,
+  /** Null when a viewer wrapped it. */
+  wrappedBySide: sideSchema.nullable(),
 });
 export type WrappedKey = z.output<typeof wrappedKeySchema>;
 

@@ -250,7 +250,7 @@ describe('writes', () => {
     const usedBytes = limits.recordBytesPerSide - 20_000;
     await server.db
       .insertInto('allowances')
-      .values({ contractId: state.contract.id, side: 'A', role: 'viewer', usedBytes })
+      .values({ contractId: state.contract.id, side: 'A', purse: 'viewer', usedBytes })
       .execute();
     expect([await comment(viewer), await comment(viewer)]).toEqual(['ok', 'allowance_used']);
     expect([await comment(an), await comment(binh)]).toEqual(['ok', 'ok']);
