@@ -97,6 +97,11 @@ export const compose = {
   },
   send: { vi: 'Gửi', en: 'Send' },
   invitesSent: { vi: 'Đã gửi lời mời', en: 'Invites sent' },
+  lostTitle: { vi: 'Không mở được bản nháp này nữa', en: 'This draft can no longer be opened' },
+  lostMessage: {
+    vi: 'Bản nháp được mã hóa bằng khóa cũ của bạn và không ai khác giữ khóa đó. Hãy xóa và soạn bản mới.',
+    en: 'It was encrypted with your earlier keys, which nobody else holds. Delete it and write a new one.',
+  },
   deleteDraft: { vi: 'Xóa bản nháp', en: 'Delete draft' },
   deleteTitle: { vi: 'Xóa bản nháp này?', en: 'Delete this draft?' },
   deleteMessage: {

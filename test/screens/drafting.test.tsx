@@ -1,3 +1,5 @@
+import { sendCode, verifyCode } from '@giaplai/client/accounts/sign-in';
+import { replaceKeys } from '@giaplai/client/accounts/sign-up';
 import { openComments } from '@giaplai/client/contracts/comments';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { bodyOf } from '@giaplai/core/body/builders';
@@ -7,7 +9,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { pack, unpack } from '@/documents/dom/parcel';
 import { JobQueue } from '@/documents/engine/job-queue';
-import { approveAll, reviseContract, sendContract } from '../../dev/sample/steps';
+import { approveAll, draftContract, reviseContract, sendContract } from '../../dev/sample/steps';
 import { latestVersion } from '../support/drafting-screens';
 import { answerAlert, expectRoute, openApp, press, setOnline, type } from './support/app';
 import { MemoryApi } from './support/memory-api';
@@ -152,4 +154,20 @@ test('when the engine’s web view restarts, its job fails and the waiting one i
   const { id, args } = unpack(await queue.next());
   queue.finished(pack({ id, result: args }, true));
   expect(await waiting).toEqual([Uint8Array.of(2)]);
+});
+
+test('a draft sealed under lost keys says so, and can be deleted', async () => {
+  const { id } = (await draftContract([an, binh])).contract;
+  const [visitor, { email }] = [{ api, crypto: api.crypto }, an.user];
+  await sendCode(visitor, email);
+  const locked = await verifyCode(visitor, { email, code: api.mailedCodes.get(email) });
+  const renewed = await replaceKeys(visitor, locked, 'một mật khẩu khác hẳn');
+  await openApp(api, renewed, `/contracts/${id}/edit`);
+  await screen.findByText('This draft can no longer be opened');
+  await press('Delete draft');
+  await answerAlert('Delete draft');
+  await expectRoute('/');
+  await expect(fetchContract({ api: api.withToken(renewed.token) }, id)).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });

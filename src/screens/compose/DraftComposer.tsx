@@ -8,16 +8,16 @@ import { ActionError } from '@/components/ActionError';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { useSubmit } from '@/hooks/use-submit';
-import { forgetContract, useContract } from '@/store/contracts';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useContract } from '@/store/contracts';
+import { useAppSelector } from '@/store/hooks';
 import { organisationNamedIn, stewardsJoining } from '../organisation/seats/acting-for';
 import { ActingForField } from '../organisation/seats/ActingForField';
 import { Composer } from './Composer';
 import { useAutosave } from './use-autosave';
 import { useDesk } from './use-desk';
+import { useDraftDeletion } from './use-draft-deletion';
 import { demandSendable, useProposal } from './use-proposal';
 import { contentOf, type Work } from './work';
 import { isRefusal } from '@giaplai/core/errors/refusal';
@@ -32,7 +32,6 @@ export function DraftComposer({
   const { t } = useTranslation();
   const device = useDevice();
   const { api, user } = device;
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
   const online = useOnline();
@@ -83,24 +82,13 @@ export function DraftComposer({
     { deadline_past: 'deadline' },
   );
 
-  const deleting = useAction(async () => {
-    if (
-      !(await confirm({
-        title: t('compose.deleteTitle'),
-        message: t('compose.deleteMessage'),
-        confirmLabel: t('compose.deleteDraft'),
-        destructive: true,
-      }))
-    )
-      return;
+  const deleting = useDraftDeletion(contractId, async () => {
     await autosave.saveNow().catch(() => undefined);
     if (desk.current().base.id)
       await api
         .call(contractEndpoints.deleteDraft, { contractId })
         .catch((error) => isRefusal(error, 'not_found') || Promise.reject(error));
     desk.close();
-    router.dismissTo('/');
-    dispatch(forgetContract(contractId));
   });
 
   const isSaving = online && !autosave.error && contentOf(desk.work);

@@ -11,6 +11,7 @@ import { useOpenedDraftQuery } from '@/store/documents';
 import { ContractGate } from '../contract/ContractGate';
 import { ObstacleBanner } from '../contract/ObstacleBanner';
 import { DraftComposer } from './DraftComposer';
+import { LostDraft } from './LostDraft';
 import { RevisionComposer } from './RevisionComposer';
 import { baseOf, workOn, type Work } from './work';
 
@@ -39,6 +40,8 @@ function EditDraft({ situation }: { situation: Situation }): ReactNode {
   const [fresh, setFresh] = useState<Work>();
   const draft = draftRefOf(state);
   if (data && !fresh) setFresh(workOn(draft, baseOf(draft.saveId, data), language));
+  if (state.contract.founderKey !== situation.actor.signingKey)
+    return <LostDraft contract={state.contract} />;
   return fresh ? (
     <DraftComposer fresh={fresh} />
   ) : (
