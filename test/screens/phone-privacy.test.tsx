@@ -1,0 +1,160 @@
+import * as crashlytics from '@react-native-firebase/crashlytics';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
+import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { crashReports } from '@/platform/crash-reports';
+import { signInAs } from './support/accounts';
+import { expectRoute, openApp, press } from './support/app';
+import { MemoryApi, type TestPerson } from './support/memory-api';
+import { phone } from './support/phone';
+
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => 'instance'),
+  deleteUnsentReports: jest.fn(),
+  setCrashlyticsCollectionEnabled: jest.fn(),
+}));
+jest.mock('expo-constants', () => {
+  const real = jest.requireActual('expo-constants');
+  return {
+    ...real,
+    __esModule: true,
+    default: { ...real.default, expoConfig: { scheme: 'giaplai', extra: {} } },
+  };
+});
+
+const listeners = new Set<(state: AppStateStatus) => void>();
+let api: MemoryApi;
+let an: TestPerson;
+beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  Constants.expoConfig!.extra!.hasFirebase = false;
+  api = new MemoryApi();
+  an = await api.signUp();
+});
+
+const become = (state: AppStateStatus) => act(async () => listeners.forEach((tell) => tell(state)));
+const settings = () => screen.queryByRole('heading', { name: 'Settings' });
+
+async function turn(label: string, on: boolean) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => void fireEvent(control, 'valueChange', on));
+}
+
+async function leaveFor(seconds: number) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() - seconds * 1000);
+  await become('background');
+  clock.mockRestore();
+  await become('active');
+}
+
+test('the app switcher is shown nothing of the screen', async () => {
+  await openApp(api, an, '/settings');
+  if (Platform.OS === 'android') return expect(preventScreenCaptureAsync).toHaveBeenCalled();
+  await become('inactive');
+  expect(screen.getByRole('heading', { name: 'Giáp Lai' })).toBeOnTheScreen();
+  await become('active');
+  expect(screen.queryByRole('heading', { name: 'Giáp Lai' })).toBeNull();
+});
+
+test('the lock is off until chosen, and then asks for the owner after a minute away', async () => {
+  await openApp(api, an, '/settings');
+  await leaveFor(3600);
+  expect(settings()).not.toBeNull();
+
+  await turn('Lock the app', true);
+  phone.heldByOwner = false;
+  await leaveFor(10);
+  expect(settings()).not.toBeNull();
+  await leaveFor(61);
+  await press('Unlock');
+  await leaveFor(1);
+  expect(settings()).toBeNull();
+
+  phone.heldByOwner = true;
+  await press('Unlock');
+  expect(settings()).not.toBeNull();
+});
+
+test('a locked app starts locked, and the password is a way back in', async () => {
+  await openApp(api, an, '/settings');
+  await turn('Lock the app', true);
+  screen.unmount();
+  phone.heldByOwner = false;
+  await openApp(api, null, '/settings');
+  expect(screen.getByText('The app is locked.')).toBeOnTheScreen();
+  expect(screen.queryByText(an.user.email)).toBeNull();
+
+  await press('Sign in again with a password');
+  await press('Sign out');
+  await expectRoute('/sign-in');
+  await signInAs(an);
+  expect(await screen.findByText('No contracts yet')).toBeOnTheScreen();
+});
+
+test('a phone with no screen lock cannot turn the lock on', async () => {
+  phone.hasScreenLock = false;
+  await openApp(api, an, '/settings');
+  await turn('Lock the app', true);
+  expect(screen.getByText(/Set a screen lock/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Lock the app')).not.toBeChecked();
+});
+
+test('without Firebase’s files, crash reports are neither offered nor loaded', async () => {
+  await crashReports.start();
+  await openApp(api, an, '/settings');
+  await screen.findByLabelText('Lock the app');
+  expect(screen.queryByLabelText('Send crash reports')).toBeNull();
+  expect(crashlytics.getCrashlytics).not.toHaveBeenCalled();
+});
+
+test('crash reports are off until agreed to, and earlier crashes are dropped first', async () => {
+  Constants.expoConfig!.extra!.hasFirebase = true;
+  const { deleteUnsentReports, setCrashlyticsCollectionEnabled } = jest.mocked(crashlytics);
+  await openApp(api, an, '/settings');
+  expect(await screen.findByLabelText('Send crash reports')).not.toBeChecked();
+  await turn('Send crash reports', true);
+  await turn('Send crash reports', false);
+  expect(setCrashlyticsCollectionEnabled.mock.calls).toEqual([
+    ['instance', true],
+    ['instance', false],
+  ]);
+  expect(deleteUnsentReports.mock.invocationCallOrder[0]).toBeLessThan(
+    setCrashlyticsCollectionEnabled.mock.invocationCallOrder[0],
+  );
+});
+
+test('a crash reaches Crashlytics with its frames and without its message', async () => {
+  Constants.expoConfig!.extra!.hasFirebase = true;
+  const [earlier, report] = [ErrorUtils.getGlobalHandler(), jest.fn()];
+  ErrorUtils.setGlobalHandler(report);
+  await crashReports.start();
+  ErrorUtils.getGlobalHandler()(new TypeError('MARKER pays\n    at MARKER 10:30:00'), true);
+  ErrorUtils.getGlobalHandler()({ email: 'MARKER' }, true);
+  ErrorUtils.setGlobalHandler(earlier);
+
+  const reports = report.mock.calls.map(([{ message, stack }]) => message + stack);
+  expect(reports).toEqual([
+    expect.stringMatching(/TypeError\n.*phone-privacy/),
+    expect.any(String),
+  ]);
+  expect(reports.join()).not.toContain('MARKER');
+});
+
+test('files that a crash left behind are removed at the next start', async () => {
+  const files = [
+    'Shared',
+    'DocumentPicker',
+    'Print',
+    'Camera',
+    'ImagePicker',
+    'ImageManipulator',
+  ].map((folder) => new File(Paths.cache, folder, 'left.bin'));
+  files.forEach((file) => file.create({ intermediates: true }));
+  await openApp(api);
+  await waitFor(() => expect(files.filter(({ exists }) => exists)).toEqual([]));
+});
