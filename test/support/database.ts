@@ -4,7 +4,7 @@ import { migrate } from '@giaplai/server/database/migrate';
 import { migrations } from '@giaplai/server/database/migrations';
 import { createLog } from '@giaplai/server/log';
 import type pg from 'pg';
-import { createDatabase, databaseUrlFor, withPostgres } from '../../dev/databases';
+import { createDatabase, databaseUrlFor, withDatabase, withPostgres } from '../../dev/databases';
 
 const schemaHash = createHash('sha256').update(JSON.stringify(migrations)).digest('hex');
 const template = `giaplai_template_${schemaHash.slice(0, 12)}`;
@@ -39,8 +39,11 @@ export async function dumpDatabase(pool: pg.Pool): Promise<string> {
   return rows.map(({ line }) => line).join('\n');
 }
 
-/** A database of the test's own, copied from a migrated template unless it is to be `empty`. */
-export async function createTestDatabase({ empty = false } = {}): Promise<TestDatabase> {
+/** A database of the test's own, copied from a migrated template unless it is `empty` or a `dump`. */
+export async function createTestDatabase({
+  dump = '',
+  empty = !!dump,
+}: { dump?: string; empty?: boolean } = {}): Promise<TestDatabase> {
   const name = `giaplai_test_${randomBytes(6).toString('hex')}`;
   await withPostgres(async (client) => {
     if (empty) return createDatabase(client, name);
@@ -48,6 +51,7 @@ export async function createTestDatabase({ empty = false } = {}): Promise<TestDa
     await refreshTemplate(client);
     await createDatabase(client, name, template);
   });
+  if (dump) await withDatabase(name, (client) => client.query(dump));
   return {
     url: databaseUrlFor(name),
     drop: () =>

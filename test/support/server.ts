@@ -1,13 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { createLog } from '@giaplai/server/log';
 import { startInbox } from '../../dev/mail/inbox';
 import { nodePrimitives } from '../../dev/node-primitives';
 import { signUpPerson, type PersonSketch, type TestPerson } from '../../dev/people';
 import { startServer, type DevServer, type DevServerOptions } from '../../dev/start-server';
 import { createTestDatabase, dumpDatabase } from './database';
+import { checkAnswers } from './documented-answers';
+import { quickScrypt } from './quick-scrypt';
 import { hastenJobs, MovableClock, prolongSessions, runDueJobs } from './time';
 
 export interface TestServerOptions extends Pick<
@@ -18,6 +19,8 @@ export interface TestServerOptions extends Pick<
   realScrypt?: boolean;
   /** Has devices make and check base PDFs, which takes time. On by default with a web app. */
   basePdfs?: boolean;
+  /** SQL that makes the database, as an earlier version left it. */
+  dump?: string;
 }
 
 export interface TestServer extends DevServer {
@@ -38,15 +41,9 @@ export interface TestServer extends DevServer {
   stopServing(): Promise<void>;
 }
 
-const quickScrypt: Primitives = {
-  ...nodePrimitives,
-  scrypt: (secret, salt, cost, length) =>
-    nodePrimitives.scrypt(secret, salt, { ...cost, N: 16 }, length),
-};
-
-/** `stop()` also removes the database and the files. */
+/** `stop()` also removes the data, and fails if any answer departed from the OpenAPI document. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({ dump: options.dump });
   const dataDir = await mkdtemp(join(tmpdir(), 'giaplai-'));
   const inbox = await startInbox();
   const clock = new MovableClock();
@@ -59,6 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   });
 
+  const departures = new Set<string>();
   const running: DevServer[] = [];
   async function start({ services, ...rest }: TestServerOptions): Promise<DevServer> {
     const started = await startServer({
@@ -69,6 +67,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       services: { clock, log, ...services },
     });
     running.push(started);
+    checkAnswers(started.socket, departures);
     return { ...started, crypto: options.realScrypt ? nodePrimitives : quickScrypt };
   }
   const first = await start(options);
@@ -108,6 +107,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
         database.drop(),
         rm(dataDir, { recursive: true, force: true }),
       ]);
+      if (departures.size > 0) throw new Error(['Not as documented:', ...departures].join('\n'));
     },
   };
 }
