@@ -6,6 +6,7 @@ import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import type { Invitee, Terms } from '@giaplai/core/contracts/terms';
 import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { failsAs } from '@giaplai/core/fields';
 import { limits } from '@giaplai/core/limits';
 import { z } from 'zod';
 import type { Device } from '../device';
@@ -18,7 +19,7 @@ import { trustIn } from './trust';
 
 export const versionManifestSchema = z.object({
   body: storedFileSchema,
-  images: z.array(storedFileSchema).max(limits.images),
+  images: z.array(storedFileSchema).max(limits.images, failsAs('too_many_images')),
   attachments: z.array(storedFileSchema),
   basePdf: storedFileSchema.nullable(),
 });

@@ -14,7 +14,9 @@ export const defaultGrantDays = 180;
 export const keysPerRequest = 2000;
 
 const sealedTextSchema = base64Schema(128 * 1024);
-const fileIdsSchema = z.array(idSchema).max(limits.attachments + limits.images + 2);
+const mostFiles = limits.attachments + limits.images + 2;
+const sealedManifestSchema = base64Schema(mostFiles * 2 * 1024);
+const fileIdsSchema = z.array(idSchema).max(mostFiles, failsAs('too_many_images'));
 const pinsSchema = z.array(pinSchema.pick({ userId: true, act: true })).max(2 * limits.parties);
 const keysSchema = z
   .array(
@@ -56,7 +58,7 @@ export const commandInputs = {
     statement: versionStatementSchema,
     act: attestationSchema,
     encryptedBodyRef: idSchema,
-    sealedManifest: sealedTextSchema,
+    sealedManifest: sealedManifestSchema,
     fileIds: fileIdsSchema,
     newViewers: z.array(viewerSchema).max(limits.parties, failsAs('too_many_parties')),
     pins: pinsSchema,
