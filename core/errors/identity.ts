@@ -81,6 +81,11 @@ export const identityErrors = {
     vi: 'Giấy tờ này đã xác minh cho {accounts}. Chỉ chấp thuận nếu đó là cùng một người.',
     en: 'This document already verifies {accounts}. Approve only if that is the same person.',
   },
+  identity_doubted: {
+    status: 409,
+    vi: 'Đây có thể là người khác. Hãy xác nhận đúng là chủ thẻ, hoặc từ chối hồ sơ.',
+    en: 'This may be someone else. Confirm that it is the card’s holder, or reject the case.',
+  },
   slot_taken: {
     status: 409,
     vi: 'Khung giờ này không còn trống. Vui lòng chọn giờ khác.',

@@ -62,6 +62,8 @@ export const deskEndpoints = {
       document: shownDocumentSchema.optional(),
       /** The operator has seen that the document verifies another account too. */
       allowShared: z.boolean().default(false),
+      /** The operator is sure who this is, where the checks were not. */
+      personConfirmed: z.boolean().optional(),
     }),
     output: z.object({}),
   }),

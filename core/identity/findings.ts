@@ -54,3 +54,10 @@ export function checkThat(name: CheckName, holds: boolean, reason: KycReason): C
 export function skipChecks(...names: CheckName[]): Check[] {
   return names.map((name) => ({ name, outcome: 'skipped' }));
 }
+
+/** The doubts about who the person is. Only an operator's express word gets past one. */
+export function doubtsOfPerson(checks: Check[]): ('face' | 'same_person')[] {
+  return (['face', 'same_person'] as const).filter((doubt) =>
+    checks.some(({ name, outcome }) => name === doubt && outcome === 'unsure'),
+  );
+}

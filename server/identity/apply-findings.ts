@@ -10,7 +10,9 @@ import { updateSession, type Locked } from './sessions';
 function historyChecks({ isSameAsBefore, otherAccounts }: NumberHistory): Check[] {
   const duplicate: Check = { name: 'duplicate', outcome: otherAccounts[0] ? 'unsure' : 'passed' };
   if (isSameAsBefore === null) return [duplicate];
-  return [checkThat('same_person', isSameAsBefore, 'different_person'), duplicate];
+  if (!isSameAsBefore) return [checkThat('same_person', false, 'different_person'), duplicate];
+  // Whoever has taken over a mailbox can print its owner's number on a card with their own face.
+  return [{ name: 'same_person', outcome: 'unsure' }, duplicate];
 }
 
 async function handToOperators(locked: Locked): Promise<void> {

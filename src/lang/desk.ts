@@ -11,6 +11,19 @@ export const desk = {
   clean: { vi: 'Đạt mọi kiểm tra', en: 'All checks passed' },
   doubts: { vi: 'Cần xem kỹ', en: 'Needs a close look' },
 
+  otherPerson: { vi: 'Có thể là người khác', en: 'This may be someone else' },
+  doubt_face: {
+    vi: 'Khuôn mặt chưa khớp với chân dung trên thẻ, hoặc các ảnh không cùng một người. Hãy tự đối chiếu từng ảnh, và từ chối nếu không chắc chắn.',
+    en: 'The face was not matched to the portrait, or is not the same in every picture. Compare each one yourself, and reject unless you are sure.',
+  },
+  doubt_same_person: {
+    vi: 'Tài khoản này đã được tạo khóa mới chỉ bằng email. Số định danh vẫn như trước, nhưng thẻ có thể là giả. Nếu không chắc chắn, hãy từ chối và đề nghị xác minh qua video.',
+    en: 'This account got new keys by e-mail alone. The ID number is as before, but the card could be forged. Unless you are sure, reject and ask for Video KYC.',
+  },
+  personConfirmed: {
+    vi: 'Tôi đã đối chiếu từng ảnh và chắc chắn đây là chủ thẻ.',
+    en: 'I have compared every picture, and am sure that this is the card’s holder.',
+  },
   case: { vi: 'Hồ sơ xác minh', en: 'Identity case' },
   pictures: { vi: 'Ảnh', en: 'Pictures' },
   viewsLogged: {
@@ -74,7 +87,7 @@ export const desk = {
   check_face: { vi: 'Khuôn mặt khớp chân dung', en: 'Face matches the portrait' },
   check_poses: { vi: 'Động tác đúng yêu cầu', en: 'Poses as asked' },
   check_live: { vi: 'Không giống ảnh chụp lại', en: 'Unlike a print or a screen' },
-  check_same_person: { vi: 'Cùng số với lần trước', en: 'Same number as before' },
+  check_same_person: { vi: 'Cùng người với lần trước', en: 'Same person as before' },
   check_duplicate: { vi: 'Không trùng tài khoản khác', en: 'On no other account' },
 
   callAdvice: {

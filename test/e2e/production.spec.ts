@@ -64,7 +64,9 @@ async function offerFromVerifiedSeller(operator: SignedInDevice) {
     sitter: 'old',
   });
   const sessionId = await submitPictures(seller.api, pictures);
-  await expect(() => operator.api.call(deskEndpoints.approve, { sessionId })).toPass();
+  await expect(() =>
+    operator.api.call(deskEndpoints.approve, { sessionId, personConfirmed: true }),
+  ).toPass();
 
   const sent = await sendContract([seller], {
     parties: [

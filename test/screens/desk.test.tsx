@@ -10,7 +10,10 @@ const kyc: DeskCase = {
   awaiting: 'operator',
   fullName: 'Nguyễn Thị Ánh',
   email: 'anh@example.test',
-  checks: [{ name: 'duplicate', outcome: 'unsure' }],
+  checks: [
+    { name: 'face', outcome: 'unsure', score: 0.4 },
+    { name: 'duplicate', outcome: 'unsure' },
+  ],
   holder: null,
   otherAccounts: ['anh@work.test'],
   captures: [{ id: kycSession.id, kind: 'front' }],
@@ -41,11 +44,13 @@ test('a case shows its pictures and doubts, and is approved knowingly', async ()
   expect((await screen.findByLabelText('Front')).props.source).toEqual({
     uri: 'data:image/jpeg;base64,/9j/',
   });
+  expect(screen.getByText('This may be someone else')).toBeOnTheScreen();
   await press('Approve');
+  await press(/I have compared every picture/, 'checkbox');
   await press('This is the same person as anh@work.test.', 'checkbox');
   await press('Verify');
   await expectRoute('/');
-  expect(sent).toEqual([{ sessionId: kyc.id, allowShared: true }]);
+  expect(sent).toEqual([{ sessionId: kyc.id, allowShared: true, personConfirmed: true }]);
 });
 
 test('a rejection needs a reason', async () => {

@@ -1,6 +1,7 @@
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import type { ShownDocument } from '@giaplai/core/identity/desk';
 import type { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
+import { doubtsOfPerson } from '@giaplai/core/identity/findings';
 import { roomState } from '@giaplai/core/identity/video';
 import type { Call } from '../../http/route';
 import { queueLetter } from '../../mail/send';
@@ -41,6 +42,8 @@ export function approveCase({
 }: Call<typeof deskEndpoints.approve>): Promise<void> {
   return changeSession(services, input, async (locked) => {
     await requireDecidable(locked, user.id);
+    const isDoubted = doubtsOfPerson(locked.session.checks).length > 0;
+    refuseUnless(!isDoubted || input.personConfirmed, 'identity_doubted');
     const numbers = await numbersOf(locked, input.document);
     const { isSameAsBefore, otherAccounts } = await lockNumber(locked, numbers.idNumber);
     refuseUnless(isSameAsBefore !== false, 'identity_differs');

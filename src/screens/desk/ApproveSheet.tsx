@@ -1,6 +1,7 @@
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import type { DeskCase } from '@giaplai/core/identity/desk';
 import { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
+import { doubtsOfPerson } from '@giaplai/core/identity/findings';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -27,13 +28,17 @@ export function ApproveSheet({
       document: isCall ? { type: 'card', number: '' } : undefined,
     },
   });
-  const submit = useSubmit(form, async (approval) => {
-    await api.call(deskEndpoints.approve, approval).catch((error: unknown) => {
-      if (isRefusal(error, 'identity_shared')) setSharedWith(String(error.details.accounts));
-      throw error;
-    });
-    onDone();
-  });
+  const submit = useSubmit(
+    form,
+    async (approval) => {
+      await api.call(deskEndpoints.approve, approval).catch((error: unknown) => {
+        if (isRefusal(error, 'identity_shared')) setSharedWith(String(error.details.accounts));
+        throw error;
+      });
+      onDone();
+    },
+    { identity_doubted: 'personConfirmed' },
+  );
   const documents = [
     { value: 'card', label: t('desk.documentCard') },
     { value: 'passport', label: t('desk.passport') },
@@ -63,6 +68,13 @@ export function ApproveSheet({
             autoComplete="off"
           />
         </>
+      )}
+      {doubtsOfPerson(kyc.checks).length > 0 && (
+        <FormCheckbox
+          control={form.control}
+          name="personConfirmed"
+          label={t('desk.personConfirmed')}
+        />
       )}
       {!!sharedWith && (
         <FormCheckbox

@@ -17,6 +17,7 @@ import { CardDetails, CaseRecord } from './CaseFacts';
 import { CasePictures } from './CasePictures';
 import { CheckList } from './CheckList';
 import { Decision } from './Decision';
+import { PersonDoubts } from './PersonDoubts';
 
 function isDecidable({ awaiting, call }: DeskCase): boolean {
   return (
@@ -46,7 +47,7 @@ export function CaseScreen(): ReactNode {
       width="wide"
       footer={isDecidable(kyc) && <Decision kyc={kyc} />}
     >
-      {kyc.status !== 'pending' && <KycBadge status={kyc.status} />}
+      {kyc.status === 'pending' ? <PersonDoubts kyc={kyc} /> : <KycBadge status={kyc.status} />}
       <RejectionBanner session={kyc} />
       {/* One tree for both widths, so that resizing the window does not drop a call. */}
       <Row gap="xl" align="stretch" style={!wide && { flexDirection: 'column' }}>

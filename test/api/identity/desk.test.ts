@@ -103,6 +103,20 @@ test('a card on a second account is never approved by itself', async () => {
   );
 });
 
+test('a face that was not matched passes neither by itself nor by a plain approval', async () => {
+  identity.autoApprove = true;
+  const an = await newcomer();
+  vi.spyOn(identity.checker, 'check').mockResolvedValueOnce({
+    holder: madeUpHolder(an.user),
+    checks: [{ name: 'face', outcome: 'unsure', score: 0.4 }],
+  });
+  const { sessionId } = await apply(server, an);
+  expect(await outcomeOf(operator.api.call(desk.approve, { sessionId }))).toBe('identity_doubted');
+  expect((await standingOf(an)).kycStatus).toBe('pending');
+  await operator.api.call(desk.approve, { sessionId, personConfirmed: true });
+  expect((await standingOf(an)).kycStatus).toBe('verified');
+});
+
 async function withNewKeys(email: string) {
   return deviceFor(
     server,
@@ -110,7 +124,7 @@ async function withNewKeys(email: string) {
   );
 }
 
-test('after both keys are lost, only the same card verifies the account again', async () => {
+test('after both keys are lost, only the same card and an operator verify the account again', async () => {
   identity.autoApprove = true;
   const an = await newcomer();
   await apply(server, an);
@@ -118,7 +132,11 @@ test('after both keys are lost, only the same card verifies the account again', 
   expect(await standingOf(renewed)).toMatchObject({ kycStatus: 'none', session: null });
   showsCardOf('namesake@example.test');
   expect((await apply(server, renewed)).session).toMatchObject({ reason: 'different_person' });
-  expect((await apply(server, renewed)).kycStatus).toBe('verified');
+  const { sessionId, kycStatus } = await apply(server, renewed);
+  expect(kycStatus).toBe('pending');
+  expect(await outcomeOf(operator.api.call(desk.approve, { sessionId }))).toBe('identity_doubted');
+  await operator.api.call(desk.approve, { sessionId, personConfirmed: true });
+  expect((await standingOf(renewed)).kycStatus).toBe('verified');
 });
 
 test('pictures sent under the old keys do not verify the new ones', async () => {
