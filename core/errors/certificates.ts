@@ -34,8 +34,8 @@ export const certificateErrors = {
   },
   certificate_not_yours: {
     status: 422,
-    vi: 'Chứng thư này không mang số định danh đã xác minh của bạn hoặc mã số thuế của bên bạn đại diện.',
-    en: 'The certificate is not issued to your verified ID number or to your party’s tax code.',
+    vi: 'Chứng thư này không mang số định danh đã xác minh của bạn hoặc mã số thuế của bên bạn đại diện. Chứng thư theo chức danh chỉ dùng được cho bên có đúng mã số thuế đó.',
+    en: 'The certificate is not issued to your verified ID number or to your party’s tax code. An officer’s certificate serves only a party with its tax code.',
   },
   certificate_unreadable: {
     status: 422,

@@ -48,23 +48,29 @@ export async function groundsFor(services: Services, list: keyof TrustedRoots): 
   };
 }
 
-/** An officer's certificate names a person and a company. It serves no colleague, and no other company. */
+/** Since July 2025 a person's tax code is their ID number. */
+const isPersonal = (taxCode: string): boolean => /^\d{12}$/.test(taxCode);
+
+/** An officer's certificate serves only that person, acting for that company (Decree 23/2025, art. 14). */
 async function isHeldBy(
   services: Services,
   { user, statement }: Signatory,
   certificate: Certificate,
 ): Promise<boolean> {
   const { taxCodes, personalNumbers } = holderOf(certificate);
-  const partyCode = statement.signers.find(({ email }) => email === user.email)?.taxCode;
-  const isVerified = async (numbers: string[]): Promise<boolean> =>
-    (
-      await Promise.all(numbers.map((number) => isVerifiedNumber(services, user.id, number)))
-    ).includes(true);
-  // Since July 2025 a person's tax code is their ID number.
-  if (await isVerified(taxCodes)) return true;
-  const namesParty = !!partyCode && taxCodes.includes(partyCode);
-  if (partyCode && taxCodes.length > 0 && !namesParty) return false;
-  return personalNumbers.length > 0 ? isVerified(personalNumbers) : namesParty;
+  const party = statement.signers.find(({ email }) => email === user.email);
+  const namesParty = taxCodes.some((code) => code === party?.taxCode);
+  // Where no organisation is named at all, ten digits may be the person's own former tax code.
+  const concernsCompany =
+    party?.taxCode ?? party?.organisation ?? describeCertificate(certificate).organisation;
+  if (concernsCompany && !namesParty && !taxCodes.every(isPersonal)) return false;
+
+  const people = [...personalNumbers, ...taxCodes.filter(isPersonal)];
+  if (people.length === 0) return namesParty;
+  const verified = await Promise.all(
+    people.map((number) => isVerifiedNumber(services, user.id, number)),
+  );
+  return verified.includes(true);
 }
 
 export async function examine(

@@ -39,7 +39,7 @@ export interface SigningOrder {
   scheme: SignatureScheme;
   /** SHA-256 digests, all to be signed under one confirmation. */
   digests: Uint8Array[];
-  /** The user's own text. */
+  /** Who asks, by their verified name, and the contract's title. It is the user's own text. */
   title: string;
   /** Four digits that our screen shows. The provider's app should show them too. */
   checkCode: string;

@@ -16,7 +16,6 @@ type Endpoints = typeof certificateEndpoints;
 
 export const providerTimeoutMs = 10 * SECOND;
 const KEY_HANDLE_MS = 15 * MINUTE;
-const MAX_CERTIFICATES = 30;
 
 /** Our partner account must not serve for guessing passwords, or for finding who has an account. */
 const fruitlessLogins: RateLimit = { name: 'provider-logins', attempts: 10, windowMs: HOUR };
@@ -86,7 +85,7 @@ export async function findRemoteCertificates(
   const expiresAt = instant(services.clock, KEY_HANDLE_MS);
   const inBase64 = (der: Uint8Array): string => Buffer.from(der).toString('base64');
   const examined = await Promise.all(
-    certificates.slice(0, MAX_CERTIFICATES).map(async ({ keyId, scheme, secrets, ...held }) => {
+    certificates.map(async ({ keyId, scheme, secrets, ...held }) => {
       const offered = { certificate: inBase64(held.certificate), chain: held.chain.map(inBase64) };
       const found = await examine(services, signatory, offered).catch(nullIfUnreadable);
       if (!found) return [];

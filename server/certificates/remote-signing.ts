@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { certificateEndpoints, SigningRequest } from '@giaplai/core/certificates/endpoints';
 import { digestsToSign, signedHashesOf } from '@giaplai/core/certificates/to-sign';
 import { isRefusal } from '@giaplai/core/errors/refusal';
-import { instant, MINUTE, SECOND } from '../clock';
+import { HOUR, instant, MINUTE, SECOND } from '../clock';
 import { defineJob, enqueue, type Job } from '../jobs/job';
+import { refundAttempt, spendAttempt, type RateLimit } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { decryptAtRest, encryptAtRest } from '../secrets';
 import type { Services } from '../services';
@@ -27,6 +28,9 @@ const LONGEST_TURN_MS = 5 * MINUTE;
 /** For a confirmation at the last second to be fetched and stored. */
 const GRACE_MS = 20 * SECOND;
 
+/** Anyone can type a company's tax code, and must not wear its key holder down with requests. */
+const unsignedRequests: RateLimit = { name: 'unsigned-requests', attempts: 10, windowMs: HOUR };
+
 async function follow(
   services: Services,
   request: RequestRow,
@@ -37,8 +41,10 @@ async function follow(
     moveRequest({ ...services, db }, id, ['awaiting_signature'], change);
   try {
     const progress = await ask();
-    if (progress.state === 'signed')
-      return await completeRequest(services, request, progress.signatures);
+    if (progress.state === 'signed') {
+      await completeRequest(services, request, progress.signatures);
+      return await refundAttempt(services, unsignedRequests, request.userId);
+    }
     if (progress.state !== 'waiting') {
       const providerMessage = providerWords(progress.message);
       await move({ stage: progress.state, failure: 'provider_rejected', providerMessage });
@@ -97,7 +103,7 @@ export const pollProviderJob: Job<{ id: string }> = defineJob(
 export async function startRemoteSigning(
   call: Call<typeof certificateEndpoints.signRemotely>,
 ): Promise<SigningRequest> {
-  const { services, input } = call;
+  const { services, user, input } = call;
   const { statement, signature, earlierPdfSignatures, pin, otp } = input;
   const signatory = await admitSigner(call, input);
   const { providerId, session, keyId, scheme, certificate, chain, objection } = openKey(
@@ -107,6 +113,7 @@ export async function startRemoteSigning(
   const provider = providerNamed(services, providerId);
   const examination = await examine(services, signatory, { certificate, chain });
   demandUsable(examination, objection);
+  await spendAttempt(services, unsignedRequests, user.id);
 
   const key = { certificate, chain, scheme, summary: examination.summary };
   const act = { signature, earlierPdfSignatures };
@@ -135,7 +142,7 @@ export async function startRemoteSigning(
       certificate: examination.certificate.der,
       ...signedHashesOf(statement, signature),
     }),
-    title: await titleOf(services, request),
+    title: `${user.fullName} - ${await titleOf(services, request)}`,
     checkCode: codesOf(services, id).checkCode,
   };
   const started = startErrand(services, lifeMs, (signal) =>

@@ -28,6 +28,10 @@ export const certificate = {
     en: 'Certificate signing is not set up on this server. Contact its operator.',
   },
 
+  disclosure: {
+    vi: 'Chứng thư được lưu cùng chữ ký. Đơn vị vận hành và mọi người đọc hợp đồng đều xem được thông tin trên đó, kể cả số định danh cá nhân.',
+    en: 'Your certificate is kept with the signature. This server’s operator and every reader of the contract can see what it holds, including your ID number.',
+  },
   remote: { vi: 'Ký số từ xa', en: 'Remote signing' },
   token: { vi: 'USB Token', en: 'USB token' },
   withToken: { vi: 'Ký số bằng USB Token', en: 'Sign with a USB token' },

@@ -75,6 +75,7 @@ test('remote signing asks for what the provider needs, and shows its words under
   await expectText('Tick the consent box before you sign.');
   await consent();
   await press('Sign with a certificate');
+  await expectText(/can see what it holds, including your ID number/);
   await press('MISA eSign');
   await type('User name', ' anh ');
   await type('MISA eSign password', 'secret');

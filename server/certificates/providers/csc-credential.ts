@@ -1,7 +1,7 @@
+import { oids } from '@giaplai/core/certificates/oids';
 import type { SignatureScheme } from '@giaplai/core/certificates/scheme';
 import { z } from 'zod';
 import type { ProviderCertificate } from '../provider';
-import { algorithms } from './adapter';
 import { credentialFields, objectionTo } from './fields';
 import { read } from './wire';
 
@@ -26,13 +26,13 @@ export interface CscKey {
 /** RSASSA-PSS-params in DER: SHA-256, MGF1 with SHA-256, and a salt of 32 bytes. */
 const pssParameters = 'MDSgDzANBglghkgBZQMEAgEFAKEcMBoGCSqGSIb3DQEBCDANBglghkgBZQMEAgEFAKIDAgEg';
 
-const { rsa, rsaWithSha256, rsaPss, ecKey, ecdsaWithSha256 } = algorithms;
+const { rsa, sha256WithRsa, rsaPss, ecPublicKey, ecdsaWithSha256 } = oids;
 const ways: [offered: string, SignatureScheme, CscKey['algorithm']][] = [
   [rsa, 'rsa-pkcs1', { signAlgo: rsa }],
-  [rsaWithSha256, 'rsa-pkcs1', { signAlgo: rsaWithSha256 }],
+  [sha256WithRsa, 'rsa-pkcs1', { signAlgo: sha256WithRsa }],
   [rsaPss, 'rsa-pss', { signAlgo: rsaPss, signAlgoParams: pssParameters }],
   [ecdsaWithSha256, 'ecdsa', { signAlgo: ecdsaWithSha256 }],
-  [ecKey, 'ecdsa', { signAlgo: ecdsaWithSha256 }],
+  [ecPublicKey, 'ecdsa', { signAlgo: ecdsaWithSha256 }],
 ];
 
 function factorOf({
@@ -50,7 +50,11 @@ function factorOf({
 }
 
 /** Null for a key that cannot sign SHA-256, or that is authorised only on the provider's web page. */
-export function offerCredential(credentialID: string, info: unknown): ProviderCertificate | null {
+export function offerCredential(
+  credentialID: string,
+  info: unknown,
+  isSignersLogin: boolean,
+): ProviderCertificate | null {
   const credential = read(credentialSchema, info);
   const way = ways.find(([offered]) => credential.key.algo.includes(offered));
   if (!way || credential.auth.mode === 'oauth2code') return null;
@@ -58,6 +62,8 @@ export function offerCredential(credentialID: string, info: unknown): ProviderCe
   const [, scheme, algorithm] = way;
   const [certificate, ...chain] = credential.cert.certificates;
   const factors = credential.auth.objects.map(factorOf);
+  // Under our own login, a key that asks for nothing would sign for whoever typed its account's name.
+  if (!isSignersLogin && factors.length === 0) return null;
   return {
     keyId: JSON.stringify({ credentialID, algorithm, factors } satisfies CscKey),
     certificate,

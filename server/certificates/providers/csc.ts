@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ProviderLogin, SigningProgress } from '../provider';
-import { algorithms, type Adapter } from './adapter';
+import { sha256Oid, type Adapter } from './adapter';
 import { offerCredential, type CscKey } from './csc-credential';
 import { bytesField, captionOf, encodeDigest, maxCertificates, oauthMessageIn } from './fields';
 import type { SettingsOf } from './settings';
@@ -26,7 +26,7 @@ function bodyOf({ status, body }: Reply): unknown {
 
 /** Cloud Signature Consortium API 2.0, for keys with explicit authorisation. */
 export function cscAdapter({ url, oauth }: SettingsOf<'csc'>, wire: Wire): Adapter {
-  const hashAlgorithmOID = algorithms.sha256;
+  const hashAlgorithmOID = sha256Oid;
   const call = (token: string, method: string, body: object, signal: AbortSignal): Promise<Reply> =>
     wire({
       url: `${url}/${method}`,
@@ -112,6 +112,7 @@ export function cscAdapter({ url, oauth }: SettingsOf<'csc'>, wire: Wire): Adapt
           return offerCredential(
             credentialID,
             bodyOf(await call(token, 'credentials/info', wanted, signal)),
+            !oauth,
           );
         }),
       );

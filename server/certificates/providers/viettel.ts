@@ -1,6 +1,7 @@
+import { oids } from '@giaplai/core/certificates/oids';
 import { z } from 'zod';
 import type { SigningProgress } from '../provider';
-import { algorithms, type Adapter } from './adapter';
+import { sha256Oid, type Adapter } from './adapter';
 import {
   bytesField,
   captionOf,
@@ -135,8 +136,8 @@ export function viettelAdapter(settings: SettingsOf<'viettel'>, wire: Wire): Ada
           document_name: caption,
         })),
         hash: order.digests.map((digest) => encodeDigest(digest, 'base64')),
-        hashAlgo: algorithms.sha256,
-        signAlgo: algorithms.rsa,
+        hashAlgo: sha256Oid,
+        signAlgo: oids.rsa,
         async: 2,
       };
       const { transactionId } = read(

@@ -182,6 +182,30 @@ test.each([
     { taxCode: '0101248141', idNumber: ownNumber },
     'certificate_not_yours',
   ],
+  [
+    'the signer as an officer, for a company that gives no tax code',
+    { ...company, taxCode: null },
+    { taxCode: '0101248141', idNumber: ownNumber },
+    'certificate_not_yours',
+  ],
+  [
+    'the signer as an officer, in a private contract',
+    {},
+    { organisation: 'Công ty Sông Hàn', taxCode: '0100109106', idNumber: ownNumber },
+    'certificate_not_yours',
+  ],
+  [
+    'the signer, with their former tax code',
+    {},
+    { taxCode: '8000000002', idNumber: ownNumber },
+    'done',
+  ],
+  [
+    'someone whose number was typed as the party’s tax code',
+    { ...company, taxCode: otherNumber },
+    { taxCode: otherNumber },
+    'certificate_not_yours',
+  ],
   ['a branch of the company', company, { taxCode: '0100109106-001' }, 'certificate_not_yours'],
   [
     'a company, when the signer signs for themself',

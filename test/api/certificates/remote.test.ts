@@ -51,11 +51,15 @@ test('only the providers that are set up are offered', async () => {
 });
 
 test('the server waits for the signer through an outage, and keeps no password, PIN or token', async () => {
-  const { start, after, signatures } = await scene();
+  const { an, start, after, signatures } = await scene();
   const request = await start({ pin: 'a signing PIN' });
   expect(request).toMatchObject({ stage: 'awaiting_signature', provider: 'Sông Hàn CA' });
   expect(provider.orders).toMatchObject([
-    { checkCode: request.checkCode, title: 'Hợp đồng mua bán cà phê', pin: 'a signing PIN' },
+    {
+      checkCode: request.checkCode,
+      title: `${an.user.fullName} - Hợp đồng mua bán cà phê`,
+      pin: 'a signing PIN',
+    },
   ]);
   expect(await after(new ProviderError('unreachable'))).toMatchObject({
     stage: 'awaiting_signature',
@@ -115,6 +119,13 @@ test.each([
   await start();
   expect(await after(answer)).toMatchObject(ending);
   expect(await signatures()).toEqual([]);
+});
+
+test('a key holder is sent no more than ten unanswered requests an hour by one user', async () => {
+  const { start } = await scene();
+  for (let sent = 0; sent < 10; sent++) await start();
+  await expect(start()).rejects.toMatchObject({ code: 'rate_limited' });
+  expect(provider.orders).toHaveLength(10);
 });
 
 test('a confirmation after the deadline, or after giving up, signs nothing', async () => {

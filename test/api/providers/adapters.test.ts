@@ -228,3 +228,20 @@ test('CSC asks for a PIN and a code where the key needs them', async () => {
     message: 'Mã PIN hoặc OTP không đúng',
   });
 });
+
+test('a CSC key that asks for nothing is offered only under its owner’s own login', async () => {
+  const counts = [];
+  for (const settings of localProviderSettings(url).filter(({ type }) => type === 'csc')) {
+    const provider = createProvider(settings, async (address, init) => {
+      const reply = await fetch(address, init);
+      if (!address.endsWith('credentials/info')) return reply;
+      return Response.json({ ...(await reply.json()), auth: { mode: 'explicit' } });
+    });
+    const { certificates } = await provider.listCertificates(login, signal);
+    counts.push([provider.needsPassword, certificates.length]);
+  }
+  expect(counts).toEqual([
+    [false, 0],
+    [true, held.length],
+  ]);
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { useDevice } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/use-action';
 import type { CertificateMethods } from '@/store/certificates';
@@ -27,6 +28,9 @@ export function ModeStep({
   const handOff = useAction(async () => onStarted(await startHandOff(device, state, target)));
   return (
     <>
+      <Text variant="note" tone="secondary">
+        {t('certificate.disclosure')}
+      </Text>
       {methods.providers.length > 0 && (
         <ListGroup title={t('certificate.remote')}>
           {methods.providers.map((provider) => (
