@@ -9,6 +9,7 @@ import { legacyFontOf } from '@giaplai/core/text/legacy-fonts';
 import { notesFrom, type ImportNote, type NoteCode, type NoteCounts } from './notes';
 import { readBlocks } from './word/blocks';
 import { automateNumbers, languageOf } from './word/clause-numbers';
+import { countComputedFields } from './word/fields';
 import { listCounter } from './word/lists';
 import { openPackage, type Part } from './word/package';
 import type { Reading } from './word/reading';
@@ -72,11 +73,14 @@ export function importWord(bytes: Uint8Array): ImportedWord {
     'body_too_large',
   );
   const counts: NoteCounts = {
-    tracked_changes: countOf(body, 'ins', 'del', 'moveTo', 'rPrChange', 'pPrChange'),
+    computed_fields: countComputedFields(body),
     comments: countOf(body, 'commentReference'),
     headers: [...part.related('header'), ...part.related('footer')].some(saysMoreThanPageNumber),
   };
   const reading = startReading(part, counts);
+  counts.tracked_changes = [body, ...reading.footnotes.values(), ...reading.endnotes.values()]
+    .map((root) => countOf(root, 'ins', 'del', 'moveTo', 'rPrChange', 'pPrChange'))
+    .reduce((sum, count) => sum + count);
   const document = readBody(body, reading);
   refuseUnless(!isBlank(document), 'word_blank');
   refuseUnless(reading.pictures.size <= limits.images, 'too_many_images');

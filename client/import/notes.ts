@@ -62,6 +62,14 @@ const wording = {
     vi: 'Đường kẻ, hình vẽ, biểu đồ và đối tượng nhúng ({count}) không được nhập.',
     en: 'Lines, shapes, charts and embedded objects ({count}) were left out.',
   },
+  inserted_files: {
+    vi: 'Phần văn bản chèn từ tệp khác ({count}) không được nhập. Hãy mở và lưu lại tệp bằng Word rồi nhập lại.',
+    en: 'Text inserted from other files ({count}) was left out. Open and save the file in Word, then import it again.',
+  },
+  computed_fields: {
+    vi: 'Số thứ tự hoặc ký hiệu tạo bằng trường của Word, như AUTONUM hay LISTNUM ({count}), không được nhập. Hãy kiểm tra số điều khoản.',
+    en: 'Numbers or signs made by Word fields such as AUTONUM or LISTNUM ({count}) were left out. Check the clause numbers.',
+  },
   equations: {
     vi: 'Công thức ({count}) không được nhập.',
     en: 'Equations ({count}) were left out.',

@@ -31,20 +31,26 @@ export const toTwips = (points: number): number => Math.round(points * 20);
 const headings = [HeadingLevel.HEADING_1, HeadingLevel.HEADING_2, HeadingLevel.HEADING_3];
 const twipsPerPercent = Math.floor(toTwips(textWidth) / 100);
 
-function runOf(node: Inline, writing: Writing): ParagraphChild {
+function runsOf(node: Inline, writing: Writing): ParagraphChild | ParagraphChild[] {
   if (node.type === 'hardBreak') return new TextRun({ break: 1 });
   if (node.type === 'footnote') return new FootnoteReferenceRun(++writing.footnoteCount);
   const marks = new Set(marksOf(node));
   // An explicit "off" would undo a heading's style.
-  return new TextRun({
-    children: node.text.split(/(\t)/).map((part) => (part === '\t' ? new Tab() : part)),
+  const style = {
     bold: marks.has('bold') || undefined,
     italics: marks.has('italic') || undefined,
     underline: marks.has('underline') ? {} : undefined,
     strike: marks.has('strike') || undefined,
     superScript: marks.has('superscript'),
     subScript: marks.has('subscript'),
-  });
+  };
+  // Among `children`, a text such as "SECTION" or "CURRENT" would become a page number.
+  return node.text
+    .split(/(\t)/)
+    .map(
+      (text) =>
+        new TextRun({ ...style, ...(text === '\t' ? { children: [new Tab()] } : { text }) }),
+    );
 }
 
 function paragraphOf(block: LeafBlock, writing: Writing): Paragraph {
@@ -64,7 +70,7 @@ function paragraphOf(block: LeafBlock, writing: Writing): Paragraph {
     heading: block.type === 'heading' ? headings[block.attrs.level - 1] : undefined,
     numbering: writing.places.get(id),
     indent: { left: toTwips(block.attrs.indent * indentStep) },
-    children: block.content.map((node) => runOf(node, writing)),
+    children: block.content.flatMap((node) => runsOf(node, writing)),
   });
 }
 

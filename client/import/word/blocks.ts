@@ -1,6 +1,7 @@
 import { heading, paragraph } from '@giaplai/core/body/builders';
 import { maxIndent, type Alignment, type Block } from '@giaplai/core/body/schema';
 import { indentStep } from '../../export/page';
+import type { ListItem } from './lists';
 import type { Reading } from './reading';
 import { chooseAlternative, gather, type Gathered } from './runs';
 import { inherited } from './styles';
@@ -27,11 +28,11 @@ function headingLevel(styles: Tag[]): number | undefined {
 function blocksOfParagraph(
   tag: Tag,
   styles: Tag[],
+  item: ListItem | undefined,
   { content, floats }: Gathered,
   reading: Reading,
 ): Block[] {
   const owners = [tag, ...styles];
-  const item = reading.nextListItem(owners);
   const margins = inherited([tag, item?.level, ...styles], 'pPr', 'ind')?.attrs;
   const attrs = {
     label: item?.label || null,
@@ -73,10 +74,11 @@ function blockTags(parent: Tag): Tag[] {
 
 export function readBlocks(parent: Tag, reading: Reading): Block[] {
   let gathered: Gathered = { content: [], floats: [] };
+  let opening: Tag[] | undefined;
   return blockTags(parent).flatMap((tag, at, tags) => {
     if (tag.name === 'tbl') return readTable(tag, reading, readBlocks);
     if (tag.name === 'altChunk') {
-      reading.note('shapes');
+      reading.note('inserted_files');
       return [];
     }
     const styles = reading.styles.lineage(
@@ -85,9 +87,15 @@ export function readBlocks(parent: Tag, reading: Reading): Block[] {
     // A heading looks as headings do here, whatever its style was.
     gather(tag, gathered, reading, headingLevel(styles) ? [] : styles);
     const isEmpty = !gathered.content.length && !gathered.floats.length;
+    // A field that lost its end must not take the rest of the document with it.
+    reading.fields.fill('result');
+    // After a style separator, which is a hidden end, Word shows the first paragraph's number.
+    if (!isEmpty && isOn(child(tag, 'pPr', 'rPr', 'vanish'))) opening ??= [tag, ...styles];
     if (runsOn(tag) && (isEmpty || tags[at + 1]?.name === 'p')) return [];
-    const blocks = blocksOfParagraph(tag, styles, gathered, reading);
-    gathered = { content: [], floats: [] };
+    const item =
+      (opening && reading.nextListItem(opening)) ?? reading.nextListItem([tag, ...styles]);
+    const blocks = blocksOfParagraph(tag, styles, item, gathered, reading);
+    [gathered, opening] = [{ content: [], floats: [] }, undefined];
     return blocks;
   });
 }

@@ -11,6 +11,10 @@ const kinds: [NumberingKind, RegExp][] = [
   ['bullet', /^–$/],
 ];
 
+export function numberingKindOf(label: string): NumberingKind | null {
+  return kinds.find(([, pattern]) => pattern.test(label))?.[0] ?? null;
+}
+
 export function languageOf(blocks: TextBlock[]): Language {
   const labels = blocks.map(({ attrs }) => attrs.label).join();
   if (/điều/iu.test(labels)) return 'vi';
@@ -27,7 +31,7 @@ export function languageOf(blocks: TextBlock[]): Language {
 export function automateNumbers(blocks: TextBlock[], language: Language): void {
   const next = numberer(language);
   for (const { attrs } of blocks) {
-    attrs.numbering = kinds.find(([, pattern]) => pattern.test(attrs.label ?? ''))?.[0] ?? null;
+    attrs.numbering = numberingKindOf(attrs.label ?? '');
     if (attrs.numbering && next(attrs.numbering) === attrs.label) attrs.label = null;
   }
 }

@@ -2,9 +2,11 @@ import { footnote, text } from '@giaplai/core/body/builders';
 import { markTypes, type Inline, type MarkType } from '@giaplai/core/body/inline';
 import { inlineText } from '@giaplai/core/body/plain-text';
 import type { ImageBlock } from '@giaplai/core/body/schema';
+import { passFieldMark } from './fields';
 import { readDrawing } from './pictures';
 import type { Reading } from './reading';
 import { inherited } from './styles';
+import { shownIn } from './symbols';
 import { child, findAll, isOn, valueOf, type Tag } from './xml';
 
 /** What a paragraph holds. Pictures and text boxes cannot stay inside it, and follow it. */
@@ -18,26 +20,6 @@ const characters = new Map([
   ['ptab', '\t'],
   ['noBreakHyphen', '-'],
 ]);
-
-/** The signs of symbol fonts that carry meaning in a contract, by font and code. */
-const symbols: Record<string, string> = {
-  'Wingdings 6F': '☐',
-  'Wingdings 71': '☐',
-  'Wingdings A8': '☐',
-  'Wingdings 2 A3': '☐',
-  'Wingdings 78': '☒',
-  'Wingdings FD': '☒',
-  'Wingdings FE': '☑',
-  'Wingdings 2 52': '☑',
-  'Wingdings FC': '✓',
-  'Symbol 2D': '−',
-  'Symbol A3': '≤',
-  'Symbol B0': '°',
-  'Symbol B1': '±',
-  'Symbol B3': '≥',
-  'Symbol B4': '×',
-  'Symbol B7': '•',
-};
 
 /** Each note is read once, so one that refers to itself ends. */
 function takeNote(notes: Reading['footnotes'], id: string | undefined, reading: Reading): Inline {
@@ -55,16 +37,6 @@ function takeNote(notes: Reading['footnotes'], id: string | undefined, reading: 
   return footnote(lines.join(' ').trim());
 }
 
-/** Tracks where a field's hidden code ends, and gives the sign of a form's tick box. */
-function passFieldMark(mark: Tag, { fields }: Reading): string {
-  const type = mark.attrs.fldCharType;
-  if (type !== 'begin') fields.pop();
-  if (type !== 'end') fields.push(type === 'begin' ? 'code' : 'result');
-  const box = child(mark, 'ffData', 'checkBox');
-  if (!box) return '';
-  return isOn(child(box, 'checked') ?? child(box, 'default')) ? '☒' : '☐';
-}
-
 function gatherRun(
   run: Tag,
   { content, floats }: Gathered,
@@ -77,7 +49,12 @@ function gatherRun(
     ...paragraphStyles,
   ];
   const has = (name: string): boolean => isOn(inherited(owners, 'rPr', name));
-  if (has('vanish')) return child(run, 't')?.text.trim() ? reading.note('hidden_text') : undefined;
+  if (has('vanish')) {
+    for (const mark of findAll(run, 'fldChar')) passFieldMark(mark, reading);
+    if (findAll(run, 't').some((tag) => tag.text.trim())) reading.note('hidden_text');
+    return;
+  }
+  const font = inherited(owners, 'rPr', 'rFonts')?.attrs.ascii;
   const position = inherited(owners, 'rPr', 'vertAlign')?.attrs.val;
   const isMarked: Record<MarkType, boolean> = {
     bold: has('b'),
@@ -100,7 +77,8 @@ function gatherRun(
     const { name, attrs } = tag;
     if (name === 'fldChar') write(passFieldMark(tag, reading));
     else if (reading.fields.includes('code')) continue;
-    else if (name === 't' || characters.has(name)) write(characters.get(name) ?? tag.text);
+    else if (name === 't' || characters.has(name))
+      write(characters.get(name) ?? shownIn(font, tag.text, reading));
     else if (name === 'br' || name === 'cr') content.push({ type: 'hardBreak' });
     else if (['drawing', 'pict', 'object'].includes(name))
       floats.push(...readDrawing(tag, reading));
@@ -111,11 +89,8 @@ function gatherRun(
     else if (name === 'endnoteReference') {
       reading.note('endnotes');
       content.push(takeNote(reading.endnotes, attrs.id, reading));
-    } else if (name === 'sym') {
-      const sign = symbols[`${attrs.font} ${attrs.char?.slice(-2).toUpperCase()}`];
-      if (sign) write(sign);
-      else reading.note('symbols');
-    }
+    } else if (name === 'sym')
+      write(shownIn(attrs.font, String.fromCharCode(parseInt(attrs.char ?? '', 16)), reading));
   }
 }
 

@@ -56,6 +56,11 @@ describe('clause numbers', () => {
     expect(labels(item(1, 0), styled, item(0, 0, style), styled)).toBe('Điều I: 1.1 1.2');
   });
 
+  test('stay on a heading that runs on into its text', () => {
+    const runIn = item(1, 1, '<w:rPr><w:vanish/><w:specVanish/></w:rPr>') + wordParagraph(run('y'));
+    expect(labels(item(1, 0), runIn, item(1, 1))).toBe('Điều I: 1.1 1.2');
+  });
+
   test('of an exported body renumber when the other side deletes an article in Word', async () => {
     const files = unzipSync(
       await exportDocx(bodyOf([article('Giá'), article('Phạt'), clause('Mức'), point('8%')]), {}),
@@ -96,6 +101,41 @@ test.each([
     '☒',
     {},
   ],
+  [
+    'a drop-down list',
+    mark(
+      'begin',
+      '<w:ffData><w:ddList><w:result w:val="1"/><w:listEntry w:val="USD"/><w:listEntry w:val="VND"/></w:ddList></w:ffData>',
+    ) + mark('end'),
+    'VND',
+    {},
+  ],
+  [
+    'a number that a field counts',
+    `${mark('begin')}<w:r><w:instrText> AUTONUMLGL </w:instrText></w:r>${mark('end')}<w:fldSimple w:instr="listnum"/>`,
+    '',
+    { computed_fields: 2 },
+  ],
+  [
+    'the text after a field whose end is hidden',
+    mark('begin') + mark('end').replace('<w:r>', '<w:r><w:rPr><w:vanish/></w:rPr>') + run('giá'),
+    'giá',
+    {},
+  ],
+  [
+    'the text after a field that never ends',
+    `${mark('begin')}</w:p><w:p>${run('giá')}`,
+    '\ngiá',
+    {},
+  ],
+  ['an inserted file', '</w:p><w:altChunk r:id="x"/><w:p>', '\n', { inserted_files: 1 }],
+  [
+    'text in a symbol font',
+    run('£ 8%', '<w:rFonts w:ascii="Symbol"/>') + run('\uf0fe(', '<w:rFonts w:ascii="Wingdings"/>'),
+    '≤ 8%☑',
+    { symbols: 1 },
+  ],
+  ['a sign from an ordinary font', '<w:r><w:sym w:font="MS Gothic" w:char="2612"/></w:r>', '☒', {}],
   [
     'a content control',
     `<w:sdt><w:sdtContent>${run('Bên A', '<w:caps/>')}</w:sdtContent></w:sdt>`,
@@ -188,6 +228,17 @@ describe('a file is refused', () => {
   ])('%s', (_, make, code) => {
     expect(() => importWord(make())).toThrow(expect.objectContaining({ code }));
   });
+});
+
+test('tracked changes in a footnote are reported', () => {
+  const footnotes = `<w:footnote w:id="1">${wordParagraph(`<w:ins>${run('Chưa gồm thuế')}</w:ins>`)}</w:footnote>`;
+  const body = wordParagraph(`${run('Giá')}<w:r><w:footnoteReference w:id="1"/></w:r>`);
+  expect(read(docxOf(body, { footnotes })).notes).toEqual({ tracked_changes: 1 });
+});
+
+test('words that name page numbers are exported as words', async () => {
+  const lines = ['SECTION', 'CURRENT\tTOTAL_PAGES'];
+  expect(read(await exportDocx(bodyOf(lines), {})).text).toBe(lines.join('\n'));
 });
 
 test('a body exported to Word and imported again shows no change', async () => {
