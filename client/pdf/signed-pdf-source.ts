@@ -13,9 +13,9 @@ import type { TransferOptions } from '../files/stored-file';
 import { openDrawing } from '../signing/electronic';
 import type { PdfSigner, SignedPdfSource } from './signed-pdf';
 
-/** Its signer has signed, so a drawing that never opens must not hold up the PDF. */
+/** Its signer has signed, so a drawing or an update that never opens must not hold up the PDF. */
 function nullIfDamaged(error: unknown): null {
-  if (isRefusal(error, 'content_altered', 'format_unknown')) return null;
+  if (isRefusal(error, 'content_altered', 'format_unknown', 'not_found')) return null;
   throw error;
 }
 
@@ -41,7 +41,8 @@ export async function loadSignedPdfSource(
         ...record,
         drawing: await openDrawing(device, state, signature).catch(nullIfDamaged),
       };
-    return { ...record, pades: signing.pdf && (await openPades(device, state, signature)) };
+    const pades = signing.pdf && (await openPades(device, state, signature).catch(nullIfDamaged));
+    return { ...record, pades };
   };
   const [basePdf, signers] = await Promise.all([
     downloadFile(device, statement.contractId, file, transfer),

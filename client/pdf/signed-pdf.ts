@@ -30,18 +30,24 @@ export interface SignedPdfSource {
   signers: PdfSigner[];
 }
 
-/** No later signer checks the last update. A bad one is left out, so that it cannot block the PDF. */
-async function withPadesSignatures({ basePdf, signers }: SignedPdfSource): Promise<Uint8Array> {
+/** No later signer checks the last update. A bad one is left out, and its signer's field says so. */
+async function withPadesSignatures(
+  source: SignedPdfSource,
+): Promise<{ pdf: Uint8Array; signers: PdfSigner[] }> {
   const hasher = { sha256: async (bytes: Uint8Array) => sha256(bytes) };
-  let pdf = basePdf;
-  for (const { signerIndex, pades } of signers) {
+  let pdf = source.basePdf;
+  const signers: PdfSigner[] = [];
+  for (const signer of source.signers) {
+    const { signerIndex, pades } = signer;
+    const unsigned = pdf;
     try {
       if (pades) pdf = await addCheckedSignature(hasher, pdf, { ...pades, signerIndex });
     } catch (error) {
       if (!isRefusal(error, 'pdf_update_invalid', 'pdf_signature_too_large')) throw error;
     }
+    signers.push({ ...signer, lacksPades: pdf === unsigned });
   }
-  return pdf;
+  return { pdf, signers };
 }
 
 function appearanceFrom(rendered: PDFDocument, context: PDFContext): PDFRef {
@@ -87,10 +93,10 @@ export async function assembleSignedPdf(
   source: SignedPdfSource,
   resources: Pick<DocumentResources, 'loadFont'>,
 ): Promise<Uint8Array> {
-  const pdf = await withPadesSignatures(source);
+  const { pdf, signers } = await withPadesSignatures(source);
   const form = await openSigningForm(pdf);
   const records = await pMap(
-    source.signers,
+    signers,
     async (signer) => ({ signer, rendered: await renderRecord(signer, resources) }),
     { concurrency: 1 },
   );

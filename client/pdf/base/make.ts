@@ -39,7 +39,8 @@ async function rehearse(
         (await textOn(made, made.numPages)).includes(statement.bodySha256),
         'pdf_damaged',
       );
-      for (const page of new Set([1, Math.ceil(count / 2), count]))
+      // pdf-lib takes the last copy of an object in a file, and readers the one that its index names.
+      for (let page = 1; page <= count; page += 1)
         refuseUnless((await textOn(made, page)) === (await textOn(original, page)), 'pdf_damaged');
     }),
   );

@@ -21,7 +21,7 @@ export interface Sheets {
   places: Place[];
 }
 
-export const footerNote = ({ statement }: BasePdfSource): string =>
+const footerNote = ({ statement }: BasePdfSource): string =>
   `Mã tra cứu / Look-up code: ${groupedCode(statement)}`;
 
 function placesOn(pages: PDFPage[]): Place[] {

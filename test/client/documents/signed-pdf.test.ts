@@ -1,7 +1,9 @@
-import { PDFDict, PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { decodePDFRawStream, PDFDict, PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import type { BasePdfSource } from '@giaplai/client/device';
 import { exportPdf } from '@giaplai/client/export/pdf';
 import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
+import { bind } from '@giaplai/client/pdf/base/bind';
+import { makeBasePdf } from '@giaplai/client/pdf/base/make';
 import { loadPdf } from '@giaplai/client/pdf/load-pdf';
 import { withPdf } from '@giaplai/client/pdf/open-pdf';
 import { pageTexts } from '@giaplai/client/pdf/page-texts';
@@ -104,6 +106,55 @@ test('a base PDF with a picture that the body lacks is refused', async () => {
   await expect(check(source, forged)).rejects.toMatchObject({ code: 'base_pdf_differs' });
 });
 
+test.each([
+  ['nothing changed but its compression', 0, (drawing: string) => drawing, undefined],
+  [
+    'a white box over its text',
+    0,
+    (drawing: string) => `${drawing}1 g 0 0 595 842 re f`,
+    'base_pdf_differs',
+  ],
+  ['invisible text', 0, (drawing: string) => drawing.replace('BT', 'BT 3 Tr'), 'base_pdf_differs'],
+  [
+    'a changed QR code',
+    1,
+    (drawing: string) => drawing.replace(/(.*) re\n/s, '$1 re n\n'),
+    'base_pdf_differs',
+  ],
+])('a base PDF bound from a sheet with %s', async (_, sheet, redraw, refusal) => {
+  const source = trialSource(written('Bên B không chịu phạt'));
+  const { sheets, makeHost } = await makeBasePdf(source, resources);
+  const { node } = sheets.pages[sheet]!;
+  const drawing = decodePDFRawStream(node.lookup(PDFName.Contents) as PDFRawStream).decode();
+  const redrawn = node.context.flateStream(redraw(Buffer.from(drawing).toString('latin1')));
+  node.set(PDFName.Contents, node.context.register(redrawn));
+  const pdf = await bind(source, (await makeHost())!, sheets);
+  expect(await check(source, pdf).catch(({ code }) => code)).toBe(refusal);
+});
+
+test('a reading copy never shows a page that the original hides from readers', async () => {
+  let hidden = '';
+  const shown = await pdfOf(['1', '2', '3', '4', '5'], {
+    change(document) {
+      const drawing = (price: string) => `BT /F 12 Tf 60 700 Td (Price ${price}) Tj ET`;
+      const { context } = document;
+      const { node } = document.getPage(1);
+      const ref = context.register(context.stream(drawing('100')));
+      const font = { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' };
+      node.set(PDFName.Contents, ref);
+      node.set(PDFName.Resources, context.obj({ Font: { F: font } }));
+      hidden = `\n${ref.objectNumber} 0 obj\n<</Length ${drawing('900').length}>>\nstream\n${drawing('900')}\nendstream\nendobj\n`;
+    },
+  });
+  const file = Buffer.from(shown).toString('latin1');
+  const ending = file.slice(file.lastIndexOf('startxref'));
+  const bytes = new Uint8Array(Buffer.from(`\n${file}${hidden}${ending}`, 'latin1'));
+  expect(await textOf(bytes)).toContain('Price 100');
+  expect(await textOf(await make(trialSource({ format: 'pdf', bytes })))).not.toContain(
+    'Price 900',
+  );
+});
+
 test('fifty signers with the longest names each get a field on a page, clear of the others', async () => {
   const long = 'Công ty Trách nhiệm hữu hạn '.repeat(8);
   const signers = Array.from({ length: 50 }, (_, at) => ({
@@ -164,13 +215,19 @@ describe('signing', async () => {
     expect(String(store.get(PDFName.of('Certs'))).match(/ R/g)).toHaveLength(2);
   });
 
-  test('a bad update from the last signer is left out, and does not block the PDF', async () => {
+  test('a bad update from the last signer is left out, and their field says so', async () => {
     const last = { ...signers[2]!, pades: { ...signers[2]!.pades!, update: altering } };
     const signed = await assembleSignedPdf({ basePdf, signers: signers.with(2, last) }, resources);
     const fields = await withPdf(signed, resources.pdfjs, (pdf) => pdf.getFieldObjects());
     expect(Object.keys(fields!).filter((name) => name.endsWith('pades'))).toEqual([
       expect.stringContaining('signer-1'),
     ]);
+    const saysSo = ([, [field]]) => field.value?.includes('Not embedded in this PDF');
+    expect(
+      Object.entries(fields!)
+        .filter(saysSo)
+        .map(([name]) => name),
+    ).toEqual([expect.stringContaining('signer-3')]);
   });
 
   test('Field report: Signing time is seven hours off (signed PDF)', async () => {
