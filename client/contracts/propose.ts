@@ -2,7 +2,7 @@ import { encodeBody } from '@giaplai/core/body/encoding';
 import { acts } from '@giaplai/core/contracts/acts';
 import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import { faultInLineUp } from '@giaplai/core/contracts/line-up';
-import { partyAt, subjectOf } from '@giaplai/core/contracts/lookups';
+import { subjectOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { versionStatementSchema, type VersionStatement } from '@giaplai/core/contracts/statements';
 import { inviteeSchema, type Capacity } from '@giaplai/core/contracts/terms';
@@ -78,6 +78,13 @@ function readersOfNext(
   return pinnedReaders(state).filter(({ id }) => dropped.every(({ userId }) => userId !== id));
 }
 
+/** A revision begun before someone left their organisation must not bring them back. */
+function isNewViewer(state: ContractState, email: string): boolean {
+  const latest = state.parties.findLast(({ inviteEmail }) => inviteEmail === email);
+  if (latest?.role !== 'viewer') return true;
+  return latest.removedAt !== null && !latest.leftAt && !latest.organisationId;
+}
+
 /** Sends a saved draft as version 1, or proposes the next version. */
 export async function proposeVersion(
   device: Device,
@@ -140,7 +147,7 @@ export async function proposeVersion(
       ({ id }) => id,
     ),
     newViewers: parties
-      .filter(({ role, email }) => role === 'viewer' && partyAt(state, email)?.role !== 'viewer')
+      .filter(({ role, email }) => role === 'viewer' && isNewViewer(state, email))
       .map((viewer) => admissionOf(device, contractId, viewer)),
     pins: basedOn ? [] : [{ userId: user.id, act: attest(keys, ownPin) }],
     keys: await wrapFor(readers, contractId, subject, contentKey),

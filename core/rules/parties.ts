@@ -8,15 +8,7 @@ import type { ContractState } from '../contracts/state';
 import { actionAwaitedFrom } from '../contracts/summary';
 import type { Capacity, PartyRole } from '../contracts/terms';
 import { refuseIf, refuseUnless } from '../errors/refusal';
-import {
-  actingParty,
-  announce,
-  demandOwnAct,
-  newRecord,
-  note,
-  type ActorChange,
-  type Change,
-} from './change';
+import { announce, demandOwnAct, newRecord, note, type ActorChange, type Change } from './change';
 
 const REMINDER_GAP_MS = 3_600_000;
 

@@ -6,7 +6,7 @@ export const integrations = {
   keys: { vi: 'Khóa API', en: 'API keys' },
   key: { vi: 'Khóa API', en: 'API key' },
   keysHint: {
-    vi: 'Các bên đều thấy phần mềm tích hợp như một người xem. Phần mềm không bao giờ duyệt hay ký được.',
+    vi: 'Các bên đều thấy phần mềm tích hợp như một người xem. Phần mềm không bao giờ chấp thuận hay ký được.',
     en: 'Every party sees an integration as a viewer. It can never approve or sign.',
   },
   newKey: { vi: 'Tạo khóa API', en: 'Make an API key' },

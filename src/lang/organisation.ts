@@ -124,12 +124,12 @@ export const handOver = {
   },
   email: { vi: 'Email của người đại diện mới', en: 'New representative’s e-mail' },
   byRevision: {
-    vi: 'Người mới sẽ ký thay {{name}}. Hợp đồng chưa giao kết, nên việc này tạo một phiên bản mới mà mọi người ký phải duyệt và ký lại.',
-    en: 'They will sign in place of {{name}}. The contract is not concluded yet, so this makes a new version, which every signer approves and signs afresh.',
+    vi: 'Người mới sẽ ký thay {{name}}. Hợp đồng chưa giao kết, nên việc này tạo một phiên bản mới mà tất cả người ký phải chấp thuận và ký lại.',
+    en: 'The new representative will sign in place of {{name}}. The contract is not concluded yet, so this makes a new version, which every signer approves and signs afresh.',
   },
   byEvent: {
     vi: 'Người mới cần có tài khoản, được đọc hợp đồng ngay và sẽ ký thay {{name}}. Bạn ký xác nhận việc này, các bên khác được báo, chữ ký cũ vẫn giữ nguyên.',
-    en: 'They need an account, can read the contract at once, and will sign in place of {{name}}. You sign the change, the other parties are told, and past signatures stand.',
+    en: 'The new representative needs an account, can read the contract at once, and will sign in place of {{name}}. You sign the change, the other parties are told, and past signatures stand.',
   },
   losesAccess: {
     vi: 'Sau đó bạn không mở được hợp đồng này nữa. Nếu cần bản sao, hãy xuất trước.',

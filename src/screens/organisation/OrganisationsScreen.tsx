@@ -32,7 +32,6 @@ export function OrganisationsScreen(): ReactNode {
       footer={
         <Button
           icon="add"
-          variant={isEmpty ? 'primary' : 'secondary'}
           label={t('organisation.create')}
           disabled={!isVerified}
           hint={isVerified ? null : format.error('identity_required')}

@@ -18,6 +18,7 @@ import {
   concludeContract,
   draftContract,
   recordEvent,
+  reviseContract,
   sendContract,
   signAll,
 } from '../../../dev/sample/steps';
@@ -223,4 +224,12 @@ test('the successor to a side’s only reader can read while the other side stay
     'cà phê nhân',
   );
   await expectIntact(chi, signed.contract.id);
+});
+
+test('a revision begun before a viewer left does not bring them back', async () => {
+  const { an, chi, send, remove } = await company();
+  const seen = await send({ viewers: [chi] });
+  await remove(chi);
+  expect((await reviseContract(an, seen, { terms: { valueVnd: 1 } })).versions).toHaveLength(2);
+  expect(await listedIds(chi)).toEqual([]);
 });
