@@ -21,11 +21,22 @@ function each<From, To>(
 const changed = <Value>({ base, mine, theirs }: Revisions<Value>): Value =>
   isSameJson(mine, base) ? theirs : mine;
 
+const nameOf = ([name]: [string, unknown]): string => name;
+const emailOf = ({ email }: { email: string }): string => email;
+
 function mergeLists<Item>(lists: Revisions<Item[]>, keyOf: (item: Item) => string): Item[] {
   const keys = each(lists, (list) => list.map(keyOf));
   return [...new Set([...changed(keys), ...keys.theirs, ...keys.mine])]
     .map((key) => changed(each(lists, (list) => list.find((item) => keyOf(item) === key))))
     .filter((item) => item !== undefined);
+}
+
+/** The keys of the items that both sides changed, each in their own way. */
+function clashesIn<Item>(lists: Revisions<Item[]>, keyOf: (item: Item) => string): string[] {
+  return [...new Set([...lists.base, ...lists.theirs].map(keyOf))].filter((key) => {
+    const item = each(lists, (list) => list.find((other) => keyOf(other) === key));
+    return !isSameJson(item.theirs, item.base) && !isSameJson(changed(item), item.theirs);
+  });
 }
 
 /** A PDF cannot be merged, so one that loses its place as the body is set aside. */
@@ -52,6 +63,8 @@ function mergeBodies(
 export interface Merged<Content> {
   content: Content;
   conflicts: Conflict[];
+  /** The names of the terms, and the addresses of the parties, where my change replaced theirs. */
+  overruled: { terms: string[]; parties: string[] };
   /** A PDF that one side made the body, and that is now an attachment. */
   setAside?: StoredFile;
 }
@@ -69,23 +82,19 @@ export function mergeContent<Content extends Mergeable>(
     each(edits, (edit) => edit.body),
     newId,
   );
-  const terms = mergeLists(
-    each(edits, (edit) => Object.entries(edit.terms)),
-    ([name]) => name,
-  );
+  const terms = each(edits, (edit) => Object.entries(edit.terms));
+  const parties = each(edits, (edit) => edit.parties);
   const attachments = mergeLists(
     each(edits, (edit) => edit.attachments),
     ({ sha256 }) => sha256,
   );
   const content = {
     ...edits.mine,
-    terms: Object.fromEntries(terms),
-    parties: mergeLists(
-      each(edits, (edit) => edit.parties),
-      ({ email }) => email,
-    ),
+    terms: Object.fromEntries(mergeLists(terms, nameOf)),
+    parties: mergeLists(parties, emailOf),
     body,
     attachments: setAside ? [...attachments, setAside] : attachments,
   };
-  return { content, conflicts, setAside };
+  const overruled = { terms: clashesIn(terms, nameOf), parties: clashesIn(parties, emailOf) };
+  return { content, conflicts, overruled, setAside };
 }

@@ -55,7 +55,7 @@ function mergeTables(
       return { ...cell, content: mergeBlocks(revisions, merging) as LeafBlock[] };
     }),
   }));
-  return { ...theirs, content };
+  return { ...(isSameJson(mine.attrs, base.attrs) ? theirs : mine), content };
 }
 
 function mergeBlock(

@@ -16,6 +16,10 @@ export const terms = {
     en: 'Require verified viewers',
   },
   attachments: { vi: 'Tệp đính kèm', en: 'Attachments' },
+  overruled: {
+    vi: 'Cả hai bản đều sửa: {{names}}. Thay đổi của bạn đã thay cho thay đổi ở bản kia; hãy xem lại trước khi gửi.',
+    en: 'Changed in both: {{names}}. Your change replaced the other; check it before you send.',
+  },
   yes: { vi: 'Có', en: 'Yes' },
   no: { vi: 'Không', en: 'No' },
 } as const satisfies Words;

@@ -17,11 +17,20 @@ const merge = (mine: object, theirs: object) =>
   mergeContent({ base, mine: { ...base, ...mine }, theirs: { ...base, ...theirs } }, () => 'new');
 
 test('each side keeps the terms that it changed, and mine stand where both did', () => {
-  const { content } = merge(
+  const { content, overruled } = merge(
     { terms: { ...base.terms, valueVnd: 90, endDate: null } },
     { terms: { ...base.terms, title: 'Tên mới', valueVnd: 120 } },
   );
   expect(content.terms).toEqual({ title: 'Tên mới', valueVnd: 90, endDate: null });
+  expect(overruled).toEqual({ terms: ['valueVnd'], parties: [] });
+});
+
+test('a party that the two sides changed differently is named, and one changed alike is not', () => {
+  const { overruled } = merge(
+    { parties: [party('an', 'B'), party('binh', 'B'), party('duc', 'B')] },
+    { parties: [party('an', 'B'), party('binh', 'C'), party('cuong', 'C'), party('duc', 'C')] },
+  );
+  expect(overruled.parties).toEqual(['binh', 'cuong', 'duc']);
 });
 
 test('parties and attachments that either side added, changed, moved or removed stay so', () => {

@@ -44,6 +44,16 @@ test('edits to different cells of one table are both taken', () => {
   });
 });
 
+test('my change to a table’s borders survives their edit of a cell', () => {
+  const priced = (price: string, borderless: boolean) => bodyOf([table([[price]], { borderless })]);
+  const revisions = {
+    base: priced('5', false),
+    mine: priced('5', true),
+    theirs: priced('6', false),
+  };
+  expect(mergeRevisions(revisions, randomUUID).document).toEqual(priced('6', true));
+});
+
 test('two revisions made at once lose nobody’s text', () => {
   const textsOf = (body: BodyDocument) =>
     allBlocks(body.content)
