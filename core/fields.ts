@@ -19,7 +19,9 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, failsAs('email_invalid'))
-  .regex(z.regexes.email, failsAs('email_invalid'));
+  .regex(z.regexes.email, failsAs('email_invalid'))
+  // No name in a domain ends in a hyphen or passes 63 characters.
+  .refine((email) => !/@.*(-\.|[^.]{64})/.test(email.slice(0, 254)), failsAs('email_invalid'));
 
 export function base64Schema(maxBytes: number): z.ZodType<string, string> {
   return z.base64().max(Math.ceil(maxBytes / 3) * 4);

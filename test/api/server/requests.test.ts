@@ -49,6 +49,7 @@ test.each([
   ['{"email":', 400, 'body_not_json'],
   ['null', 400, 'body_not_json'],
   ['["an@example.test"]', 400, 'body_not_json'],
+  ['{"email":"an@example-.test"}', 422, 'email_invalid'],
   ['{"email":{"$ne":null}}', 422, 'email_invalid'],
 ])('the body %j is refused', async (body, status, code) => {
   expect(await callRaw(server, 'POST', '/auth/salt', body)).toMatchObject({
