@@ -5,14 +5,17 @@ import { buffer } from 'node:stream/consumers';
 import { listen } from '@giaplai/server/http/listen';
 
 /** Passes connections on to a local port, except while it is down. */
-export async function startRelay(target: number) {
+export async function startRelay(
+  target: number,
+  ...onTheWay: ((sent: AsyncIterable<Buffer>) => AsyncIterable<Buffer>)[]
+) {
   const open = new Set<Socket>();
   let isDown = false;
   const server = createServer({ noDelay: true }, (socket) => {
     if (isDown) return void socket.resetAndDestroy();
     open.add(socket);
     const onward = connect({ host: '127.0.0.1', port: target, noDelay: true });
-    pipeline(socket, onward, socket, () => open.delete(socket));
+    pipeline(socket, ...onTheWay, onward, socket, () => open.delete(socket));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
