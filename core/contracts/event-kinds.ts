@@ -27,6 +27,11 @@ export const eventKinds: Record<EventType, EventKind> = {
   representative_change: { oneSided: true, immediate: true },
 };
 
+/** What one side must always be able to send, whatever the other does. */
+export function isNotice(type: EventType): boolean {
+  return type === 'unilateral_termination' || type === 'breach_claim';
+}
+
 export function scheduledEvents(state: ContractState, type?: EventType): ContractEvent[] {
   return state.events.filter(
     (event) => event.state === 'scheduled' && (!type || event.type === type),

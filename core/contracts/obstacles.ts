@@ -3,7 +3,7 @@ import { dateInVietnam } from '../calendar';
 import type { ErrorCode } from '../errors/catalogue';
 import { isAdministrator, type Organisation } from '../organisations/organisation';
 import { couldActFor } from '../organisations/seats';
-import { currentSigners, eventKinds, typeFits } from './event-kinds';
+import { currentSigners, eventKinds, isNotice, typeFits } from './event-kinds';
 import {
   activeParties,
   hasBeen,
@@ -177,7 +177,7 @@ export const obstacleTo = {
       unless(!(isWaiting && isStatusProposal(type)), 'proposal_pending') ??
       notVerifiedToSign(it) ??
       // Someone with new keys can give notice even if the other side never confirms those keys.
-      (type === 'unilateral_termination' || type === 'breach_claim' ? null : notPinned(it))
+      (isNotice(type) ? null : notPinned(it))
     );
   },
 

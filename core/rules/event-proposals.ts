@@ -1,15 +1,32 @@
 import type { CommandInputs, SignatureInput } from '../contracts/commands';
 import { faultInEvent } from '../contracts/event-faults';
-import { currentSigners, eventKinds } from '../contracts/event-kinds';
+import { currentSigners, eventKinds, isNotice } from '../contracts/event-kinds';
 import { byId, signaturesOn } from '../contracts/lookups';
 import { obstacleTo } from '../contracts/obstacles';
 import type { ContractEvent } from '../contracts/records/event';
+import type { EventStatement } from '../contracts/statements';
 import { isSameJson } from '../crypto/canonical';
 import { refuseIf, refuseUnless } from '../errors/refusal';
 import { actingParty, announce, note, type ActorChange } from './change';
 import { detailOf } from './detail';
 import { applyDueEvents, isDue } from './event-effects';
 import { storeKeysOfNewSubject } from './keys';
+
+/** A notice may name earlier signers, or a side could fend it off by changing its own each time. */
+function namesItsSigners(
+  { state, actor }: ActorChange,
+  { signers, terms }: EventStatement,
+): boolean {
+  if (isSameJson(signers, currentSigners(state))) return true;
+  return (
+    isNotice(terms.type) &&
+    signers.some(({ email }) => email === actor.email) &&
+    state.events.some(
+      ({ type, statement }) =>
+        type === 'representative_change' && isSameJson(signers, statement.signers),
+    )
+  );
+}
 
 export function addEvent(
   change: ActorChange,
@@ -24,8 +41,7 @@ export function addEvent(
     'id_taken',
   );
   refuseUnless(
-    statement.versionId === state.contract.currentVersionId &&
-      isSameJson(statement.signers, currentSigners(state)),
+    statement.versionId === state.contract.currentVersionId && namesItsSigners(change, statement),
     'stale_version',
   );
   state.events.push({

@@ -1,6 +1,7 @@
 import { approveVersion } from '@giaplai/client/contracts/approve';
 import { postComment } from '@giaplai/client/contracts/comments';
 import { grantCourtAccess } from '@giaplai/client/contracts/court';
+import { composeEvent } from '@giaplai/client/contracts/events';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract, shareAllOwedKeys, shareKeys } from '@giaplai/client/contracts/sharing';
 import { admissionOf } from '@giaplai/client/contracts/viewers';
@@ -9,6 +10,7 @@ import { attest } from '@giaplai/client/keys/account-keys';
 import { wrapKey } from '@giaplai/client/keys/wrapping';
 import { prepareSignable } from '@giaplai/client/signing/signable';
 import { keyRecordSchema } from '@giaplai/core/accounts/credentials';
+import { dateInVietnam } from '@giaplai/core/calendar';
 import { acts } from '@giaplai/core/contracts/acts';
 import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import { toPem } from '@giaplai/core/crypto/public-keys';
@@ -20,6 +22,7 @@ import {
   recordEvent,
   reviseContract,
   sendContract,
+  signAll,
 } from '../../dev/sample/steps';
 import { serverForTests } from '../support/api-server';
 import { intercepting, outcomeOf, textFile } from './contracts/helpers';
@@ -147,4 +150,25 @@ test('a contract that does not load holds up the keys of no other', async () => 
     ),
   );
   expect(await reads(binh, state)).toBe('ok');
+});
+
+test('changing a representative fends off no notice, though it voids a proposal', async () => {
+  const signed = await concludeContract([an, binh]);
+  const [proposal, notice] = ['termination', 'unilateral_termination'].map((type) =>
+    composeEvent(an, signed, {
+      terms: { type },
+      effectiveDate: dateInVietnam(server.clock.now()),
+      reason: 'Chậm giao hàng.',
+    }),
+  );
+  await recordEvent([binh], signed, {
+    terms: {
+      type: 'representative_change',
+      outgoingEmail: binh.user.email,
+      successor: { email: chi.user.email },
+    },
+  });
+  const state = await fetchContract(an, signed.contract.id);
+  expect(await outcomeOf(signAll([an], state, { newEvent: proposal }))).toBe('stale_version');
+  expect((await signAll([an], state, { newEvent: notice })).contract.status).toBe('terminated');
 });
