@@ -1,7 +1,7 @@
 import type { Person } from '@giaplai/core/accounts/user';
 import { dateInVietnam } from '@giaplai/core/calendar';
 import type { Happening, HappeningDetail } from '@giaplai/core/contracts/happenings';
-import { activeParties } from '@giaplai/core/contracts/lookups';
+import { presentParties } from '@giaplai/core/contracts/lookups';
 import { activeGrants } from '@giaplai/core/contracts/readers';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Announcement } from '@giaplai/core/rules/change';
@@ -46,7 +46,7 @@ export async function logCourtRead(
 
     const at = instant(clock);
     const isFirstToday = earlier.every((entry) => dateInVietnam(entry.at) !== dateInVietnam(at));
-    const told = isFirstToday ? activeParties(state) : [];
+    const told = isFirstToday ? presentParties(state) : [];
     const announcement: Announcement = {
       kind: 'court_read',
       actorId,

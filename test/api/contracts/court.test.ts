@@ -122,3 +122,19 @@ test('a renewed grant lasts longer, and at its end the keys are deleted unasked'
   expect(await noticesOf(binh, contractId, 'court_expired')).toHaveLength(1);
   expect((await server.inbox.waitFor(reviewer.user.email, /expired/)).links).toEqual([]);
 });
+
+test('a signer who has left their seat is not told of the court’s reads', async () => {
+  await grant(an);
+  await server.db
+    .updateTable('parties')
+    .set({ leftAt: server.clock.now().toISOString() })
+    .where((where) => where.and({ contractId, userId: binh.user.id }))
+    .execute();
+  await fetchContract(reviewer, contractId);
+  const told = await server.db
+    .selectFrom('notices')
+    .select('userId')
+    .where((where) => where.and({ contractId, kind: 'court_read' }))
+    .execute();
+  expect(told).toEqual([{ userId: an.user.id }]);
+});
