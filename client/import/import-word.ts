@@ -6,6 +6,7 @@ import { allBlocks, isTextBlock } from '@giaplai/core/body/walk';
 import { isRefusal, Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { legacyFontOf } from '@giaplai/core/text/legacy-fonts';
+import { countUnprintable } from '../export/layout/glyphs';
 import { notesFrom, type ImportNote, type NoteCode, type NoteCounts } from './notes';
 import { readBlocks } from './word/blocks';
 import { automateNumbers, languageOf } from './word/clause-numbers';
@@ -86,10 +87,15 @@ export function importWord(bytes: Uint8Array): ImportedWord {
   refuseUnless(reading.pictures.size <= limits.images, 'too_many_images');
   // Refuses now a text that would be too long to send.
   encodeBody(document, '0'.repeat(64));
+  const text = plainText(document);
   return {
     format: 'written',
     document,
     images: Object.fromEntries([...reading.pictures].map(([file, hash]) => [hash, file])),
-    notes: notesFrom({ ...counts, legacy_font: legacyFontOf(plainText(document)) !== null }),
+    notes: notesFrom({
+      ...counts,
+      legacy_font: legacyFontOf(text) !== null,
+      unprintable: countUnprintable(text),
+    }),
   };
 }

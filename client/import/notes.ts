@@ -78,6 +78,10 @@ const wording = {
     vi: 'Ký hiệu của phông chữ đặc biệt ({count}) không được nhập.',
     en: 'Signs from symbol fonts ({count}) were left out.',
   },
+  unprintable: {
+    vi: 'Chữ hoặc ký hiệu mà phông của bản PDF không có, như tiếng Thái ({count}), sẽ in thành [?]. Để giữ nguyên, hãy nhập tệp dưới dạng PDF.',
+    en: 'Words or signs that the PDF’s fonts lack, such as Thai ({count}), will print as [?]. To keep them, import the file as a PDF.',
+  },
   number_style: {
     vi: 'Số thứ tự theo kiểu ít dùng ({count}) được ghi bằng chữ số.',
     en: 'Clause numbers in an uncommon style ({count}) are shown as digits.',

@@ -4,6 +4,7 @@ import type { ContentText, Style, TDocumentDefinitions, TFontDictionary } from '
 import type { FontName } from '../../pdf/font-files';
 import type { DocumentResources } from '../../pdf/resources';
 import { fontSize, margins, page } from '../page';
+import { splitByFont } from './glyphs';
 
 declare module 'pdfmake' {
   export function registerUrlProtocol(
@@ -11,11 +12,6 @@ declare module 'pdfmake' {
     load: (url: string) => Promise<{ url: string; buffer: Uint8Array }>,
   ): void;
 }
-
-const hangul = '\\u1100-\\u11ff\\u3130-\\u318f\\uac00-\\ud7af';
-const han =
-  '\\u2460-\\u24ff\\u2700-\\u27bf\\u2e80-\\u312f\\u3190-\\u9fff\\uf900-\\ufaff\\ufe30-\\ufe4f\\uff00-\\uffef';
-const runsByScript = new RegExp(`([${hangul}]+)|([${han}]+)|[^${hangul}${han}]+`, 'g');
 
 /** pdfmake takes minutes to wrap a word that runs over many lines, such as a long row of dots. */
 const breakable = (text: string): string =>
@@ -72,13 +68,7 @@ export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont
   const needed = new Set<FontName>(['regular', 'bold', 'italic', 'bold-italic']);
   return {
     runs(text, style) {
-      // None of the fonts has tabs or tick boxes.
-      const drawable = text
-        .replaceAll('\t', '    ')
-        .replaceAll('☐', '[\u00a0\u00a0]')
-        .replace(/[☑☒]/g, '[x]');
-      return [...drawable.matchAll(runsByScript)].map(([run, isHangul, isHan]) => {
-        const font = isHangul ? 'hangul' : isHan ? 'han' : 'regular';
+      return splitByFont(text).map(({ text: run, font }) => {
         needed.add(font);
         return { ...style, text: font === 'regular' ? breakable(run) : run, font };
       });

@@ -12,12 +12,19 @@ const symbols: Record<string, string> = {
   'Wingdings 2 52': '☑',
   'Wingdings FC': '✓',
   'Symbol 2D': '−',
+  'Symbol 46': 'Φ',
+  'Symbol 57': 'Ω',
+  'Symbol 66': 'φ',
+  'Symbol 6D': 'μ',
   'Symbol A3': '≤',
+  'Symbol AE': '→',
   'Symbol B0': '°',
   'Symbol B1': '±',
   'Symbol B3': '≥',
   'Symbol B4': '×',
   'Symbol B7': '•',
+  'Symbol B8': '÷',
+  'Symbol C6': '∅',
 };
 
 const symbolFonts = /^(Symbol|Webdings|Wingdings( \d)?)$/;

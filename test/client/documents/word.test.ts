@@ -169,6 +169,7 @@ test.each([
     '\nMật',
     { text_boxes: 1 },
   ],
+  ['a script that the PDF cannot print', run('ราคา ✔'), 'ราคา ✔', { unprintable: 1 }],
   ['an old font', run('Hîp ®ång'), 'Hîp ®ång', { legacy_font: 1 }],
 ])('%s is read as Word shows it, or named', (_, xml, text, notes) => {
   const outside =
