@@ -9,6 +9,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { editor as words } from '@/lang/editor';
 import { pack, unpack } from '../dom/parcel';
 import { useWords } from '../dom/Surface';
+import { numbererAt } from './clauses';
 import { bodyExtensions, newBlockId } from './extensions';
 import { tidyPastedHtml } from './paste';
 import { redrawPicture } from './picture';
@@ -98,8 +99,11 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
         spellcheck: 'false',
       },
       scrollMargin: 32,
-      transformPastedHTML(pasted) {
-        const { html, droppedPictures } = tidyPastedHtml(pasted, has);
+      transformPastedHTML(pasted, { state: { doc, selection } }) {
+        const { $from } = selection;
+        // An empty block gives way to what is pasted, and so does its number.
+        const position = $from.parent.content.size === 0 ? $from.before() : $from.pos;
+        const { html, droppedPictures } = tidyPastedHtml(pasted, has, numbererAt(doc, position));
         if (droppedPictures > 0) host.onNotice('picturesDropped');
         return html;
       },

@@ -20,16 +20,20 @@ function kindsBefore(doc: Node, position: number): NumberingKind[] {
   return kinds;
 }
 
+/** Counts on from the numbered blocks before a position. */
+export function numbererAt(doc: Node, position: number): (kind: NumberingKind) => string {
+  const next = numberer(doc.attrs.language);
+  for (const kind of kindsBefore(doc, position)) next(kind);
+  return next;
+}
+
 /** A typed number becomes automatic only if it is the one due there, so it never changes. */
 const typedNumber = new InputRule({
   find: /^(\S{1,8}(?: \d+\.)?)\s$/,
   handler: ({ state: { doc, selection }, range, match, chain }) => {
     if (selection.$from.parent.attrs.numbering) return null;
-    const earlier = kindsBefore(doc, range.from);
     const kind = numberingKinds.find(
-      (candidate) =>
-        [...earlier, candidate].map(numberer(doc.attrs.language)).at(-1) ===
-        match[1]?.replace('-', '–'),
+      (candidate) => numbererAt(doc, range.from)(candidate) === match[1]?.replace('-', '–'),
     );
     if (!kind) return null;
     chain().deleteRange(range).command(setStyle(kind)).run();

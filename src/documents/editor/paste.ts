@@ -1,12 +1,31 @@
-import type { NumberingKind } from '@giaplai/core/body/schema';
+import { numberingKindOf } from '@giaplai/client/import/word/clause-numbers';
+import { numberFormats } from '@giaplai/client/import/word/number-formats';
+import { numberingKinds, type NumberingKind } from '@giaplai/core/body/schema';
 
-const markers: [RegExp, NumberingKind][] = [
-  [/^(điều|article) \d+[.:]?$/i, 'article'],
-  [/^\d+\.\d+\.?$/, 'decimal'],
-  [/^\d+\.$/, 'clause'],
-  [/^[a-zđ]\)$/, 'point'],
-  [/^([^\p{L}\p{N}]|[oØü])$/u, 'bullet'],
+const bullet = /^([^\p{L}\p{N}]|[oØü])$/u;
+
+/** A list's `type` or `list-style-type`, and Word's name for it. */
+const listFormats: [RegExp, string][] = [
+  [/^(a|lower-(alpha|latin))$/, 'lowerLetter'],
+  [/^(A|upper-(alpha|latin))$/, 'upperLetter'],
+  [/^(i|lower-roman)$/, 'lowerRoman'],
+  [/^(I|upper-roman)$/, 'upperRoman'],
 ];
+
+function numberAs(block: HTMLElement, label: string): void {
+  const kind = numberingKindOf(label);
+  Object.assign(block.dataset, { label }, kind && { numbering: kind });
+  if (!kind || kind === 'point' || kind === 'bullet') block.style.setProperty('--indent', '1');
+}
+
+/** A pasted number becomes automatic only if it is the one due there, since other clauses cite it. */
+function automateDueNumbers(page: Document, nextNumber: (kind: NumberingKind) => string): void {
+  const countIn = (label = ''): string => label.replace(/^\p{L}+ |[.:]$/gu, '');
+  for (const { dataset } of page.querySelectorAll<HTMLElement>('[data-numbering]')) {
+    const kind = numberingKinds.find((each) => each === dataset.numbering);
+    if (kind && countIn(nextNumber(kind)) === countIn(dataset.label)) delete dataset.label;
+  }
+}
 
 const wordStyleOf = (element: Element): string =>
   element.getAttribute('style')?.replace(/\s/g, '') ?? '';
@@ -17,26 +36,32 @@ function adoptWordNumbers(page: Document): void {
     const block = span.closest<HTMLElement>('p, h1, h2, h3, h4, h5, h6');
     if (!block || !/mso-list:ignore/i.test(wordStyleOf(span))) continue;
     const marker = span.textContent.replace(/\s+/g, ' ').trim().normalize('NFC');
-    const kind = markers.find(([shape]) => shape.test(marker))?.[1];
-    block.dataset[kind ? 'numbering' : 'label'] = kind ?? marker;
-    if (!kind || kind === 'point' || kind === 'bullet') block.style.setProperty('--indent', '1');
+    numberAs(block, bullet.test(marker) ? '–' : marker);
     span.remove();
   }
 }
 
+function labelOfItem(item: HTMLElement, list: HTMLElement, position: number): string {
+  const style = item.style.listStyleType || list.style.listStyleType || list.getAttribute('type');
+  const name = listFormats.find(([pattern]) => pattern.test(style ?? ''))?.[1] ?? 'decimal';
+  const start = Math.min(Math.abs(parseInt(list.getAttribute('start') ?? '') || 1), 999);
+  return `${numberFormats.get(name)?.(start + position)}${name === 'lowerLetter' ? ')' : '.'}`;
+}
+
 /** Browsers, Google Docs and LibreOffice send real lists, which a body has no nodes for. */
 function flattenLists(page: Document): void {
+  const passed = new Map<Element | null, number>();
   for (const item of page.querySelectorAll('li')) {
-    const isNested = !!item.parentElement?.parentElement?.closest('ol, ul');
+    const list = item.parentElement;
+    const position = passed.get(list) ?? 0;
+    passed.set(list, position + 1);
     let block = item.querySelector<HTMLElement>(':scope > :is(p, h1, h2, h3, h4)');
     if (!block) {
       block = page.createElement('p');
       block.append(...[...item.childNodes].filter(({ nodeName }) => !/^[OU]L$/.test(nodeName)));
       item.prepend(block);
     }
-    const ordered = isNested ? 'point' : 'clause';
-    block.dataset.numbering = item.parentElement?.tagName === 'OL' ? ordered : 'bullet';
-    if (block.dataset.numbering !== 'clause') block.style.setProperty('--indent', '1');
+    numberAs(block, list?.tagName === 'OL' ? labelOfItem(item, list, position) : '–');
   }
 }
 
@@ -58,11 +83,13 @@ function adoptWordFootnotes(page: Document): void {
 export function tidyPastedHtml(
   html: string,
   hasPicture: (sha256: string) => boolean,
+  nextNumber: (kind: NumberingKind) => string,
 ): { html: string; droppedPictures: number } {
   const page = new DOMParser().parseFromString(html, 'text/html');
   adoptWordNumbers(page);
   adoptWordFootnotes(page);
   flattenLists(page);
+  automateDueNumbers(page, nextNumber);
   for (const inner of [...page.querySelectorAll('table table')].reverse()) {
     const cells = [...inner.querySelectorAll('td, th')].map((cell) => {
       const block = page.createElement('div');
