@@ -19,6 +19,11 @@ interface Report {
 
 const resources = nodeResources();
 
+// pdf.js repairs a wrong index, but leaves the pages that it had asked for ahead unawaited.
+process.on('unhandledRejection', (reason) => {
+  if (!(reason instanceof Error && reason.name === 'XRefEntryException')) throw reason;
+});
+
 /** npm runs a script from the project's root, wherever the command was typed. */
 const asTyped = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
 

@@ -26,7 +26,8 @@ export interface ImportOptions {
 
 /** Readers open what they can of an interrupted download, without saying that the rest is missing. */
 function isCutOff(bytes: Uint8Array): boolean {
-  return lastPositionOf(bytes, 'startxref') <= lastPositionOf(bytes, 'endobj');
+  const lastObject = lastPositionOf(bytes, 'endobj');
+  return ['startxref', '%%EOF'].every((ending) => lastPositionOf(bytes, ending) <= lastObject);
 }
 
 function read(

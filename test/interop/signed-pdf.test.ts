@@ -113,5 +113,13 @@ test('check:import prints one line of JSON, and its exit code says whether the f
     status: 0,
     text: '{"ok":true,"reason":null,"pages":1,"text":"Price 100","notes":[]}\n',
   });
+  const misindexed = Buffer.from(await pdfOf(['One', 'Two', 'Three']))
+    .toString('latin1')
+    .replace('1 0 obj', `${' '.repeat(17)}$&`)
+    .replace(/(?<=startxref\n)\d+/, (offset) => String(Number(offset) + 17));
+  expect(check(Buffer.from(misindexed, 'latin1'))).toMatchObject({
+    status: 0,
+    text: expect.stringContaining('"pages":3'),
+  });
   expect(check(png)).toMatchObject({ status: 1, text: expect.stringContaining('PNG picture') });
 });

@@ -33,6 +33,12 @@ test('Field report: Large files stall (exactly 20 MiB is imported, one byte more
   await expect(importBytes(padded)).rejects.toThrow('20 MB');
 });
 
+test('a whole PDF that lacks its index is imported, as readers open it', async () => {
+  const file = Buffer.from(await pdfOf(['One', 'Two'])).toString('latin1');
+  const bytes = Buffer.from(file.replace(/xref\n0 [^t]*|startxref\n\d+/g, ''), 'latin1');
+  expect(await importBytes(bytes)).toHaveProperty('pages', ['One', 'Two']);
+});
+
 const withCatalogEntry = (key: string, value: object) =>
   pdfOf(['Please wait'], {
     change: ({ catalog, context }) => catalog.set(PDFName.of(key), context.obj(value as never)),
