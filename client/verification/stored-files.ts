@@ -67,7 +67,7 @@ export function storedFilesOf(
   async function fetchOfDocument({ role, index, sha256 }: StatedFile): Promise<Fetched> {
     if (statement.subject === 'event') {
       const { body, attachments } = await openManifest(eventManifestSchema);
-      if (role === 'body') return { name: 'event.json', content: canonicalBytes(body) };
+      if (role === 'body') return { name: '', content: canonicalBytes(body) };
       return fetchListed(attachments[index]);
     }
     const { body, basePdf, images, attachments } = await openManifest(versionManifestSchema);
@@ -75,7 +75,7 @@ export function storedFilesOf(
     if (role === 'attachment') return fetchListed(attachments[index]);
     if (role === 'image') return fetchListed(images.find((image) => image.sha256 === sha256));
     const content = await downloadBodyBytes(device, { statement, bodyFile: body }).catch(faultFrom);
-    return { name: body.name, content };
+    return { name: statement.bodyFormat === 'pdf' ? body.name : '', content };
   }
 
   return (file) => {

@@ -6,9 +6,9 @@ import type { Statement } from '../contracts/statements';
 import type { Primitives } from '../crypto/primitives';
 import { isRefusal } from '../errors/refusal';
 import type { ExaminedFile, FileFault, RecordedSignature, StatedFile } from './evidence';
-import { unless, type Finding } from './findings';
+import type { Finding } from './findings';
 
-/** Fetches a file's decrypted bytes from wherever the evidence is kept. */
+/** Fetches a file's decrypted bytes from where the evidence is kept. The app's own texts have no name. */
 export type FileSource = (
   file: StatedFile,
 ) => Promise<{ name: string; content: Uint8Array | FileFault }>;
@@ -78,7 +78,9 @@ export function checkFiles(wanted: StatedFile[], examined: ExaminedFile[]): Find
     const file = examined.find((it) => it.role === role && it.index === index);
     if (!file) return [{ code: 'file_missing', about: sha256 }];
     const { found, name } = file;
-    if (typeof found === 'string') return [{ code: faultFindings[found], about: name }];
-    return unless(found.sha256 === sha256, 'file_differs', name);
+    if (typeof found !== 'string' && found.sha256 === sha256) return [];
+    const fault = typeof found === 'string' ? found : 'damaged';
+    if (!name) return [{ code: fault === 'unavailable' ? 'text_unavailable' : 'text_differs' }];
+    return [{ code: faultFindings[fault], about: name }];
   });
 }

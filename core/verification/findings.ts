@@ -13,6 +13,16 @@ const findingKinds = {
     vi: 'Bản ghi này thuộc một hợp đồng khác.',
     en: 'This record belongs to another contract.',
   },
+  text_differs: {
+    verdict: 'differs',
+    vi: 'Nội dung văn bản không khớp với mã băm đã ký.',
+    en: 'The text does not match the hash that was signed.',
+  },
+  text_unavailable: {
+    verdict: 'unchecked',
+    vi: 'Chưa mở được nội dung văn bản trên thiết bị này.',
+    en: 'The text could not be opened on this device.',
+  },
   file_differs: {
     verdict: 'differs',
     vi: 'Tệp “{}” không khớp với mã băm đã ký.',

@@ -73,6 +73,18 @@ test('a claim made before the last signature starts the chain of records', async
   expect((await verifyContract(day.signers[0], state)).verdict).toBe('valid');
 });
 
+test('a damaged written body is called the text, and not by a file name', async () => {
+  const day = await stage();
+  const [an] = day.signers;
+  const state = await day.reload(await day.conclude({}));
+  const { bodyFile } = await openVersion(an, state, state.contract.currentVersionId);
+  const { files } = day.server.services;
+  const key = partKey({ contractId: state.contract.id, fileId: bodyFile.id, part: 0 });
+  const stored = await files.get(key);
+  await files.put(key, stored.with(40, stored[40] ^ 1));
+  expect((await verifyContract(an, state)).document.findings).toEqual([{ code: 'text_differs' }]);
+});
+
 test('a changed byte in the file store names the file, and one out of reach is only unchecked', async () => {
   const day = await stage();
   const [an] = day.signers;
