@@ -13,7 +13,7 @@ import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { envelopeOverheadBytes, limits } from '@giaplai/core/limits';
 import { DAY } from '@giaplai/server/clock';
-import { openFolderStore } from '@giaplai/server/files/folder-store';
+import { openFileStore } from '@giaplai/server/files/open-store';
 import { storeServerFile } from '@giaplai/server/files/server-files';
 import { expect, test, vi } from 'vitest';
 import { draftContract, reviseContract, sendContract } from '../../../dev/sample/steps';
@@ -157,5 +157,5 @@ test('unused uploads count against a quota and are deleted; files in use stay', 
 });
 
 test('a folder that cannot be written is found at start, and its setting named', async () => {
-  await expect(openFolderStore(import.meta.filename)).rejects.toThrow('FILES_DIR');
+  await expect(openFileStore({ FILES_DIR: import.meta.filename })).rejects.toThrow('FILES_DIR');
 });
