@@ -12,6 +12,7 @@ import { buildServer } from '../../scripts/build/server';
 type Settings = Record<string, string>;
 
 export interface ServerProcess {
+  pid: number | undefined;
   /** Warnings and errors. */
   complaints: string[];
   /** Resolves with the exit code. */
@@ -57,6 +58,7 @@ export async function buildRelease() {
       ended.then(() => reject(new Error('The built server did not start.')));
     });
     return {
+      pid: child.pid,
       complaints,
       async end(signal) {
         child.kill(signal);
