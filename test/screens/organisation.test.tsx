@@ -38,7 +38,7 @@ test('an organisation is created from Settings, and its tax code shows as self-d
   await screen.findByText(/fails its check digit/);
   await type('Tax code', '6009 990 017');
   await press('Create');
-  await press(/Cao Nguyên Xanh.*Administrator/);
+  await press('Administrator');
   await screen.findByText('Self-declared');
   expect(screen.getByRole('button', { name: /Leave the organisation/ })).toBeDisabled();
 });
