@@ -57,8 +57,8 @@ export const nextStep = {
     en: 'The deadline passed before everyone had signed.',
   },
   reviewer: {
-    vi: 'Bạn chỉ có quyền xem. Quyền xem qua ứng dụng kết thúc ngày {{date}}.',
-    en: 'You can only read this contract. Access through the app ends on {{date}}.',
+    vi: 'Số thụ lý {{names}}. Bạn chỉ có quyền xem. Quyền xem qua ứng dụng kết thúc ngày {{date}}.',
+    en: 'Case {{names}}. You can only read this contract. Access through the app ends on {{date}}.',
   },
 
   toApprove: { vi: 'Xem và chấp thuận', en: 'Review and approve' },

@@ -51,10 +51,10 @@ function about(
 function ownStep(it: Situation): NextStep | undefined {
   const { state, actor } = it;
   if (actor.role === 'court') {
-    const ends = activeGrants(state)
-      .filter(({ courtUserId }) => courtUserId === actor.id)
-      .map(({ expiresAt }) => expiresAt);
-    return { message: 'reviewer', date: ends.sort().at(-1), ...toRead };
+    const grants = activeGrants(state).filter(({ courtUserId }) => courtUserId === actor.id);
+    const cases = new Set(grants.map(({ caseNumber }) => caseNumber));
+    const ends = grants.map(({ expiresAt }) => expiresAt);
+    return { message: 'reviewer', names: [...cases], date: ends.sort().at(-1), ...toRead };
   }
   const awaited = actionAwaitedFrom(state, partyOf(state, actor.id));
   if (awaited === 'approve')
