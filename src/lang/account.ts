@@ -26,6 +26,7 @@ export const account = {
   signIn: { vi: 'Đăng nhập', en: 'Sign in' },
   forgot: { vi: 'Quên mật khẩu?', en: 'Forgot your password?' },
   noAccount: { vi: 'Chưa có tài khoản?', en: 'New here?' },
+  haveAccount: { vi: 'Đã có tài khoản?', en: 'Already have an account?' },
   invited: {
     vi: 'Bạn được mời tham gia một hợp đồng. Hãy đăng nhập hoặc đăng ký bằng địa chỉ đã nhận lời mời.',
     en: 'You have been invited to a contract. Sign in, or sign up, with the address that the invitation came to.',

@@ -34,10 +34,20 @@ export function SignInForm(): ReactNode {
     router.push(href);
   };
 
+  const signUp = { label: t('account.signUpTitle'), onPress: goTo('/sign-up') };
+  // Most invitees have no account yet.
+  const isInvited = !!returnLink.get()?.startsWith('/invite/');
+
   return (
     <Column>
-      {returnLink.get()?.startsWith('/invite/') && (
-        <Banner tone="primary" icon="mail-open" message={t('account.invited')} />
+      {isInvited && (
+        <>
+          <Banner tone="primary" icon="mail-open" message={t('account.invited')} />
+          <Button {...signUp} />
+          <Text variant="note" tone="secondary" centered>
+            {t('account.haveAccount')}
+          </Text>
+        </>
       )}
       {ending === 'expired' && <Banner message={format.error('unauthenticated')} />}
       <FormText
@@ -68,23 +78,25 @@ export function SignInForm(): ReactNode {
         </Row>
       </View>
       <ActionError action={submit} />
-      <Button label={t('account.signIn')} busy={submit.busy} onPress={submit.run} />
+      <Button
+        label={t('account.signIn')}
+        variant={isInvited ? 'secondary' : 'primary'}
+        busy={submit.busy}
+        onPress={submit.run}
+      />
       <Button
         label={t('account.signInTitle')}
         variant="secondary"
         onPress={goTo('/sign-in/code')}
       />
-      <Row justify="center" wrap>
-        <Text variant="note" tone="secondary">
-          {t('account.noAccount')}
-        </Text>
-        <Button
-          label={t('account.signUpTitle')}
-          variant="plain"
-          compact
-          onPress={goTo('/sign-up')}
-        />
-      </Row>
+      {!isInvited && (
+        <Row justify="center" wrap>
+          <Text variant="note" tone="secondary">
+            {t('account.noAccount')}
+          </Text>
+          <Button {...signUp} variant="plain" compact />
+        </Row>
+      )}
     </Column>
   );
 }
