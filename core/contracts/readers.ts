@@ -118,13 +118,13 @@ export function stateSeenBy(state: ContractState, user: Person): ContractState {
   ]);
   const isOwnersSide =
     contract.ownerId === user.id || partyOf(state, user.id)?.side === ownerSeat(state)?.side;
-  const isReader = readersOf(state).some(({ id }) => id === user.id);
+  const isReader = (): boolean => readersOf(state).some(({ id }) => id === user.id);
   return {
     ...state,
     contract: isOwnersSide ? contract : { ...contract, externalRef: null },
     people: state.people.filter(({ id }) => named.has(id)),
     links: state.links.map((link) =>
-      isReader && link.email === user.email ? link : { ...link, keys: [] },
+      link.email === user.email && isReader() ? link : { ...link, keys: [] },
     ),
   };
 }
