@@ -5,8 +5,12 @@ import { Text } from './Text';
 
 export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactNode {
   const backgroundColor = usePalette().indicator;
-  // People in Vietnam go by their given name, which comes last.
-  const [initial = ''] = name.trim().split(' ').at(-1) ?? '';
+  // Two letters, because a lone A or B would read as the side.
+  const [first = '', ...rest] = name
+    .trim()
+    .split(' ')
+    .map(([letter]) => letter);
+  const initials = `${first}${rest.at(-1) ?? ''}`;
   return (
     <Column
       aria-hidden
@@ -14,8 +18,8 @@ export function Avatar({ name, size = 36 }: { name: string; size?: number }): Re
       justify="center"
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }}
     >
-      <Text variant={size > 40 ? 'title' : 'segment'} allowFontScaling={false}>
-        {initial.toUpperCase()}
+      <Text variant={size > 40 ? 'title' : 'badge'} allowFontScaling={false}>
+        {initials.toUpperCase()}
       </Text>
     </Column>
   );

@@ -6,6 +6,9 @@ export const sign = {
   document: { vi: 'Đọc toàn văn', en: 'Full text' },
   summary: { vi: 'Tóm tắt', en: 'Summary' },
   subject: { vi: 'Bạn đang ký', en: 'You are signing' },
+  term: { vi: 'Thời hạn', en: 'Term' },
+  from: { vi: 'Từ {{start}}', en: 'From {{start}}' },
+  fromTo: { vi: 'Từ {{start}} đến {{end}}', en: '{{start}} to {{end}}' },
   signer: { vi: 'Với tư cách', en: 'Signing as' },
   // The wording that `signingConsent` names. Changing its meaning needs a new name there.
   consent: { vi: 'Tôi đã đọc và đồng ý với nội dung này', en: 'I have read this and agree to it' },

@@ -26,7 +26,7 @@ export const ContractRow = memo(function ContractRow({
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
-  const { title, counterparties, valueVnd, updatedAt, awaitedAction } = contract;
+  const { title, number, counterparties, valueVnd, updatedAt, awaitedAction } = contract;
   return (
     <Touchable
       aria-current={isOpen}
@@ -51,8 +51,8 @@ export const ContractRow = memo(function ContractRow({
         )}
       </Row>
       <Row wrap justify="space-between">
-        <Text variant="small" tone="secondary">
-          {format.recent(updatedAt)}
+        <Text variant="small" tone="secondary" style={styles.contained}>
+          {[number, format.recent(updatedAt)].filter(Boolean).join(' · ')}
         </Text>
         {valueVnd !== null && <Text variant="badge">{format.money(valueVnd)}</Text>}
       </Row>
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     outlineOffset: -2,
   },
+  contained: { maxWidth: '100%' },
 });

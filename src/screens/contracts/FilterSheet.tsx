@@ -71,7 +71,12 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
           { value: 'disputed', label: t('contracts.disputed') },
         ]}
       />
-      <FormText control={control} name="counterparty" label={t('contracts.counterparty')} />
+      <FormText
+        control={control}
+        name="counterparty"
+        label={t('contracts.counterparty')}
+        optional
+      />
       <FormSelect
         control={control}
         name="type"

@@ -1,4 +1,5 @@
 import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
+import { summaryFor } from '@giaplai/core/contracts/summary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -7,6 +8,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { Text } from '@/components/Text';
 import { BodyView } from '@/documents/BodyView';
 import { FileRow } from '@/documents/FileRow';
+import { useFormat } from '@/hooks/use-format';
 import { MoneyRow } from '@/screens/contract/MoneyRow';
 import { useOpenedVersion } from '@/store/contracts-content';
 import { SigningDesk } from './SigningDesk';
@@ -20,11 +22,17 @@ export function VersionSigning({
   versionId: string;
 }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { contract } = situation.state;
   const version = useOpenedVersion(situation.state, versionId);
   if (!version.data) return <Unopened contract={contract} content={version} />;
 
   const { statement, terms, body, basePdf, attachments } = version.data;
+  const { counterparties } = summaryFor(situation.state, situation.actor);
+  const term = t(terms.endDate ? 'sign.fromTo' : 'sign.from', {
+    start: format.date(terms.startDate),
+    end: terms.endDate && format.date(terms.endDate),
+  });
   return (
     <SigningDesk
       situation={situation}
@@ -47,7 +55,9 @@ export function VersionSigning({
                   .join(' · ')}
               </Text>
             </CardRow>
+            <CardRow label={t('contracts.counterparty')} value={counterparties.join('\n')} />
             <MoneyRow label={t('contract.value')} value={terms.valueVnd} />
+            <CardRow label={t('sign.term')} value={term} />
           </Card>
           {attachments.length > 0 && (
             <ListGroup>
