@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.row,
   },
   compact: { minHeight: layout.touchTarget },
-  grown: { flexGrow: 1 },
+  grown: { flexGrow: 1, paddingHorizontal: space.sm },
   bare: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

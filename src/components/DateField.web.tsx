@@ -19,6 +19,7 @@ export function DateField({
   value,
   onChange,
   onBlur,
+  inputRef,
   min,
   max,
   ...field
@@ -29,6 +30,7 @@ export function DateField({
   return (
     <TextField
       {...field}
+      ref={inputRef}
       kind="number"
       placeholder={t('common.datePattern')}
       value={typed ?? showTypedDate(value)}

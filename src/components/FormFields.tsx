@@ -78,9 +78,16 @@ export function FormDate<Values extends FieldValues, Parsed>({
   name,
   ...props
 }: Bound<DateFieldProps, Values, Parsed>): ReactNode {
-  const { value, onChange, onBlur, error } = useBinding({ control, name });
+  const { ref, value, onChange, onBlur, error } = useBinding({ control, name });
   return (
-    <DateField value={value ?? null} onChange={onChange} onBlur={onBlur} error={error} {...props} />
+    <DateField
+      inputRef={ref}
+      value={value ?? null}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={error}
+      {...props}
+    />
   );
 }
 

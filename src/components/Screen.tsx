@@ -11,6 +11,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '@/hooks/use-action';
+import { useArrivalFocus } from '@/hooks/use-arrival-focus';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useOnline } from '@/hooks/use-online';
 import { SurfaceContext, usePalette } from '@/hooks/use-palette';
 import { useWide } from '@/hooks/use-wide';
@@ -58,7 +60,9 @@ function Frame({
   const insets = useSafeAreaInsets();
   const online = useOnline();
   const refresh = useAction(async () => onRefresh?.());
-  const { title, header } = heading;
+  const frame = useArrivalFocus();
+  const { title, header, onBack } = heading;
+  useHardwareBack(onBack);
   useFocusEffect(useCallback(() => appearance.setTitle(title), [title]));
 
   const column = [styles.column, { maxWidth: layout[width] }];
@@ -74,7 +78,12 @@ function Frame({
   const footerFollows = useWide() && scroll && width === 'narrow';
 
   return (
-    <View role="main" style={[styles.fill, safeArea, { backgroundColor: palette.background }]}>
+    <View
+      ref={frame}
+      role="main"
+      tabIndex={Platform.select({ web: -1 })}
+      style={[styles.frame, safeArea, { backgroundColor: palette.background }]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[column, styles.top]}>
           <ScreenHeader {...heading} />
@@ -108,6 +117,7 @@ function Frame({
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: layout.gutter },
   top: { gap: space.md, paddingBottom: space.sm },

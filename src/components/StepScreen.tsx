@@ -1,6 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactNode } from 'react';
 import type { Action } from '@/hooks/use-action';
 import { ActionError } from './ActionError';
 import { Button } from './Button';
@@ -24,17 +22,6 @@ export function StepScreen({
   children,
   ...heading
 }: StepScreenProps): ReactNode {
-  const { onBack } = heading;
-  useFocusEffect(
-    useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
   return (
     <Screen
       {...heading}

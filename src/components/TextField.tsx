@@ -1,7 +1,8 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
+import { textScale } from '@/platform/text-scale';
 import { space, typography } from '@/theme';
 import { Field, useFieldBox, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -71,7 +72,10 @@ export function TextField({
           }}
           onBlur={(event) => {
             setFocused(false);
-            onBlur?.(event);
+            // An error that shows on leaving moves the page, so the click that left must land first.
+            if (Platform.OS === 'web' && onBlur && document.querySelector('button:active'))
+              addEventListener('mouseup', () => setTimeout(() => onBlur(event)), { once: true });
+            else onBlur?.(event);
           }}
           {...kinds[kind]}
           {...input}
@@ -105,14 +109,14 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    fontSize: typography.body.fontSize,
+    fontSize: typography.body.fontSize * textScale,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   multiline: {
     minHeight: 104,
     paddingVertical: space.md,
-    lineHeight: typography.body.lineHeight,
+    lineHeight: typography.body.lineHeight * textScale,
     textAlignVertical: 'top',
   },
   unit: { paddingRight: space.md },

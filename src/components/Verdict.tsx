@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { textScale } from '@/platform/text-scale';
 import type { Tone } from '@/theme';
 import { Icon, toneIcons, type IconName } from './Icon';
 import { Column, Row } from './Stack';
@@ -39,7 +40,7 @@ export interface CaptionedVerdict extends Outcome {
 
 export function VerdictRow({ verdicts }: { verdicts: readonly CaptionedVerdict[] }): ReactNode {
   // With large text the columns wrap, so that words need not.
-  const flexBasis = 96 * useWindowDimensions().fontScale;
+  const flexBasis = 96 * useWindowDimensions().fontScale * textScale;
   return (
     <Row wrap align="flex-start" aria-live="polite">
       {verdicts.map(({ caption, title, tone, icon = toneIcons[tone] }) => (

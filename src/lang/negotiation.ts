@@ -28,7 +28,7 @@ export const negotiation = {
     vi: 'Nội dung đã thay đổi sau khi bạn chấp thuận phiên bản {{number}}. Bạn cần chấp thuận lại.',
     en: 'Your approval of version {{number}} was cleared by a revision.',
   },
-  approve: { vi: 'Chấp thuận phiên bản này', en: 'Approve this version' },
+  approve: { vi: 'Chấp thuận phiên\u00a0bản này', en: 'Approve this version' },
   sign: { vi: 'Ký hợp đồng', en: 'Sign' },
   continueRevision: { vi: 'Tiếp tục chỉnh sửa', en: 'Continue revision' },
   waitingFor: {

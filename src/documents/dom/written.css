@@ -26,6 +26,7 @@
 }
 .written [data-align='center'] {
   text-align: center;
+  text-wrap: balance;
 }
 .written [data-align='right'] {
   text-align: right;

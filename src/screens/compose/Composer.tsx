@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
@@ -50,13 +50,6 @@ export function Composer({
   const [wantsText, setWantsText] = useState(startsInText);
   const inText = wantsText && !wide;
   const toForm = (): void => setWantsText(false);
-  useEffect(() => {
-    if (!inText || startsInText || Platform.OS !== 'android') return undefined;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      setWantsText(false);
-      return true;
-    }).remove;
-  }, [inText, startsInText]);
 
   const uploading = attaching || source.reading.busy || source.adopting.busy;
   const sendButton = (
