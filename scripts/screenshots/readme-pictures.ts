@@ -4,7 +4,7 @@ import type { Language } from '@giaplai/core/language';
 import sharp from 'sharp';
 import { allShots } from './areas';
 import { restyle, type Size, type Theme } from './capture';
-import type { Studio } from './studio';
+import { sizes, type Studio } from './studio';
 
 type View = [shot: string, Language, Theme];
 
@@ -28,7 +28,11 @@ async function take(studio: Studio, size: Size, [name, language, theme]: View): 
   const shot = allShots.find((other) => other.name === name)?.shot;
   if (!shot) throw new Error(`No shot is named ${name}`);
   await studio.speak(language);
-  return studio.show(shot, (page) => restyle(page, size, theme).then(() => page.screenshot()));
+  return studio.show(
+    shot,
+    (page) => restyle(page, size, theme).then(() => page.screenshot()),
+    sizes[size],
+  );
 }
 
 async function writeRow(studio: Studio, file: string, size: Size, views: View[]): Promise<void> {

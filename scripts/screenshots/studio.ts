@@ -1,6 +1,6 @@
 import { accountEndpoints } from '@giaplai/core/accounts/endpoints';
 import type { Language } from '@giaplai/core/language';
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Page, ViewportSize } from '@playwright/test';
 import { seed, type Sample } from '../../dev/sample/seed';
 import { areas } from '../../src/lang/areas';
 import { wordsIn } from '../../src/lang/words';
@@ -36,10 +36,14 @@ export class Studio {
       await api.call(accountEndpoints.updateProfile, { language });
   }
 
-  /** Shows the shot on a phone, for as long as `look` takes. */
-  async show<Result>(shot: Shot, look: (page: Page) => Promise<Result>): Promise<Result> {
+  /** Shows the shot for as long as `look` takes. Most are written to be prepared on a phone. */
+  async show<Result>(
+    shot: Shot,
+    look: (page: Page) => Promise<Result>,
+    viewport = sizes.phone,
+  ): Promise<Result> {
     const { server, sample, language } = this;
-    const page = await this.visit(shot);
+    const page = await this.visit(shot, viewport);
     const press = (name: string): Promise<void> =>
       page.getByRole('button', { name, exact: true }).click();
     try {
@@ -62,7 +66,7 @@ export class Studio {
     this.pages.clear();
   }
 
-  private async visit({ as, path: pattern }: Shot): Promise<Page> {
+  private async visit({ as, path: pattern }: Shot, viewport: ViewportSize): Promise<Page> {
     const { browser, server, sample, language, deviceScaleFactor } = this;
     const path = pattern.replace(
       /{(\w+)}/g,
@@ -71,7 +75,7 @@ export class Studio {
     const kept = this.pages.get(as);
     if (kept) {
       await kept.unrouteAll({ behavior: 'ignoreErrors' });
-      await kept.setViewportSize(sizes.phone);
+      await kept.setViewportSize(viewport);
       await kept.goto(path);
       return kept;
     }
@@ -79,7 +83,7 @@ export class Studio {
       path,
       language,
       deviceScaleFactor,
-      viewport: sizes.phone,
+      viewport,
       reducedMotion: 'reduce',
     });
     page.setDefaultTimeout(60_000);

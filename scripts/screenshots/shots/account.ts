@@ -19,6 +19,10 @@ async function proveAddress(scene: Scene, email: string): Promise<void> {
 
 export const account: Shots = {
   'sign-in': { path: '/sign-in' },
+  'sign-in-invited': { path: '/invite/{invited}' },
+  'sign-in-code': { path: '/sign-in/code' },
+  reset: { path: '/sign-in/reset' },
+  'not-found': { path: '/nowhere' },
   'sign-up': { path: '/sign-up' },
   'mailed-code': { path: '/sign-up', prepare: (scene) => typeMailedCode(scene, newAddress()) },
   'recovery-code': {
@@ -50,5 +54,6 @@ export const account: Shots = {
   profile: { as: 'an', path: '/account/profile' },
   fingerprint: { as: 'an', path: '/account/fingerprint' },
   password: { as: 'an', path: '/account/password' },
+  'new-recovery-code': { as: 'an', path: '/account/recovery-code' },
   devices: { as: 'duc', path: '/account/devices' },
 };

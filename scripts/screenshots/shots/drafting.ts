@@ -53,4 +53,5 @@ export const drafting: Shots = {
   reviewer: { as: 'court', path: '/contracts/{disputed}/negotiate' },
   compare: { as: 'an', path: '/contracts/{negotiating}/compare' },
   parties: { as: 'an', path: '/contracts/{invited}/parties' },
+  'invitation-of-another': { as: 'binh', path: '/invite/{invited}#secret' },
 };

@@ -86,6 +86,11 @@ export const identity: Shots = {
   phone: { as: 'an', path: '/identity/phone' },
   slots: { as: 'duc', path: '/identity/video', prepare: (scene) => offerTimes(scene, false) },
   booked: { as: 'duc', path: '/identity/video', prepare: (scene) => offerTimes(scene, true) },
+  call: {
+    as: 'duc',
+    path: '/identity/video',
+    prepare: (scene) => offerTimes(scene, true).then(() => scene.page.goto('/identity/call')),
+  },
   'desk-queue': { as: 'desk', path: '/', prepare: fillQueue },
   'desk-case': { as: 'desk', path: '/', prepare: openCase },
   'desk-reject': {
