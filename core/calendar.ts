@@ -1,6 +1,7 @@
-const DAY_MS = 86_400_000;
+import { DAY, HOUR } from './durations';
+
 /** Vietnam keeps UTC+7 all year. */
-const VIETNAM_OFFSET_MS = 7 * 3_600_000;
+const VIETNAM_OFFSET_MS = 7 * HOUR;
 
 /** The calendar date in Vietnam at an instant, as YYYY-MM-DD. */
 export function dateInVietnam(instant: Date | string): string {
@@ -18,7 +19,7 @@ export function startOfDate(date: string): string {
 }
 
 export function daysAfter(instant: Date | string, days: number): string {
-  return new Date(new Date(instant).getTime() + days * DAY_MS).toISOString();
+  return new Date(new Date(instant).getTime() + days * DAY).toISOString();
 }
 
 export function addDays(date: string, days: number): string {

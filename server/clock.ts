@@ -1,11 +1,8 @@
+export { DAY, HOUR, MINUTE, SECOND } from '@giaplai/core/durations';
+
 export interface Clock {
   now(): Date;
 }
-
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 
 export const systemClock: Clock = { now: () => new Date() };
 

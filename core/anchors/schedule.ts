@@ -1,11 +1,12 @@
-const MINUTE_MS = 60_000;
+import { DAY, MINUTE } from '../durations';
+
 const firstRetryMinutes = [1, 5];
 const laterRetryMinutes = 30;
 
 /** How long an anchor may stay pending before it is failed. */
-export const anchorDeadlineMs = 24 * 60 * MINUTE_MS;
+export const anchorDeadlineMs = DAY;
 
 export function nextAttemptAfter(attemptedAt: Date | string, attemptsMade: number): Date {
   const minutes = firstRetryMinutes[attemptsMade - 1] ?? laterRetryMinutes;
-  return new Date(new Date(attemptedAt).getTime() + minutes * MINUTE_MS);
+  return new Date(new Date(attemptedAt).getTime() + minutes * MINUTE);
 }

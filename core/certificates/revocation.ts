@@ -1,3 +1,4 @@
+import { DAY, HOUR, MINUTE } from '../durations';
 import { keyUsages, type Certificate } from './certificate';
 import type { Crl, Standing } from './crl';
 import { ocspRequestFor, type OcspAnswer, type OcspResponse } from './ocsp';
@@ -35,9 +36,8 @@ export interface Report {
   proof: ValidationData;
 }
 
-const HOUR = 3_600_000;
-export const clockSkewMs = HOUR / 12;
-const MAX_OCSP_AGE = 10 * 24 * HOUR;
+export const clockSkewMs = 5 * MINUTE;
+const MAX_OCSP_AGE = 10 * DAY;
 const MAX_ADDRESSES = 2;
 
 /** Without a time for the next one, newer news may be had at any moment (RFC 6960, 4.2.2.1). */

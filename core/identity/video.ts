@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { MINUTE } from '../durations';
 import { idSchema, instantSchema } from '../fields';
-
-const MINUTE_MS = 60_000;
 
 export const callRules = {
   slotMinutes: 15,
@@ -27,8 +26,8 @@ export function roomState(
   { startsAt, endsAt }: Omit<Slot, 'id'>,
   now: Date,
 ): z.infer<typeof roomStateSchema> {
-  if (+now < Date.parse(startsAt) - callRules.opensMinutesBefore * MINUTE_MS) return 'early';
-  return +now < Date.parse(endsAt) + callRules.closesMinutesAfter * MINUTE_MS ? 'open' : 'closed';
+  if (+now < Date.parse(startsAt) - callRules.opensMinutesBefore * MINUTE) return 'early';
+  return +now < Date.parse(endsAt) + callRules.closesMinutesAfter * MINUTE ? 'open' : 'closed';
 }
 
 export const callSideSchema = z.enum(['operator', 'applicant']);

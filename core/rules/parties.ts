@@ -7,10 +7,11 @@ import type { Party } from '../contracts/records/contract';
 import type { ContractState } from '../contracts/state';
 import { actionAwaitedFrom } from '../contracts/summary';
 import type { Capacity, PartyRole } from '../contracts/terms';
+import { HOUR } from '../durations';
 import { refuseIf, refuseUnless } from '../errors/refusal';
 import { announce, demandOwnAct, newRecord, note, type ActorChange, type Change } from './change';
 
-const REMINDER_GAP_MS = 3_600_000;
+const REMINDER_GAP_MS = HOUR;
 
 function accountAt({ people }: ContractState, email: string, role: PartyRole): string | null {
   const person = people.find((candidate) => candidate.email === email);
