@@ -1,4 +1,5 @@
 import type { Statement } from '../contracts/statements';
+import { withoutMarks } from '../text/fold';
 import type { StatedFile } from '../verification/evidence';
 
 /** The files of a package, by path. */
@@ -35,11 +36,7 @@ export function recordFoldersIn(members: Members): string[] {
 
 /** Plain ASCII, which every unzip program and shell leaves as it is. */
 export function portableName(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('đ', 'd')
-    .replaceAll('Đ', 'D')
+  return withoutMarks(text)
     .replace(/[^A-Za-z0-9]+/g, '-')
     .slice(0, 48)
     .replace(/^-|-$/g, '');

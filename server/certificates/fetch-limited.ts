@@ -1,4 +1,5 @@
 import type { PkiRequest } from './pki';
+import { readLimited } from './read-limited';
 
 const MAX_REDIRECTS = 2;
 
@@ -29,13 +30,7 @@ export async function fetchLimited(request: PkiRequest): Promise<Uint8Array> {
     signal: AbortSignal.timeout(timeoutMs),
   };
   const response = await respond(new URL(origin + pathname + search), init, MAX_REDIRECTS);
-
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > maxBytes) throw new Error(`${origin} sent more than ${maxBytes} bytes`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
+  const bytes = await readLimited(response, maxBytes);
+  if (!bytes) throw new Error(`${origin} sent more than ${maxBytes} bytes`);
+  return bytes;
 }

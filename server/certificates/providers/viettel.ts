@@ -1,4 +1,5 @@
 import { oids } from '@giaplai/core/certificates/oids';
+import { withoutMarks } from '@giaplai/core/text/fold';
 import { z } from 'zod';
 import type { SigningProgress } from '../provider';
 import { sha256Oid, type Adapter } from './adapter';
@@ -33,12 +34,7 @@ interface Session {
 
 /** MySign takes base64 of at most 72 ASCII letters, digits, spaces, underscores and hyphens. */
 function displayText(text: string): string {
-  const plain = text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replaceAll('đ', 'd')
-    .replaceAll('Đ', 'D')
-    .replace(/[^\w-]+/g, ' ');
+  const plain = withoutMarks(text).replace(/[^\w-]+/g, ' ');
   return btoa(plain.slice(0, 72).trim());
 }
 

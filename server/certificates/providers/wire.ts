@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ProviderError } from '../provider';
+import { readLimited } from '../read-limited';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -23,18 +24,14 @@ export type Wire = (call: Call) => Promise<Reply>;
 
 export const maxReplyBytes = 1024 * 1024;
 
-async function jsonOf({ body }: Response): Promise<unknown> {
-  let size = 0;
-  const limit = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      size += chunk.length;
-      if (size > maxReplyBytes) throw new RangeError('The reply is too large');
-      stream.enqueue(chunk);
-    },
-  });
-  return new Response(body?.pipeThrough(limit)).json().catch((error) => {
-    if (!(error instanceof SyntaxError)) throw error;
-  });
+async function jsonOf(response: Response): Promise<unknown> {
+  const bytes = await readLimited(response, maxReplyBytes);
+  if (!bytes) throw new RangeError('The reply is too large');
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
 }
 
 export function createWire(

@@ -1,3 +1,5 @@
+import { withoutMarks } from '@giaplai/core/text/fold';
+
 /** The three lines of ICAO 9303's TD1 format on the back of a card. Dates are YYMMDD. */
 export interface Mrz {
   idNumber: string;
@@ -17,11 +19,8 @@ export function checkDigit(text: string): number {
 }
 
 export function nameInMrz(fullName: string): string {
-  const unmarked = fullName
-    .toUpperCase()
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '');
-  const [family, ...given] = unmarked.replace(/[ĐÐ]/g, 'D').match(/[A-Z]+/g) ?? [];
+  const unmarked = withoutMarks(fullName.toUpperCase()).replace(/['’]/g, '');
+  const [family, ...given] = unmarked.match(/[A-Z]+/g) ?? [];
   return `${family}<<${given.join('<')}`.padEnd(MRZ_LINE_LENGTH, '<').slice(0, MRZ_LINE_LENGTH);
 }
 
