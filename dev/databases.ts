@@ -3,7 +3,7 @@ import pg from 'pg';
 
 const NO_SUCH_DATABASE = '3D000';
 
-export const devDatabaseUrl =
+const devDatabaseUrl =
   process.env.DATABASE_URL || 'postgres://giaplai:giaplai@127.0.0.1:5432/giaplai_dev';
 
 function unusable(error: NodeJS.ErrnoException): never {

@@ -4,11 +4,9 @@ import {
   type RemoteCertificate,
   type SigningRequest,
 } from '@giaplai/core/certificates/endpoints';
-import { isUnderWay } from '@giaplai/core/certificates/hand-off';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { isErrorCode } from '@giaplai/core/errors/catalogue';
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
-import { fetchContract } from '../contracts/sharing';
 import type { Device } from '../device';
 import { prepareSignable, type SigningTarget } from '../signing/signable';
 import { prepareCertificateAct } from './act';
@@ -74,24 +72,4 @@ export function refusalOf({ failure, providerMessage }: SigningRequest): Refusal
     isErrorCode(failure) ? failure : 'server_error',
     providerMessage ? { providerMessage } : {},
   );
-}
-
-/** For a script: sees a request to its end, and gives the contract with the signature on it. */
-export async function followSigning(
-  device: Device,
-  { contract: { id: contractId } }: ContractState,
-  started: StartedSigning,
-): Promise<ContractState> {
-  for (;;) {
-    const { request } = await device.api.call(certificateEndpoints.latestRequest, { contractId });
-    refuseUnless(request?.id === started.id, 'signing_request_over');
-    if (request.stage === 'signed') return fetchContract(device, contractId);
-    if (!isUnderWay(request.stage)) throw refusalOf(request);
-    if (request.stage === 'awaiting_act')
-      await confirmHandOff(device, await fetchContract(device, contractId), {
-        ...started,
-        ...request,
-      });
-    else await new Promise((resolve) => setTimeout(resolve, 500));
-  }
 }

@@ -23,7 +23,6 @@ export const versionManifestSchema = z.object({
   attachments: z.array(storedFileSchema),
   basePdf: storedFileSchema.nullable(),
 });
-export type VersionManifest = z.output<typeof versionManifestSchema>;
 
 export interface OpenedVersion extends ContractContent {
   statement: VersionStatement;

@@ -29,14 +29,14 @@ export const lockedSessionSchema = z.object({
 });
 export type LockedSession = z.infer<typeof lockedSessionSchema>;
 
-export const provedAddressSchema = z.object({
+const provedAddressSchema = z.object({
   kind: z.literal('new'),
   email: emailSchema,
   ticket: z.string(),
 });
 export type ProvedAddress = z.infer<typeof provedAddressSchema>;
 
-export const signedInDeviceSchema = z.object({
+const signedInDeviceSchema = z.object({
   id: idSchema,
   deviceName: z.string(),
   createdAt: instantSchema,

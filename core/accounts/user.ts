@@ -6,7 +6,7 @@ import { languageSchema } from '../language';
 export const roleSchema = z.enum(['party', 'court', 'operator', 'integration']);
 export type Role = z.infer<typeof roleSchema>;
 
-export const kycStatusSchema = z.enum(['none', 'pending', 'verified', 'rejected']);
+const kycStatusSchema = z.enum(['none', 'pending', 'verified', 'rejected']);
 export type KycStatus = z.infer<typeof kycStatusSchema>;
 
 export const kycMethodSchema = z.enum(['ekyc', 'video']);

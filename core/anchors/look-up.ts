@@ -6,7 +6,7 @@ import { failsAs } from '../fields';
 
 type VersionIds = { contractId: string; versionId: string };
 
-export const lookUpCodeDigits = 32;
+const lookUpCodeDigits = 32;
 
 /** As it may be copied from paper: in either case, and in groups. */
 export const lookUpCodeSchema = z

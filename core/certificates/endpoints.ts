@@ -19,7 +19,7 @@ const providerSchema = z.object({
 export type OfferedProvider = z.output<typeof providerSchema>;
 
 /** Passed on to the provider, and never stored or logged. */
-export const providerSecretSchema = z
+const providerSecretSchema = z
   .string(failsAs('required'))
   .min(1, failsAs('required'))
   .max(200, failsAs('too_long'));
@@ -41,7 +41,7 @@ const remoteCertificateSchema = certificateSummarySchema.extend({
 });
 export type RemoteCertificate = z.output<typeof remoteCertificateSchema>;
 
-export const certificateActSchema = z.object({
+const certificateActSchema = z.object({
   signature: signatureInputSchema,
   /** How many PAdES signatures the PDF held when this one was prepared. */
   earlierPdfSignatures: z.int().min(0),

@@ -5,7 +5,7 @@ import { base64Schema, hashSchema, instantSchema } from '../fields';
 export const certificateSchema = base64Schema(8 * 1024);
 
 /** Only `valid` signs. */
-export const certificateStatusSchema = z.enum([
+const certificateStatusSchema = z.enum([
   'valid',
   'not_yet_valid',
   'expired',

@@ -77,7 +77,7 @@ export const commandEndpoints = {
   ),
 } satisfies Record<DeviceCommandName, unknown>;
 
-export const contractFilterSchema = z
+const contractFilterSchema = z
   .object({
     tab: tabSchema,
     /** Matches the title, number and parties, whatever the accents and letter case. */

@@ -24,7 +24,7 @@ export const versionStatementSchema = z.object({
 });
 export type VersionStatement = z.output<typeof versionStatementSchema>;
 
-/** The spec's seven events, and four acts that close claims, call events off and change staff. */
+/** Seven events in a contract's life, and four acts that close claims, call events off and change staff. */
 export const eventTermsSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('appendix'),

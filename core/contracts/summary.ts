@@ -28,7 +28,7 @@ export function tabOf(contract: Pick<Contract, 'baseStatus' | 'termEnded'>): Tab
   return contract.termEnded ? 'closed' : tabs[contract.baseStatus];
 }
 
-export const awaitedActionSchema = z.enum(['approve', 'sign', 'counter_sign']);
+const awaitedActionSchema = z.enum(['approve', 'sign', 'counter_sign']);
 export type AwaitedAction = z.infer<typeof awaitedActionSchema>;
 
 export function actionAwaitedFrom(

@@ -10,11 +10,10 @@ export const reviewerSchema = personSchema.pick({
   publicKey: true,
   signingKey: true,
 });
-export type Reviewer = z.infer<typeof reviewerSchema>;
 
 export const courtNameSchema = lineSchema(1, 200);
 
-export const courtSchema = z.object({
+const courtSchema = z.object({
   id: idSchema,
   name: z.string(),
   reviewers: z.array(reviewerSchema),

@@ -4,9 +4,9 @@ import { defineEndpoint } from '../api/endpoint';
 import { idSchema } from '../fields';
 
 /** Leaves a slow link time to answer within the request timeout. */
-export const longestWaitSeconds = 10;
+const longestWaitSeconds = 10;
 
-export const changesSchema = z.object({
+const changesSchema = z.object({
   cursor: z.string(),
   /** Each contract once, as it now stands. A lost one was deleted or can no longer be read. */
   contracts: z.array(z.object({ id: idSchema, revision: z.int(), lost: z.boolean() })),

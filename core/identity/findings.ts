@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { kycReasonSchema, type KycReason } from './reasons';
 
-export const checkNameSchema = z.enum([
+const checkNameSchema = z.enum([
   'qr',
   'mrz',
   'agreement',

@@ -13,7 +13,7 @@ export const noticeSchema = namedHappeningSchema.extend({
 export type Notice = z.infer<typeof noticeSchema>;
 
 /** `grouped`: a recent mail about another comment stands for this one too. */
-export const mailStatusSchema = z.enum(['queued', 'sent', 'failed', 'grouped']);
+const mailStatusSchema = z.enum(['queued', 'sent', 'failed', 'grouped']);
 export type MailStatus = z.infer<typeof mailStatusSchema>;
 
 /** How far a notice has got, as the contract's readers see it. */

@@ -16,7 +16,7 @@ export const statusSchema = z.enum([
 ]);
 export type Status = z.infer<typeof statusSchema>;
 
-export const baseStatusSchema = statusSchema.exclude(['disputed']);
+const baseStatusSchema = statusSchema.exclude(['disputed']);
 export type BaseStatus = z.infer<typeof baseStatusSchema>;
 
 /** The terms are the current ones; those first signed stay in the version's statement. */

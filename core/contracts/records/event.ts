@@ -4,7 +4,7 @@ import { eventStatementSchema, eventTypeSchema } from '../statements';
 import { sideSchema } from '../terms';
 import { recordFields } from './contract';
 
-export const eventStateSchema = z.enum([
+const eventStateSchema = z.enum([
   'pending',
   'scheduled',
   'effective',

@@ -8,7 +8,7 @@ import { signingSchema } from '../acts';
 import { recordFields, subjectFields } from './contract';
 
 /** What the server found when it checked a signer's certificate. */
-export const certificateDetailsSchema = certificateDescriptionSchema.extend({
+const certificateDetailsSchema = certificateDescriptionSchema.extend({
   provider: z.string(),
   scheme: signatureSchemeSchema,
   timestampedAt: instantSchema.nullable(),

@@ -1,8 +1,4 @@
-import {
-  findCertificates,
-  followSigning,
-  signRemotely,
-} from '@giaplai/client/certificates/signing';
+import { findCertificates, signRemotely } from '@giaplai/client/certificates/signing';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { certificateEndpoints } from '@giaplai/core/certificates/endpoints';
 import { ProviderError } from '@giaplai/server/certificates/provider';
@@ -11,6 +7,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { testAuthority } from '../../../dev/certificates/authority';
 import { agreeContract, approveAll, reviseContract } from '../../../dev/sample/steps';
 import { serverForTests } from '../../support/api-server';
+import { followSigning } from '../../support/follow-signing';
 import { certificateOf, providerPassword, ScriptedProvider } from '../../support/scripted-provider';
 
 const provider = new ScriptedProvider();

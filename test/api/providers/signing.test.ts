@@ -1,8 +1,4 @@
-import {
-  findCertificates,
-  followSigning,
-  signRemotely,
-} from '@giaplai/client/certificates/signing';
+import { findCertificates, signRemotely } from '@giaplai/client/certificates/signing';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import { expect, test } from 'vitest';
@@ -11,6 +7,7 @@ import { partner, signerSecrets } from '../../../dev/providers/logins';
 import { signerApp } from '../../../dev/providers/signer-app';
 import { agreeContract } from '../../../dev/sample/steps';
 import { serverForTests } from '../../support/api-server';
+import { followSigning } from '../../support/follow-signing';
 
 const server = await serverForTests();
 const other = await server.signUp();

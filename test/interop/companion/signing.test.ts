@@ -3,7 +3,7 @@ import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { downloadEvidenceBytes } from '@giaplai/client/certificates/evidence';
-import { followSigning, startHandOff } from '@giaplai/client/certificates/signing';
+import { startHandOff } from '@giaplai/client/certificates/signing';
 import { downloadBodyBytes, openVersion } from '@giaplai/client/contracts/open-version';
 import { assembleSignedPdf } from '@giaplai/client/pdf/signed-pdf';
 import { loadSignedPdfSource } from '@giaplai/client/pdf/signed-pdf-source';
@@ -25,6 +25,7 @@ import { createSoftToken, softTokenDriver, tokenPin } from '../../../dev/token/s
 import { accessibilityFaults } from '../../support/accessibility';
 import { serverForTests } from '../../support/api-server';
 import { chromiumOptions } from '../../support/chromium';
+import { followSigning } from '../../support/follow-signing';
 import { qpdfComplaints, validSigners } from '../pdf-tools';
 
 const server = await serverForTests({ basePdfs: true });
