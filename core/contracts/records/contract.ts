@@ -87,4 +87,3 @@ export const draftSchema = z.object({
   sealedContent: z.string(),
   fileIds: z.array(idSchema),
 });
-export type Draft = z.output<typeof draftSchema>;

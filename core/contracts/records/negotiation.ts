@@ -25,7 +25,6 @@ export const approvalSchema = z.object({
   act: attestationSchema,
   createdAt: instantSchema,
 });
-export type Approval = z.output<typeof approvalSchema>;
 
 export const commentSchema = z.object({
   ...recordFields,
