@@ -6,8 +6,9 @@ import { partyAt, signaturesOn } from '@giaplai/core/contracts/lookups';
 import { activeGrants, currentPin } from '@giaplai/core/contracts/readers';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Capacity } from '@giaplai/core/contracts/terms';
-import { isAttested, type Attestation, type Claim } from '@giaplai/core/crypto/attestation';
+import type { Attestation, Claim } from '@giaplai/core/crypto/attestation';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { isAttestedOnce } from './checked-acts';
 
 /** What a device can establish about a contract's people without taking the server's word. */
 export interface Trust {
@@ -34,13 +35,13 @@ export function partySignatureCheck({ contract, pins, links }: Keyring): Trust['
     claim.kind === 'pin' &&
     partyLinks.some((link) => link.signingKey === act.signingKey && link.email === claim.email);
   const isPartySigned: Trust['isPartySigned'] = (claim, act) =>
-    !!act && (partyKeys.has(act.signingKey) || isByLink(claim, act)) && isAttested(claim, act);
+    !!act && (partyKeys.has(act.signingKey) || isByLink(claim, act)) && isAttestedOnce(claim, act);
 
   // A set's iterator also visits what is added on the way.
   for (const voucher of partyKeys) {
     const made = links.filter(
       (link) =>
-        link.act.signingKey === voucher && isAttested(acts.link(contract.id, link), link.act),
+        link.act.signingKey === voucher && isAttestedOnce(acts.link(contract.id, link), link.act),
     );
     partyLinks.push(...made);
     const vouchers = new Set([voucher, ...made.map(({ signingKey }) => signingKey)]);

@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { hexToBytes } from '@noble/hashes/utils.js';
 import * as pki from 'pkijs';
 import type { Certificate } from './certificate';
 import { ifReadable, membersOf, type Span } from './der';
@@ -25,26 +25,47 @@ const tags = {
   sequence: 0x30,
   first: 0xa0,
 };
-const reasonOid = '551d15';
+const reasonOid = hexToBytes('551d15');
 const CERTIFICATE_HOLD = 6;
 
 export const standingFor = (reason: number | undefined): Standing =>
   reason === CERTIFICATE_HOLD ? 'suspended' : 'revoked';
 
-function readEntries(der: Uint8Array, list: Span | undefined): Map<string, Standing> {
-  const hexOf = ({ start, end }: Span): string => bytesToHex(der.subarray(start, end));
-  const entries = new Map<string, Standing>();
-  for (const entry of list ? membersOf(der, list) : []) {
+function checksumOf(bytes: Uint8Array, start = 0, end = bytes.length): number {
+  let sum = 0;
+  for (let at = start; at < end; at++) sum = (Math.imul(sum, 257) + (bytes[at] ?? 0)) | 0;
+  return sum;
+}
+
+/** A map of 100,000 serials in hex would hold the server up, so they stay in the list's bytes. */
+function readEntries(der: Uint8Array, list: Span | undefined): (serial: Uint8Array) => Standing {
+  const holds = ({ start, end }: Span, bytes: Uint8Array): boolean =>
+    end - start === bytes.length && bytes.every((byte, at) => byte === der[start + at]);
+  function readEntry(entry: Span): { serial: Span; reason: number | undefined } {
     const [serial, , extensions] = membersOf(der, entry) as [Span, Span, Span?];
     let reason: number | undefined;
     for (const extension of extensions ? membersOf(der, extensions) : []) {
       const [id, flag] = membersOf(der, extension) as [Span, Span];
-      if (hexOf(id) === reasonOid) reason = der[extension.end - 1];
+      if (holds(id, reasonOid)) reason = der[extension.end - 1];
       else if (flag.tag === tags.boolean && der[flag.start]) throw new Error('Critical extension');
     }
-    entries.set(hexOf(serial), standingFor(reason));
+    return { serial, reason };
   }
-  return entries;
+
+  const entries = list ? membersOf(der, list) : [];
+  const checksums = Int32Array.from(entries, (entry) => {
+    const { start, end } = readEntry(entry).serial;
+    return checksumOf(der, start, end);
+  });
+  return (wanted) => {
+    const checksum = checksumOf(wanted);
+    let standing: Standing = 'good';
+    for (let at = checksums.indexOf(checksum); at >= 0; at = checksums.indexOf(checksum, at + 1)) {
+      const { serial, reason } = readEntry(entries[at] as Span);
+      if (holds(serial, wanted)) standing = standingFor(reason);
+    }
+    return standing;
+  };
 }
 
 /** A delta, an indirect list or one for some reasons only cannot show that a certificate is good. */
@@ -79,7 +100,7 @@ function parse(der: Uint8Array): Crl {
 
   const issuer = comparableName(pki.RelativeDistinguishedNames.fromBER(copyOf(name)));
   const covers = scopeOf(extensions ? pki.Extensions.fromBER(copyOf(extensions)).extensions : []);
-  const entries = readEntries(der, list);
+  const lookUp = readEntries(der, list);
   return {
     der,
     issuer,
@@ -93,7 +114,7 @@ function parse(der: Uint8Array): Crl {
     },
     standingOf: (certificate) =>
       certificate.issuer === issuer && covers(certificate)
-        ? (entries.get(certificate.serial) ?? 'good')
+        ? lookUp(hexToBytes(certificate.serial))
         : null,
   };
 }

@@ -29,3 +29,9 @@ export function isAttested(claim: Claim, { signingKey, signature }: Attestation)
     { zip215: false },
   );
 }
+
+/** Whether `isAttested` can ever hold for this key: rightly encoded, and not of small order. */
+export function isSoundKey(signingKey: string): boolean {
+  const key = fromPem(signingKey);
+  return ed25519.utils.isValidPublicKey(key, false) && !ed25519.Point.fromBytes(key).isSmallOrder();
+}

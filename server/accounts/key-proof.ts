@@ -1,6 +1,7 @@
-import { isAttested, type Attestation, type Claim } from '@giaplai/core/crypto/attestation';
+import type { Attestation, Claim } from '@giaplai/core/crypto/attestation';
 import type { PublicKeys } from '@giaplai/core/crypto/public-keys';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { isAttested } from '../attestation';
 
 export function requireKeyProof(
   { signingKey }: PublicKeys,

@@ -3,9 +3,9 @@ import { addressesNamedBy, organisationNamedBy } from '@giaplai/core/contracts/c
 import type { Command } from '@giaplai/core/contracts/commands';
 import type { Actor } from '@giaplai/core/contracts/obstacles';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { isAttested } from '@giaplai/core/crypto/attestation';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { decide } from '@giaplai/core/rules/decide';
+import { isAttested } from '../attestation';
 import type { Database } from '../database/connect';
 import { keepFilesNamedBy } from '../files/keep-files';
 import { countInvitations } from '../notices/invitation-limit';

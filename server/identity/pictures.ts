@@ -1,6 +1,5 @@
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { pictureLimits } from '@giaplai/core/identity/capture';
-import sharp from 'sharp';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -13,6 +12,7 @@ export async function requireUsablePicture(bytes: Uint8Array): Promise<void> {
   refuseUnless(bytes.length <= pictureLimits.bytes, 'picture_too_large');
   // No decoder but JPEG's ever sees an upload.
   refuseUnless(JPEG_START.equals(bytes.subarray(0, JPEG_START.length)), 'picture_unreadable');
+  const { default: sharp } = await import('sharp');
   const picture = sharp(bytes, { limitInputPixels: false });
   const { width, height } = await picture.metadata().catch(refuseUnreadable);
   refuseUnless(Math.max(width, height) <= pictureLimits.longSide, 'picture_too_large');
