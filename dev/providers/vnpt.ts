@@ -96,13 +96,11 @@ export function vnptServer(wallets: Wallets): Hono {
     const { answer, signed } = signerApp.outcomeOf(req.param('id'));
     const [code, message] = endings[answer];
     // The guide promises no order.
-    const signatures = signed
-      .toReversed()
-      .map(({ id, signature }) => ({
-        doc_id: id,
-        signature_value: signature,
-        timestamp_signature: null,
-      }));
+    const signatures = signed.toReversed().map(({ id, signature }) => ({
+      doc_id: id,
+      signature_value: signature,
+      timestamp_signature: null,
+    }));
     return reply(code, message, { transaction_id: req.param('id'), signatures });
   });
 
