@@ -64,7 +64,13 @@ export function Button({
         ) : (
           icon && <Icon name={icon} tone={ink} size={compact ? 18 : 20} />
         )}
-        <Text variant={compact ? 'segment' : 'value'} tone={ink} centered style={styles.label}>
+        <Text
+          variant={compact ? 'segment' : 'value'}
+          tone={ink}
+          centered
+          maxFontSizeMultiplier={grow ? 1.5 : undefined}
+          style={styles.label}
+        >
           {label}
         </Text>
       </Touchable>

@@ -47,7 +47,7 @@ export function Field({
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <Text variant="label" style={{ flexShrink: 1 }}>
           {label}
         </Text>

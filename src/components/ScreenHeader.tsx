@@ -35,7 +35,10 @@ export function ScreenHeader({
   if (header === 'none') return null;
   const large = header === 'tab';
   return (
-    <Row style={{ minHeight: layout.touchTarget, marginTop: large ? space.xl : space.sm }}>
+    <Row
+      wrap={large}
+      style={{ minHeight: layout.touchTarget, marginTop: large ? space.xl : space.sm }}
+    >
       {!large && (
         <IconButton
           icon={header === 'back' ? 'chevron-back' : 'close'}
@@ -43,7 +46,8 @@ export function ScreenHeader({
           onPress={onBack ?? (() => goBack(backTo))}
         />
       )}
-      <Column grow style={{ gap: 0 }}>
+      {/* With large text, a tab's actions go beneath its title. */}
+      <Column grow={!large} style={[{ gap: 0 }, large && { flexGrow: 1, flexShrink: 1 }]}>
         <Text
           variant={large ? 'largeTitle' : 'title'}
           heading={1}

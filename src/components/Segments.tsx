@@ -37,6 +37,8 @@ export function Segments<Value extends string>({
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, middle - trackWidth / 2), animated });
   }, [middle, trackWidth, animated]);
+  // Four must fit a small phone. Of more, one should be cut, to show that they scroll.
+  const paddingHorizontal = options.length > 4 ? space.lg : space.sm;
 
   return (
     <View
@@ -63,7 +65,11 @@ export function Segments<Value extends string>({
                 onLayout={({ nativeEvent }) =>
                   setWidths((known) => ({ ...known, [option.value]: nativeEvent.layout.width }))
                 }
-                style={[styles.pill, selected && { backgroundColor: palette.border }]}
+                style={[
+                  styles.pill,
+                  { paddingHorizontal },
+                  selected && { backgroundColor: palette.border },
+                ]}
               >
                 <Text variant="segment" tone={tone}>
                   {option.label}
@@ -96,7 +102,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.lg,
     borderRadius: radius.pill - 1,
     outlineOffset: -2,
   },

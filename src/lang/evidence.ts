@@ -1,7 +1,7 @@
 import type { Words } from './words';
 
 export const exporting = {
-  share: { vi: 'Tải về hoặc chia sẻ', en: 'Download or share' },
+  share: { vi: 'Tải xuống hoặc chia sẻ', en: 'Download or share' },
   shareHint: { vi: 'PDF đã ký và hồ sơ chứng cứ', en: 'Signed PDF and evidence package' },
   signedPdf: { vi: 'Hợp đồng đã ký (PDF)', en: 'Signed contract (PDF)' },
   signedPdfHint: {
@@ -59,15 +59,15 @@ export const verify = {
   paper: { vi: 'Chỉ có bản in hoặc PDF?', en: 'Only have a print or a PDF?' },
   scan: { vi: 'Quét mã QR', en: 'Scan the QR code' },
   aim: {
-    vi: 'Hướng máy ảnh vào mã QR trên trang ký.',
+    vi: 'Hướng camera vào mã QR trên trang ký.',
     en: 'Point the camera at the QR code on the signature page.',
   },
   cameraWhy: {
-    vi: 'Cần dùng máy ảnh để đọc mã QR trên trang ký.',
+    vi: 'Cần dùng camera để đọc mã QR trên trang ký.',
     en: 'The camera is needed to read the QR code on a signature page.',
   },
   cameraFailed: {
-    vi: 'Không mở được máy ảnh. Hãy quay lại và nhập mã tra cứu.',
+    vi: 'Không mở được camera. Hãy quay lại và nhập mã tra cứu.',
     en: 'The camera could not be started. Go back and type the look-up code.',
   },
   codeHint: { vi: 'In bên cạnh mã QR.', en: 'It is printed beside the QR code.' },

@@ -52,13 +52,19 @@ export function TabBar({ tabs, current, upright, onChoose }: TabBarProps): React
                     variant="badge"
                     tone="inverse"
                     centered
+                    allowFontScaling={false}
                     style={[styles.badge, { backgroundColor: palette.error }]}
                   >
                     {badge}
                   </Text>
                 )}
               </View>
-              <Text variant={selected ? 'badge' : 'small'} tone={tone} centered>
+              <Text
+                variant={selected ? 'badge' : 'small'}
+                tone={tone}
+                centered
+                maxFontSizeMultiplier={1.5}
+              >
                 {label}
               </Text>
             </Touchable>

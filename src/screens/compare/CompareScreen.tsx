@@ -45,7 +45,7 @@ function Compare({ situation }: { situation: Situation }): ReactNode {
       footer={mayDecide && <Decision situation={situation} />}
     >
       <NewerVersion situation={situation} versionId={toId} onVersion={setToId} />
-      <Row>
+      <Row wrap>
         <VersionPicker
           situation={situation}
           label={t('compare.from')}
