@@ -75,7 +75,7 @@ function Frame({
     paddingBottom,
   };
   // At a desk, a short form's button belongs under its fields and not at the foot of the window.
-  const footerFollows = useWide() && scroll && width === 'narrow';
+  const footerFollows = useWide() && width === 'narrow' && !!footer;
 
   return (
     <View
@@ -95,19 +95,25 @@ function Frame({
             ref={scrollRef}
             tabIndex={Platform.select({ web: 0 })}
             keyboardShouldPersistTaps="handled"
+            style={footerFollows && styles.hugging}
             contentContainerStyle={[column, styles.content]}
             refreshControl={
               onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
             }
           >
             {children}
-            {footerFollows && footer && <View style={styles.actions}>{footer}</View>}
           </ScrollView>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {!footerFollows && footer && (
-          <View style={[styles.footer, { borderColor: palette.border }]}>
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              footerFollows && styles.following,
+              { borderColor: palette.border },
+            ]}
+          >
             <View style={[column, styles.actions]}>{footer}</View>
           </View>
         )}
@@ -123,5 +129,7 @@ const styles = StyleSheet.create({
   top: { gap: space.md, paddingBottom: space.sm },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingVertical: space.md },
+  hugging: { flexGrow: 0 },
+  following: { borderTopWidth: 0, paddingTop: 0 },
   actions: { gap: space.sm },
 });

@@ -15,30 +15,39 @@ import { SignaturesSection } from './SignaturesSection';
 import { StatusTimeline } from './StatusTimeline';
 import { TermsSection } from './TermsSection';
 
+interface ContractDetailsProps {
+  situation: Situation;
+  inTwoColumns?: boolean;
+}
+
 /** For a contract that has been sent. A draft has no version yet, and opens in the editor. */
-export function ContractDetails({ situation }: { situation: Situation }): ReactNode {
+export function ContractDetails({ situation, inTwoColumns }: ContractDetailsProps): ReactNode {
   const { state } = situation;
   if (state.contract.status === 'draft') return null;
   return (
-    <>
-      <ContractVerdict situation={situation} />
-      <Column gap="sm">
-        <NextStepCard situation={situation} />
-        <SeatBanners situation={situation} />
-        <ChangedKeys state={state} />
-        <NotarisationBanner type={state.contract.type} />
+    <Column gap="xl" style={inTwoColumns && { flexDirection: 'row' }}>
+      <Column gap="xl" grow={inTwoColumns}>
+        <ContractVerdict situation={situation} />
+        <Column gap="sm">
+          <NextStepCard situation={situation} />
+          <SeatBanners situation={situation} />
+          <ChangedKeys state={state} />
+          <NotarisationBanner type={state.contract.type} />
+        </Column>
+        <EventsSection situation={situation} />
+        <PartiesSection situation={situation} />
       </Column>
-      <EventsSection situation={situation} />
-      <PartiesSection situation={situation} />
-      <DocumentsSection situation={situation} />
-      <TermsSection state={state} />
-      <SignaturesSection
-        state={state}
-        signatures={state.signatures.filter(({ eventId }) => !eventId)}
-      />
-      <EvidenceSection state={state} />
-      <StatusTimeline contract={state.contract} />
-      <OtherActions situation={situation} />
-    </>
+      <Column gap="xl" grow={inTwoColumns}>
+        <DocumentsSection situation={situation} />
+        <TermsSection state={state} />
+        <SignaturesSection
+          state={state}
+          signatures={state.signatures.filter(({ eventId }) => !eventId)}
+        />
+        <EvidenceSection state={state} />
+        <StatusTimeline contract={state.contract} />
+        <OtherActions situation={situation} />
+      </Column>
+    </Column>
   );
 }
