@@ -9,7 +9,7 @@ import { info } from './shots/info';
 import { organisation } from './shots/organisation';
 import { proof } from './shots/proof';
 
-const shotsByArea: Record<string, Shots> = {
+export const shotsByArea: Record<string, Shots> = {
   account,
   certificates,
   contracts,

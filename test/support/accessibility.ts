@@ -1,20 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-/** Of all rules, unless one is named. */
-export async function seriousAxeFaults(page: Page, rule?: string): Promise<string[]> {
+/** axe's serious faults, and the app's controls that are too small for a thumb. */
+export async function accessibilityFaults(page: Page): Promise<string[]> {
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await (rule ? axe.withRules(rule) : axe).analyze();
-  return violations
+  const serious = (await axe.analyze()).violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`),
     );
-}
-
-/** axe's serious faults, and the app's controls that are too small for a thumb. */
-export async function accessibilityFaults(page: Page): Promise<string[]> {
-  const serious = await seriousAxeFaults(page);
   const small = await page
     .locator(':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]):visible')
     .evaluateAll((controls: HTMLElement[]) =>

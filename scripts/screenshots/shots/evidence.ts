@@ -35,6 +35,7 @@ export const evidence: Shots = {
     path: '/',
     prepare: ({ press, words }) => press(words.exporting.many),
   },
+  scan: { path: '/verify/scan' },
   verify: { path: '/verify' },
   'package-matches': { path: '/verify', prepare: (scene) => choosePackage(scene) },
   'package-differs': {
