@@ -196,7 +196,7 @@ test('an event’s file that never opens is left out, and the contract’s own r
   stored[40] ^= 1;
   await server.services.files.put(key, stored);
   const { bytes, leftOut } = await exportPackage(anh, state, tools);
-  expect(leftOut).toEqual(['records/0002/attachments/01-']);
+  expect(leftOut).toEqual(['records/0002/attachments/01-file.txt']);
   const { verification } = await verifyPackage(bytes, verifier);
   expect(verification.records.map(({ verdict }) => verdict)).toEqual(['valid', 'differs', 'valid']);
 });
