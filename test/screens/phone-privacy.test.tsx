@@ -24,6 +24,7 @@ jest.mock('expo-constants', () => {
   };
 });
 
+const switchState = Platform.OS === 'ios' ? 'value' : 'on';
 const listeners = new Set<(state: AppStateStatus) => void>();
 let api: MemoryApi;
 let an: TestPerson;
@@ -101,7 +102,7 @@ test('a phone with no screen lock cannot turn the lock on', async () => {
   await openApp(api, an, '/settings');
   await turn('Lock the app', true);
   expect(screen.getByText(/Set a screen lock/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Lock the app')).not.toBeChecked();
+  expect(screen.getByLabelText('Lock the app')).toHaveProp(switchState, false);
 });
 
 test('without Firebase’s files, crash reports are neither offered nor loaded', async () => {
@@ -116,7 +117,7 @@ test('crash reports are off until agreed to, and earlier crashes are dropped fir
   Constants.expoConfig!.extra!.hasFirebase = true;
   const { deleteUnsentReports, setCrashlyticsCollectionEnabled } = jest.mocked(crashlytics);
   await openApp(api, an, '/settings');
-  expect(await screen.findByLabelText('Send crash reports')).not.toBeChecked();
+  expect(await screen.findByLabelText('Send crash reports')).toHaveProp(switchState, false);
   await turn('Send crash reports', true);
   await turn('Send crash reports', false);
   expect(setCrashlyticsCollectionEnabled.mock.calls).toEqual([
