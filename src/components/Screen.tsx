@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth, paddingVertical: space.md },
   hugging: { flexGrow: 0 },
-  following: { borderTopWidth: 0, paddingTop: 0 },
+  following: { borderTopWidth: 0, paddingTop: space.sm },
   actions: { gap: space.sm },
 });

@@ -73,8 +73,8 @@ export const organisation = {
     en: 'All members leave, and its API keys and webhooks stop. Only an organisation without contracts can be deleted.',
   },
 
-  actingFor: { vi: 'Bạn thay mặt', en: 'You act for' },
-  nobody: { vi: 'Không thuộc tổ chức nào của tôi', en: 'None of my organisations' },
+  actingFor: { vi: 'Bạn thay mặt cho', en: 'You act for' },
+  nobody: { vi: 'Không chọn tổ chức', en: 'None of my organisations' },
   stewardsJoin: { vi: 'Được thêm làm người xem: {{names}}.', en: 'Added as viewers: {{names}}.' },
   namedHere: {
     vi: 'Hợp đồng này ghi tên {{name}}, nhưng chưa có trong sổ hợp đồng của tổ chức.',
