@@ -7,10 +7,10 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormCheckbox, FormSelect, FormText } from '@/components/FormFields';
+import { FormSheet, type SheetControl } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/contexts/SessionContext';
 import { useSubmit } from '@/hooks/use-submit';
-import { FormSheet, type SheetControl } from './FormSheet';
 
 export function ApproveSheet({
   kyc,

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useSubmit } from '@/hooks/use-submit';
-import { FormSheet } from './FormSheet';
 
 export function CourtGroup({
   court,

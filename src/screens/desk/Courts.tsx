@@ -7,12 +7,12 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { FormText } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { LoadingState } from '@/components/LoadingState';
 import { useDevice } from '@/contexts/SessionContext';
 import { useSubmit } from '@/hooks/use-submit';
 import { useCourtAccountsQuery } from '@/store/desk';
 import { CourtGroup } from './CourtGroup';
-import { FormSheet } from './FormSheet';
 
 export function Courts(): ReactNode {
   const { t } = useTranslation();

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDate, FormText } from '@/components/FormFields';
+import { FormSheet, type SheetControl } from '@/components/FormSheet';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/contexts/SessionContext';
 import { useSubmit } from '@/hooks/use-submit';
 import { signalChange } from '@/store/feed-signals';
-import { FormSheet, type SheetControl } from './FormSheet';
 
 export function HoursSheet(sheet: SheetControl): ReactNode {
   const { t } = useTranslation();

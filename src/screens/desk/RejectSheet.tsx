@@ -7,10 +7,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSelect, FormText } from '@/components/FormFields';
+import { FormSheet, type SheetControl } from '@/components/FormSheet';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useDevice } from '@/contexts/SessionContext';
 import { useSubmit } from '@/hooks/use-submit';
-import { FormSheet, type SheetControl } from './FormSheet';
 
 const common = ['face_differs', 'name_differs', 'document_doubted', 'document_in_use'] as const;
 const reasons = {

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { useSubmit } from '@/hooks/use-submit';
-import { FormSheet } from '../desk/FormSheet';
 import { useOrganisationChange } from './use-organisation-change';
 
 export function CreateSheet({ onClose }: { onClose(): void }): ReactNode {

@@ -5,10 +5,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
 import { FormText } from '@/components/FormFields';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useSession, useVisitor } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -32,21 +30,13 @@ export function CloseSheet({ onClose }: { onClose(): void }): ReactNode {
     { password_wrong: 'password' },
   );
   return (
-    <Sheet
+    <FormSheet
       visible
+      destructive
       title={t('privacy.closeQuestion')}
+      submitLabel={t('privacy.closeForGood')}
+      submit={submit}
       onClose={onClose}
-      footer={
-        <>
-          <ActionError action={submit} />
-          <Button
-            variant="destructive"
-            label={t('privacy.closeForGood')}
-            busy={submit.busy}
-            onPress={submit.run}
-          />
-        </>
-      }
     >
       <Text>{t('privacy.closeEffect')}</Text>
       <FormText
@@ -55,6 +45,6 @@ export function CloseSheet({ onClose }: { onClose(): void }): ReactNode {
         kind="password"
         label={t('settings.currentPassword')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
