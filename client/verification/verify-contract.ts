@@ -25,7 +25,7 @@ export function signerKeysOf(keyring: Keyring): SignerKey[] {
 }
 
 /** For the contract and each event that has taken effect, in the order of `state.anchors`. */
-export async function gatherEvidence(device: Device, state: ContractState): Promise<Evidence> {
+async function gatherEvidence(device: Device, state: ContractState): Promise<Evidence> {
   const [readings, records] = await Promise.all([
     readAnchors(state.anchors, chainAsReportedBy(device.api)),
     pMap(

@@ -8,7 +8,7 @@ import { failsAs, hashSchema, idSchema, instantSchema, lineSchema } from '../fie
 import { oneOrganisation } from '../organisations/endpoints';
 
 /** `read` joins all the organisation's contracts; `send` drafts, invites, and reads what it sent. */
-export const scopeSchema = z.enum(['read', 'send']);
+const scopeSchema = z.enum(['read', 'send']);
 export type Scope = z.infer<typeof scopeSchema>;
 
 export const apiKeyFieldsSchema = z.object({
@@ -16,7 +16,7 @@ export const apiKeyFieldsSchema = z.object({
   scopes: z.array(scopeSchema).min(1, failsAs('scope_required')).max(scopeSchema.options.length),
 });
 
-export const apiKeySchema = apiKeyFieldsSchema.extend({
+const apiKeySchema = apiKeyFieldsSchema.extend({
   id: idSchema,
   /** The key's last characters. */
   hint: z.string(),

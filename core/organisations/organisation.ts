@@ -14,7 +14,7 @@ export const organisationFieldsSchema = z.object({
   taxCode: taxCodeSchema.refine(hasValidCheckDigit, failsAs('tax_code_check_digit')),
 });
 
-export const memberSchema = personSchema
+const memberSchema = personSchema
   .pick({ email: true, fullName: true, kycStatus: true, signingKey: true })
   .extend({
     userId: idSchema,
@@ -25,7 +25,7 @@ export const memberSchema = personSchema
 export type Member = z.output<typeof memberSchema>;
 
 /** An administrator's signed word that an address is a steward's. */
-export const appointmentSchema = z.object({
+const appointmentSchema = z.object({
   email: emailSchema,
   /** With which a new administrator appoints others. Null for an integration. */
   signingKey: personSchema.shape.signingKey.nullable(),

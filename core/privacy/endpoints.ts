@@ -64,7 +64,7 @@ export const personalDataSchema = z.object({
 });
 export type PersonalData = z.output<typeof personalDataSchema>;
 
-export const looseEndsSchema = z.object({
+const looseEndsSchema = z.object({
   /** The first few of those that have to be ended or handed over. */
   contracts: z.array(z.object({ id: idSchema, title: z.string() })),
   contractCount: z.int(),

@@ -1,7 +1,7 @@
 import { accountClaims } from '@giaplai/core/accounts/credentials';
 import { accountEndpoints, signInEndpoints } from '@giaplai/core/accounts/endpoints';
 import { HOUR, instant } from '../clock';
-import { openRoute, route, type Route } from '../http/route';
+import { done, openRoute, route, type Route } from '../http/route';
 import { defineSchedule } from '../jobs/job';
 import type { Subject } from '../subject';
 import { setPassword, setRecoveryCode } from './credentials';
@@ -12,8 +12,6 @@ import { updateProfile } from './profile';
 import { replaceKeys } from './replace-keys';
 import { endSession, keepAlive, listSessions, markUnlocked } from './sessions';
 import { signUp } from './sign-up';
-
-const done = (): Record<string, never> => ({});
 
 const signInRoutes = (subjects: Subject[]): Route[] => [
   openRoute(signInEndpoints.sendCode, (call) => sendCode(call).then(done)),

@@ -86,3 +86,6 @@ export function openRoute<E extends Endpoint>(
     },
   };
 }
+
+/** The answer of a call that has nothing to tell. */
+export const done = (): Record<string, never> => ({});

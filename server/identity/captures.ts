@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CaptureKind } from '@giaplai/core/identity/capture';
 import type { CardHolder } from '@giaplai/core/identity/findings';
+import { instant } from '../clock';
 import type { Database } from '../database/connect';
 import { decryptAtRest, encryptAtRest } from '../secrets';
 import type { Services } from '../services';
@@ -38,6 +39,20 @@ export async function storeCapture(
 
 export function openCapture({ secret }: Services, { sessionId, kind, picture }: Capture): Buffer {
   return decryptAtRest(secret, purposeOf(sessionId, kind), picture);
+}
+
+/** The view is logged before the picture leaves the server. */
+export async function showCapture(
+  services: Services,
+  capture: Capture,
+  viewer: { operatorId: string; address: string },
+): Promise<Buffer> {
+  const { sessionId, kind } = capture;
+  await services.db
+    .insertInto('kycCaptureViews')
+    .values({ sessionId, kind, ...viewer, viewedAt: instant(services.clock) })
+    .execute();
+  return openCapture(services, capture);
 }
 
 export function listCaptures(db: Database, sessionId: string): Promise<CaptureRef[]> {

@@ -1,6 +1,6 @@
 import { organisationEndpoints as endpoints } from '@giaplai/core/organisations/endpoints';
 import { DAY, instant } from '../clock';
-import { route } from '../http/route';
+import { done, route } from '../http/route';
 import { defineSchedule } from '../jobs/job';
 import type { Subject } from '../subject';
 import { administeredOrganisation } from './administer';
@@ -12,8 +12,6 @@ import { organisationsOf } from './membership';
 import { listRegister, registerTotals } from './register';
 import { releaseSeatsJob } from './release-seats';
 import { listUnattended } from './unattended';
-
-const done = (): Record<string, never> => ({});
 
 const forgetExpired = defineSchedule('forget-member-invitations', DAY, async ({ db, clock }) => {
   await db.deleteFrom('memberInvitations').where('expiresAt', '<', instant(clock)).execute();

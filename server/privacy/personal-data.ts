@@ -5,9 +5,8 @@ import {
   type privacyEndpoints,
 } from '@giaplai/core/privacy/endpoints';
 import { sql } from 'kysely';
-import { instant } from '../clock';
 import type { Call } from '../http/route';
-import { listCaptures, openCapture, openHolder } from '../identity/captures';
+import { listCaptures, openHolder, showCapture } from '../identity/captures';
 import type { Services } from '../services';
 
 const { shape } = personalDataSchema;
@@ -112,10 +111,5 @@ export async function ownPicture({
     .where(isOpenToCaller)
     .executeTakeFirst();
   refuseUnless(capture, 'not_found');
-  const { sessionId, kind } = capture;
-  await services.db
-    .insertInto('kycCaptureViews')
-    .values({ sessionId, kind, operatorId: user.id, address, viewedAt: instant(services.clock) })
-    .execute();
-  return openCapture(services, capture);
+  return showCapture(services, capture, { operatorId: user.id, address });
 }

@@ -6,15 +6,7 @@ import { giveUpOn } from './switch-off';
 import { post } from './post';
 
 /** The waits between attempts: eight attempts in all, over about 28 hours. */
-export const retryDelays = [
-  MINUTE,
-  5 * MINUTE,
-  30 * MINUTE,
-  2 * HOUR,
-  5 * HOUR,
-  10 * HOUR,
-  10 * HOUR,
-];
+const retryDelays = [MINUTE, 5 * MINUTE, 30 * MINUTE, 2 * HOUR, 5 * HOUR, 10 * HOUR, 10 * HOUR];
 /** A delivery that was claimed this long ago belonged to a server that died. */
 const LEASE_MS = 5 * MINUTE;
 const GONE = 410;

@@ -1,5 +1,5 @@
 import { webhookEndpoints } from '@giaplai/core/webhooks/endpoints';
-import { route } from '../http/route';
+import { done, route } from '../http/route';
 import { administeredOrganisation } from '../organisations/administer';
 import type { Subject } from '../subject';
 import { deliverJob, webhookSweep } from './deliver';
@@ -11,8 +11,6 @@ import {
   switchWebhook,
   webhooksOf,
 } from './manage';
-
-const done = (): Record<string, never> => ({});
 
 export const webhooks: Subject = {
   routes: [

@@ -1,7 +1,7 @@
 import { deskEndpoints as endpoints } from '@giaplai/core/identity/desk-endpoints';
 import { addCourt } from '../../court/courts';
 import { inviteReviewer } from '../../court/invite-reviewer';
-import { route } from '../../http/route';
+import { done, route } from '../../http/route';
 import type { Subject } from '../../subject';
 import { listOwnSlots, publishSlots, removeSlot } from '../../video/schedule';
 import { deskCommands } from './admin-commands';
@@ -9,8 +9,6 @@ import { listCases, readCase } from './cases';
 import { listCourtAccounts, withdrawInvitation } from './court-accounts';
 import { approveCase, rejectCase } from './decisions';
 import { viewCapture } from './views';
-
-const done = (): Record<string, never> => ({});
 
 export const desk: Subject = {
   routes: [

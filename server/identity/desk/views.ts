@@ -1,12 +1,10 @@
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { DeskCase } from '@giaplai/core/identity/desk';
 import type { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
-import { instant } from '../../clock';
 import type { Database } from '../../database/connect';
 import type { Call } from '../../http/route';
-import { openCapture } from '../captures';
+import { showCapture } from '../captures';
 
-/** The view is logged before the picture leaves the server. */
 export async function viewCapture(call: Call<typeof deskEndpoints.capture>): Promise<Uint8Array> {
   const { services, user, input, address } = call;
   const capture = await services.db
@@ -17,12 +15,7 @@ export async function viewCapture(call: Call<typeof deskEndpoints.capture>): Pro
     .where('stage', '<>', 'capturing')
     .executeTakeFirst();
   refuseUnless(capture, 'not_found');
-  const { sessionId, kind } = capture;
-  await services.db
-    .insertInto('kycCaptureViews')
-    .values({ sessionId, kind, operatorId: user.id, address, viewedAt: instant(services.clock) })
-    .execute();
-  return openCapture(services, capture);
+  return showCapture(services, capture, { operatorId: user.id, address });
 }
 
 export function listViews(db: Database, sessionId: string): Promise<DeskCase['views']> {
