@@ -4,7 +4,7 @@ import { accessibilityFaults } from '../support/accessibility';
 import { proveAddress, signInOnScreen, signUpOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import { field, press } from '../support/drafting-screens';
+import { field, press } from '../support/locators';
 
 test('a link and its fragment survive signing up, and the recovery code resets the password elsewhere', async ({
   server,

@@ -11,8 +11,8 @@ import { signWithCertificate } from '../../dev/sample/certificate-steps';
 import { agreeContract, signAll } from '../../dev/sample/steps';
 import { accessibilityFaults } from '../support/accessibility';
 import { expect, test } from '../support/browser';
+import { button, heading, shown } from '../support/locators';
 import { certificateOf } from '../support/scripted-provider';
-import { button, heading, shown } from '../support/signing-screens';
 
 async function chooseWay(page: Page, way: RegExp) {
   await page.getByRole('checkbox', { name: /I have read this/ }).check();

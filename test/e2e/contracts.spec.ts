@@ -3,8 +3,8 @@ import { openVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { agreeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
+import { button, heading, shown } from '../support/locators';
 import { desk } from '../support/profile';
-import { button, heading, shown } from '../support/signing-screens';
 
 test('Acceptance 3: a fresh account has no contracts yet, and a way to create one', async ({
   server,

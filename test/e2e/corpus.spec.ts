@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { importFile } from '@giaplai/client/import/import-file';
 import { sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
-import { button, chooseFile, editorOf, field, press, shown } from '../support/drafting-screens';
+import { chooseFile, editorOf } from '../support/drafting-screens';
+import { button, field, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 
 const corpus = process.env.CORPUS_DIR;

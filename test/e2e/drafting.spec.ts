@@ -9,18 +9,15 @@ import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
 import {
   addSigner,
-  button,
   chooseFile,
   editorOf,
-  field,
   latestContract,
   latestDraft,
   latestVersion,
-  press,
   retype,
   sendInvites,
-  shown,
 } from '../support/drafting-screens';
+import { button, field, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { pdfOfSize, samplePdf } from '../support/sample-pdf';
 

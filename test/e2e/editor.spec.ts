@@ -2,14 +2,8 @@ import type { Body } from '@giaplai/client/contracts/content';
 import { plainText } from '@giaplai/core/body/plain-text';
 import type { Page } from '@playwright/test';
 import { expect, test as base } from '../support/browser';
-import {
-  chooseFile,
-  editorOf,
-  field,
-  latestDraft,
-  press,
-  shown,
-} from '../support/drafting-screens';
+import { chooseFile, editorOf, latestDraft } from '../support/drafting-screens';
+import { field, press, shown } from '../support/locators';
 
 const test = base.extend<{ writing: { page: Page; saved(): Promise<Body> } }>({
   async writing({ server, open }, use) {

@@ -4,8 +4,9 @@ import { addCourt } from '@giaplai/server/court/courts';
 import type { Page } from '@playwright/test';
 import { concludeContract, recordEvent, signAll } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
+import { button, heading, shown } from '../support/locators';
 import type { TestServer } from '../support/server';
-import { button, heading, pressAndConfirm, shown, signOnScreen } from '../support/signing-screens';
+import { pressAndConfirm, signOnScreen } from '../support/signing-screens';
 
 const courtName = 'Tòa án nhân dân khu vực 1 – Đà Nẵng';
 const caseNumber = '123/2027/TLST-KDTM';

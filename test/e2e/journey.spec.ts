@@ -2,19 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { signInOnScreen, signUpOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import {
-  addSigner,
-  chooseFile,
-  editorOf,
-  field,
-  press,
-  retype,
-  sendInvites,
-  shown,
-} from '../support/drafting-screens';
+import { addSigner, chooseFile, editorOf, retype, sendInvites } from '../support/drafting-screens';
 import { verifyIdentity } from '../support/identity-screens';
+import { field, heading, press, shown } from '../support/locators';
 import { samplePdf } from '../support/sample-pdf';
-import { heading, signOnScreen } from '../support/signing-screens';
+import { signOnScreen } from '../support/signing-screens';
 
 const an = { email: 'an@example.test', fullName: 'Nguyễn Văn An', password: 'cà phê sữa đá' };
 const binh = { email: 'binh@example.test', fullName: 'Trần Thị Bình', password: 'trà sen hồ Tây' };

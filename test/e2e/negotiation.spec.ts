@@ -13,16 +13,13 @@ import type { ContractState } from '@giaplai/core/contracts/state';
 import { reviseContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import {
-  button,
   chooseFile,
   editorOf,
-  field,
   latestContract,
   latestVersion,
-  press,
   retype,
-  shown,
 } from '../support/drafting-screens';
+import { button, field, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { samplePdf } from '../support/sample-pdf';
 import type { TestServer } from '../support/server';

@@ -9,7 +9,8 @@ import { signInOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
 import { chromiumOptions } from '../support/chromium';
-import { button, editorOf, latestDraft, press, retype, shown } from '../support/drafting-screens';
+import { editorOf, latestDraft, retype } from '../support/drafting-screens';
+import { button, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { samplePdf } from '../support/sample-pdf';
 

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { approveAll, draftContract, signAll } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
-import { field, latestContract, press, sendInvites, shown } from '../support/drafting-screens';
+import { latestContract, sendInvites } from '../support/drafting-screens';
+import { field, press, shown } from '../support/locators';
 import { signOnScreen } from '../support/signing-screens';
 import { startReceiver } from '../support/webhook-receiver';
 

@@ -1,7 +1,8 @@
 import { fingerprintOf } from '@giaplai/core/crypto/public-keys';
 import { approveAll, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
-import { field, latestContract, latestVersion, press, shown } from '../support/drafting-screens';
+import { latestContract, latestVersion } from '../support/drafting-screens';
+import { field, press, shown } from '../support/locators';
 
 const signers = (...emails: string[]) =>
   emails.map((email, index) => ({ email, role: 'signer' as const, side: 'AB'[index] }));

@@ -6,15 +6,8 @@ import { draftContract, sendContract } from '../../dev/sample/steps';
 import { signInOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import {
-  button,
-  chooseFile,
-  latestContract,
-  latestDraft,
-  press,
-  retype,
-  shown,
-} from '../support/drafting-screens';
+import { chooseFile, latestContract, latestDraft, retype } from '../support/drafting-screens';
+import { button, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { pdfOfSize } from '../support/sample-pdf';
 

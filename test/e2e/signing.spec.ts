@@ -3,17 +3,10 @@ import { openDrawing } from '@giaplai/client/signing/electronic';
 import type { Page } from '@playwright/test';
 import { agreeContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
+import { button, heading, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import type { TestServer } from '../support/server';
-import {
-  askForCode,
-  button,
-  enterCode,
-  heading,
-  shown,
-  signaturePad,
-  signOnScreen,
-} from '../support/signing-screens';
+import { askForCode, enterCode, signaturePad, signOnScreen } from '../support/signing-screens';
 
 async function agreed(server: TestServer) {
   const an = await server.signUp({ fullName: 'Nguyễn Văn An' });

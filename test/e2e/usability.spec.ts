@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 import { concludeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
-import {
-  button,
-  chooseFile,
-  field,
-  latestContract,
-  latestDraft,
-  press,
-  shown,
-} from '../support/drafting-screens';
+import { chooseFile, latestContract, latestDraft } from '../support/drafting-screens';
+import { button, field, press, shown } from '../support/locators';
 
 const holdsFocus = (page: Page, role: 'dialog' | 'main') =>
   expect(page.getByRole(role).last().and(page.locator(':focus-within'))).toBeVisible();

@@ -2,8 +2,8 @@ import { addDays, dateInVietnam } from '@giaplai/core/calendar';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser';
 import { chromiumOptions } from '../support/chromium';
+import { button, heading, shown } from '../support/locators';
 import { desk } from '../support/profile';
-import { button, heading, shown } from '../support/signing-screens';
 
 // So that the call also connects on a machine with no network.
 test.use({ launchOptions: chromiumOptions('--allow-loopback-in-peer-connection') });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { field, press } from './drafting-screens';
+import { field, press } from './locators';
 import type { TestServer } from './server';
 
 export async function signInOnScreen(page: Page, email: string, password: string) {

@@ -8,17 +8,8 @@ import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Locator, Page } from '@playwright/test';
+import { field, press } from './locators';
 
-type Scope = Page | Locator;
-
-export const button = (scope: Scope, name: string | RegExp): Locator =>
-  scope.getByRole('button', { name, exact: true });
-export const press = (scope: Scope, name: string | RegExp): Promise<void> =>
-  button(scope, name).last().click();
-export const field = (scope: Scope, name: string): Locator =>
-  scope.getByRole('textbox', { name, exact: true });
-export const shown = (scope: Scope, text: string | RegExp): Locator =>
-  scope.getByText(text).filter({ visible: true });
 export const editorOf = (page: Page): Locator => field(page, 'Contract text');
 
 export async function chooseFile(

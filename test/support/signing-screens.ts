@@ -1,13 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { fixedSigningCode } from '../../dev/fixed-signing-code';
+import { button, heading } from './locators';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-export const heading = (page: Page, name: string | RegExp) =>
-  page.getByRole('heading', { name, exact: true });
-/** Screens further down the stack stay in the page, hidden. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 export const signaturePad = (page: Page) =>
   page.getByRole('img', { name: /^(Draw your signature|Vẽ chữ ký)/ });
 
@@ -22,7 +16,7 @@ export async function drawSignature(page: Page) {
     [0.5, 0.4],
     [0.55, 0.62],
     [0.8, 0.4],
-  ])
+  ] as const)
     await page.mouse.move(x + width * across, y + height * down, { steps: 3 });
   await page.mouse.up();
 }
@@ -50,3 +44,5 @@ export async function pressAndConfirm(page: Page, name: string) {
   await button(page, name).click();
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
+
+export { button, heading };
