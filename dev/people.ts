@@ -9,9 +9,9 @@ import type { Language } from '@giaplai/core/language';
 import { issueTicket } from '@giaplai/server/accounts/sign-up';
 import { instant } from '@giaplai/server/clock';
 import { rememberNumbers } from '@giaplai/server/identity/id-numbers';
+import type { Services } from '@giaplai/server/services';
 import { nodeBasePdfs } from './documents/base-pdfs';
 import { madeUpIdNumber } from './identity/made-up-holder';
-import type { DevServer } from './start-server';
 
 export const testPassword = 'giap lai demo';
 
@@ -37,7 +37,7 @@ export function deviceFor({ api, crypto }: Visitor, session: Session): SignedInD
 
 /** Signs up through the real client, skipping only the mailed code and the identity check. */
 export async function signUpPerson(
-  server: DevServer,
+  server: Visitor & { services: Pick<Services, 'db' | 'clock' | 'secret' | 'publicUrl'> },
   sketch: PersonSketch = {},
 ): Promise<TestPerson> {
   const {
@@ -49,7 +49,8 @@ export async function signUpPerson(
   const { verified = role === 'party' && 'ekyc', courtName = 'Tòa án nhân dân thành phố Hà Nội' } =
     sketch;
   const email = emailSchema.parse(sketch.email ?? `${randomUUID().slice(0, 8)}@example.test`);
-  const { db, services } = server;
+  const { services } = server;
+  const { db } = services;
   const now = instant(services.clock);
 
   if (role !== 'party') {

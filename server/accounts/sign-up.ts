@@ -14,7 +14,10 @@ import { beginSession, PROOF_MS, randomToken } from './sessions';
 import { takeStaffInvitation } from './staff';
 
 /** Stands for a proved address while its owner chooses a name and a password. */
-export async function issueTicket({ db, clock }: Services, email: string): Promise<ProvedAddress> {
+export async function issueTicket(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  email: string,
+): Promise<ProvedAddress> {
   const ticket = randomToken();
   const expiresAt = instant(clock, PROOF_MS);
   await db

@@ -23,7 +23,7 @@ export function balanced(servers: Api[], dispatch: Dispatch): Api {
     call(endpoint, input, options) {
       const keyed = { idempotencyKey: crypto.randomUUID(), ...options };
       return dispatch(
-        (server) => servers[server].call(endpoint, input, keyed),
+        (server) => servers[server]!.call(endpoint, input, keyed),
         endpoint.method,
       ) as never;
     },

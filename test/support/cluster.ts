@@ -23,8 +23,9 @@ export async function prepareCluster() {
   ]);
   const { db, pool } = await connectDatabase(database.url, createLog('silent'));
   const urls = ports.map((port) => `http://127.0.0.1:${port}`);
+  const publicUrl = urls[0]!;
   const settings: Record<string, string> = {
-    ...localSettings({ publicUrl: urls[0], mailPort: inbox.port, chainUrl: node.url }),
+    ...localSettings({ publicUrl, mailPort: inbox.port, chainUrl: node.url }),
     DATABASE_URL: database.url,
     FILES_DIR: join(release.folder, 'files'),
     PGAPPNAME: 'giaplai server',
@@ -47,14 +48,14 @@ export async function prepareCluster() {
     start,
     startBoth: () => Promise.all([0, 1].map(start)),
     admin: (...args: string[]) => release.admin(settings, ...args),
-    async signUp(sketch?: PersonSketch, api = apiAt(urls[0])) {
+    async signUp(sketch?: PersonSketch, api = apiAt(publicUrl)) {
       const services = {
         db,
         clock: systemClock,
-        secret: settings.SERVER_SECRET,
-        publicUrl: urls[0],
+        secret: settings.SERVER_SECRET!,
+        publicUrl,
       };
-      const person = await signUpPerson({ api, crypto: quickScrypt, db, services }, sketch);
+      const person = await signUpPerson({ api, crypto: quickScrypt, services }, sketch);
       return withMailedCodes(person, codeMailedTo);
     },
     async stop() {
