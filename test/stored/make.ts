@@ -42,9 +42,10 @@ const sale = (tonnes: number) =>
   ]);
 await saveOwnTemplate(anh, 'Mẫu mua bán', { document: sale(1), images: {} });
 await steps.draftContract([anh, duc], { document: sale(2) });
-await steps.signAll([duc], await steps.agreeContract([{ ...duc, basePdfs: undefined }, anh]));
+const [bareAnh, bareDuc] = [anh, duc].map((person) => ({ ...person, basePdfs: undefined }));
+await steps.signAll([bareDuc], await steps.agreeContract([bareDuc, bareAnh]));
 
-let state = await steps.sendContract([{ ...anh, basePdfs: undefined }, duc], {
+let state = await steps.sendContract([bareAnh, duc], {
   document: sale(20),
   attachments: [textFile('Báo giá')],
 });
