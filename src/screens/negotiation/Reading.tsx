@@ -51,13 +51,11 @@ export function Reading({ heading, version, place, onPlace, ...choice }: Reading
   const segments = (
     <Segments<Pane>
       label={t('negotiation.title')}
-      options={panes
-        .slice(wide ? 1 : 0)
-        .map((value) => ({
-          value,
-          label: t(`negotiation.${value}`),
-          count: value === 'comments' ? openThreads : 0,
-        }))}
+      options={panes.slice(wide ? 1 : 0).map((value) => ({
+        value,
+        label: t(`negotiation.${value}`),
+        count: value === 'comments' ? openThreads : 0,
+      }))}
       value={pane}
       onChange={setPane}
     />
