@@ -21,7 +21,7 @@ function decorate(doc: Node, flags: Map<string, string>): DecorationSet {
   return DecorationSet.create(doc, decorations);
 }
 
-function staysWithinBlocks({ steps, docs }: Transaction): boolean {
+export function staysWithinBlocks({ steps, docs }: Transaction): boolean {
   return steps.every((step, index) => {
     const doc = docs[index];
     if (!doc || !(step instanceof ReplaceStep) || step.slice.content.firstChild?.isBlock)

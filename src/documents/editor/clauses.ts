@@ -9,6 +9,7 @@ import { Extension, InputRule } from '@tiptap/core';
 import type { Node } from '@tiptap/pm/model';
 import { setStyle, styleOf, type StyleName } from './block-styles';
 import { clauseLabels } from './clause-labels';
+import { renumbering } from './renumber';
 
 function kindsBefore(doc: Node, position: number): NumberingKind[] {
   const kinds: NumberingKind[] = [];
@@ -73,7 +74,7 @@ export const Clauses = Extension.create<{ flags: [id: string, caption: string][]
   addInputRules: () => [typedNumber],
 
   addProseMirrorPlugins() {
-    return [clauseLabels(new Map(this.options.flags))];
+    return [clauseLabels(new Map(this.options.flags)), renumbering()];
   },
 
   addKeyboardShortcuts() {
@@ -103,7 +104,7 @@ export const Clauses = Extension.create<{ flags: [id: string, caption: string][]
             { type: 'paragraph' },
             { updateSelection: false },
           );
-        if (!empty || !attrs.numbering) return false;
+        if (!empty || !(attrs.numbering ?? attrs.label)) return false;
         if (content.size === 0)
           return restyle(attrs.numbering === 'point' ? clauseStyle() : 'plain');
         if (attrs.numbering !== 'article' || $from.parentOffset < content.size) return false;
