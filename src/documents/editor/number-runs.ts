@@ -1,5 +1,6 @@
 import { numberFormats } from '@giaplai/client/import/word/number-formats';
 import { alphabets, letterAt } from '@giaplai/core/body/numbering';
+import type { NumberingKind } from '@giaplai/core/body/schema';
 
 /** A paragraph or heading, as far as its number goes. */
 export interface Line {
@@ -7,6 +8,7 @@ export interface Line {
   position: number;
   /** Its type and kind of numbering, which the items of a list share. */
   style: string;
+  numbering: NumberingKind | null;
   label: string | null;
   automatic: string | null;
 }

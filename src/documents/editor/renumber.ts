@@ -12,7 +12,7 @@ function linesOf(doc: Node): Line[] {
   doc.descendants(({ isTextblock, type, attrs: { id, numbering, label } }, position) => {
     if (!isTextblock) return true;
     const automatic = numbering ? next(numbering) : null;
-    lines.push({ id, position, style: `${type.name} ${numbering}`, label, automatic });
+    lines.push({ id, position, style: `${type.name} ${numbering}`, numbering, label, automatic });
     return false;
   });
   return lines;
@@ -28,12 +28,23 @@ function membersAfter(before: Line[], after: Line[]): Map<Line, Run> {
   for (const [at, line] of after.entries()) {
     const [old, above] = [known.get(line.id), after[at - 1]];
     const isKept = old?.label === line.label && old.style === line.style;
-    const run = old ? runOf.get(old.id) : above && members.get(above);
+    const isRestyled = !!old && old.numbering !== line.numbering && !line.label;
+    const sibling = isRestyled ? siblingAbove(after.slice(0, at), line) : above;
+    const run = isKept ? runOf.get(line.id) : sibling && members.get(sibling);
     const joins = !old && isOneAdded && run && above && continues(run, above, line);
-    if (run && (isKept || joins)) members.set(line, run);
+    if (run && (isKept || isRestyled || joins)) members.set(line, run);
     else if (line.label && !isKept) return new Map();
   }
   return members;
+}
+
+const depths = { article: 0, clause: 1, decimal: 1, point: 2, bullet: 3 };
+
+/** The last line with the same kind of number, unless a higher level has begun since. */
+function siblingAbove(earlier: Line[], { numbering: kind }: Line): Line | undefined {
+  if (!kind) return undefined;
+  const found = earlier.findLast(({ numbering }) => numbering && depths[numbering] <= depths[kind]);
+  return found?.numbering === kind ? found : undefined;
 }
 
 function continues(run: Run, above: Line, { label, style }: Line): boolean {

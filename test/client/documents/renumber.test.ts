@@ -4,6 +4,7 @@ import { bodyOf, paragraph } from '@giaplai/core/body/builders';
 import { labelsOf } from '@giaplai/core/body/numbering';
 import { Editor } from '@tiptap/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { setStyle } from '../../../src/documents/editor/block-styles';
 import { bodyExtensions } from '../../../src/documents/editor/extensions';
 
 /** An editor on imported clauses with these numbers. */
@@ -49,6 +50,13 @@ test.each([
   expect(numbersIn(editor)).toBe(after);
   editor.commands.undo();
   expect(numbersIn(editor)).toBe(before);
+});
+
+test('an article made with the toolbar takes its place among imported ones', () => {
+  const editor = editorOn('Điều 1:|1.1|Điều 2:|2.1');
+  edits['adding after'](editor, 1);
+  editor.commands.command(setStyle('article'));
+  expect(numbersIn(editor)).toBe('Điều 1:|1.1|Điều 2:|Điều 3:|3.1');
 });
 
 test('Enter on an empty item leaves the list', () => {
