@@ -5,7 +5,6 @@ import { tidyLine } from '@giaplai/core/fields';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { limits, partCount } from '@giaplai/core/limits';
 import { hex } from '@scure/base';
-import pMap from 'p-map';
 import type { Device } from '../device';
 import { sealEnvelope } from '../sealing/envelope';
 import type { FilePurpose, PlainFile, StoredFile, TransferOptions } from './stored-file';
@@ -40,7 +39,7 @@ export async function sealFile(
   };
   const [digest, sealed] = await Promise.all([
     crypto.sha256(bytes),
-    pMap(Array(parts).keys(), sealPart, { concurrency: 4 }),
+    Promise.all(Array.from(Array(parts).keys(), sealPart)),
   ]);
   // A long name loses its start, since its end says what kind of file it is.
   const shownName = tidyLine(name.slice(-200)) || id;
