@@ -11,10 +11,10 @@ type View = [shot: string, Language, Theme];
 const folder = join(import.meta.dirname, '../../docs/images');
 
 const phones: View[] = [
-  ['contracts/list', 'vi', 'light'],
+  ['contracts/list-beside', 'vi', 'light'],
   ['contracts/detail-signing', 'en', 'dark'],
   ['drafting/compare', 'vi', 'light'],
-  ['contracts/sign-drawing', 'vi', 'dark'],
+  ['contracts/sign', 'vi', 'dark'],
   ['proof/verified', 'en', 'light'],
 ];
 const desk: View[] = [['drafting/negotiation', 'en', 'light']];
