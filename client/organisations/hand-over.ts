@@ -11,6 +11,7 @@ import { shareKeys } from '../contracts/sharing';
 import { addViewer } from '../contracts/viewers';
 import type { Device } from '../device';
 import type { StoredFile } from '../files/stored-file';
+import { fetchOrganisations } from './organisations';
 import { admitNewStewards } from './stewards';
 
 export interface HandOver {
@@ -47,6 +48,13 @@ export async function admitSuccessor(
   return admitted;
 }
 
+/** A successor's seat is the organisation's only if it names the organisation. */
+async function principalOf(device: Device, outgoing: Party): Promise<Partial<Capacity>> {
+  if (!outgoing.organisationId || outgoing.taxCode) return {};
+  const own = (await fetchOrganisations(device)).find(({ id }) => id === outgoing.organisationId);
+  return own ? { organisation: outgoing.organisation ?? own.name, taxCode: own.taxCode } : {};
+}
+
 /** Before a contract is concluded, a new signer takes a new version. */
 export async function handOverByRevision(
   device: Device,
@@ -63,10 +71,11 @@ export async function handOverByRevision(
     refuseUnless(heir?.userId, 'successor_without_account');
     await device.api.call(commandEndpoints.moveOwnership, { contractId, partyId: heir.id });
   }
+  const principal = await principalOf(device, outgoing);
   const parties = version.parties
     .filter(({ role }) => role === 'signer')
     .map((signer) =>
-      signer.email === outgoing.inviteEmail ? { ...signer, ...successor } : signer,
+      signer.email === outgoing.inviteEmail ? { ...signer, ...principal, ...successor } : signer,
     );
   const content = { ...version, parties, attachments: [...version.attachments, ...attachments] };
   const revised = await proposeVersion(device, { contractId, basedOn, content });

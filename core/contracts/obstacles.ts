@@ -52,6 +52,8 @@ const notPinned = ({ state, actor }: Situation): Obstacle =>
 export function administers(it: Situation, party: Party): boolean {
   return (
     party.side === ownParty(it)?.side &&
+    // New keys undo a verification, so a mailbox alone administers nothing.
+    it.actor.kycStatus === 'verified' &&
     (it.actor.organisations ?? []).some(
       (organisation) =>
         organisation.id === party.organisationId && isAdministrator(organisation, it.actor.id),

@@ -12,6 +12,26 @@ export function couldActFor(
   return (seat.taxCode ?? taxCode) === taxCode;
 }
 
+/** Whoever signs in their own name keeps the contract, whatever a colleague has declared. */
+export function couldBeClaimedFor(
+  seat: Party,
+  organisation: Pick<Organisation, 'taxCode'>,
+  { isSteward }: Pick<Member, 'isSteward'> = seat,
+): boolean {
+  return couldActFor(seat, organisation) && (seat.role === 'viewer' || isSteward || !!seat.taxCode);
+}
+
+/** Whether a seat stays its organisation's when a revision has its holder sign in this capacity. */
+export function keepsAffiliation({ pins }: ContractState, seat: Party, next: Capacity): boolean {
+  const isOwnWord = pins.some(
+    (pin) => pin.userId === seat.userId && pin.signingKey === seat.affiliation?.signingKey,
+  );
+  if (isOwnWord || seat.leftAt) return true;
+  return seat.taxCode && next.taxCode
+    ? seat.taxCode === next.taxCode
+    : seat.isSteward && seat.side === next.side;
+}
+
 /** Whether this side has signed here with a certificate that carries the party's tax code. */
 export function isTaxCodeConfirmed(state: ContractState, { side, taxCode }: Party): boolean {
   return state.signatures.some(
@@ -34,7 +54,10 @@ export function membersSeats(
     const member = memberOf(organisation, party.userId);
     if (!member || party.side !== side) return false;
     if (party.organisationId) return party.organisationId === organisation.id;
-    return couldActFor(party, organisation) && (member.isSteward || party.role === 'signer');
+    return (
+      couldBeClaimedFor(party, organisation, member) &&
+      (member.isSteward || party.role === 'signer')
+    );
   });
 }
 

@@ -3,13 +3,13 @@ import { acts } from '../contracts/acts';
 import type { CommandInputs } from '../contracts/commands';
 import { currentSigners } from '../contracts/event-kinds';
 import { faultInLineUp } from '../contracts/line-up';
-import { activeParties, currentVersion, hasBeen, signersOf } from '../contracts/lookups';
+import { activeParties, currentVersion, hasBeen, partyAt, signersOf } from '../contracts/lookups';
 import { administersSigner, obstacleTo } from '../contracts/obstacles';
 import { currentPin, sideSpokenFor } from '../contracts/readers';
 import type { Capacity } from '../contracts/terms';
 import { isSameJson } from '../crypto/canonical';
 import { refuseIf, refuseUnless } from '../errors/refusal';
-import { partiesDroppedBy } from '../organisations/seats';
+import { keepsAffiliation, partiesDroppedBy } from '../organisations/seats';
 import { actingParty, announce, demandOwnAct, newRecord, note, type ActorChange } from './change';
 import { storeKeysOfNewSubject, storePins } from './keys';
 import { actForOrganisation } from './organisations';
@@ -45,10 +45,15 @@ function reseat(
   for (const party of dropped) removeParty(change, party);
   for (const party of signersOf(state))
     if (!signers.some(({ email }) => email === party.inviteEmail)) unseatSigner(change, party);
+  for (const signer of signers) {
+    const seat = partyAt(state, signer.email);
+    if (seat?.organisationId && !keepsAffiliation(state, seat, signer))
+      Object.assign(seat, { organisationId: null, affiliation: null, isSteward: false });
+  }
   const seated = signers.map((signer) => seatSigner(change, signer));
   for (const party of activeParties(state)) {
-    if (party.role === 'signer' || !party.isSteward) continue;
-    // An organisation's stewards follow its signers to another side.
+    if (party.role === 'signer' || !party.organisationId) continue;
+    // Those who read for an organisation follow its signers to another side.
     party.side =
       seated.find(({ organisationId }) => organisationId === party.organisationId)?.side ??
       party.side;

@@ -7,7 +7,7 @@ import { capacitySchema } from '../contracts/terms';
 import { refuseIf, refuseUnless } from '../errors/refusal';
 import { appointedStewards } from '../organisations/appointments';
 import { administratorsOf, stewardsOf, type Organisation } from '../organisations/organisation';
-import { couldActFor, membersSeats } from '../organisations/seats';
+import { couldBeClaimedFor, membersSeats } from '../organisations/seats';
 import { actingParty, announce, demandOwnAct, note, type ActorChange, type Change } from './change';
 import { addParty, demandSoundLineUp, passAffiliation } from './parties';
 
@@ -102,7 +102,7 @@ export function vacateSeat(
     const colleague = activeParties(state)
       .filter(onSameSide)
       .find(({ organisationId }) => organisationId === organisation.id);
-    if (colleague && couldActFor(seat, organisation)) passAffiliation(colleague, seat);
+    if (colleague && couldBeClaimedFor(seat, organisation)) passAffiliation(colleague, seat);
     if (seat.organisationId !== organisation.id) return;
   }
   Object.assign(seat, { leftAt: at, isSteward: false });

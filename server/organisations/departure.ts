@@ -73,7 +73,7 @@ export async function endMembership(
     .where('contractId', 'in', held.where('organisationId', '=', organisationId))
     .execute();
 
-  // A seat on the organisation's side counts even if its holder never said so. Those go first.
+  // A seat on the organisation's side can count even if its holder never said so. Those go first.
   const seats = await held
     .where(({ exists, selectFrom }) =>
       exists(

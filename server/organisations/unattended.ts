@@ -24,7 +24,7 @@ export async function listUnattended(
       where members.organisation_id = ${id} and members.left_at is null and case
         when seat.id is null then members.is_steward
         when seat.side <> own.side then false
-        when seat.organisation_id is null then coalesce(seat.tax_code = ${taxCode}, true)
+        when seat.organisation_id is null then coalesce(seat.tax_code = ${taxCode}, members.is_steward)
           and (members.is_steward or seat.role = 'signer')
         else seat.organisation_id = ${id}
           and (seat.left_at is not null or members.is_steward and not seat.is_steward)

@@ -1,16 +1,21 @@
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { admitSuccessor, handOverByRevision } from '@giaplai/client/organisations/hand-over';
+import { appointAdministrator } from '@giaplai/client/organisations/organisations';
 import { admitNewStewards } from '@giaplai/client/organisations/stewards';
 import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import { partyAt, partyOf } from '@giaplai/core/contracts/lookups';
 import { accessOf } from '@giaplai/core/contracts/readers';
 import { feedEndpoints } from '@giaplai/core/feed/endpoints';
 import { organisationEndpoints as endpoints } from '@giaplai/core/organisations/endpoints';
+import { memberOf } from '@giaplai/core/organisations/organisation';
 import { expect, test } from 'vitest';
 import {
+  addIntegration,
   enrol,
   foundOrganisation,
+  organisationOf,
+  sampleCompany,
   sendForOrganisation,
 } from '../../../dev/sample/organisation-steps';
 import {
@@ -232,4 +237,74 @@ test('a revision begun before a viewer left does not bring them back', async () 
   await remove(chi);
   expect((await reviseContract(an, seen, { terms: { valueVnd: 1 } })).versions).toHaveLength(2);
   expect(await listedIds(chi)).toEqual([]);
+});
+
+const { taxCode } = sampleCompany;
+const seat = ({ user }, side: string, more = {}) => ({
+  email: user.email,
+  role: 'signer' as const,
+  side,
+  ...more,
+});
+
+test('a company cannot take from a leaver a contract that they signed in their own name', async () => {
+  const { boss, an, binh, organisationId, remove } = await company();
+  const forCompany = seat(boss, 'A', { taxCode });
+  const sendWith = (ans) =>
+    sendForOrganisation(organisationId, [boss], { parties: [forCompany, ans, seat(binh, 'B')] });
+  const alongside = await sendWith(seat(an, 'A'));
+  const opposite = await reviseContract(boss, await sendWith(seat(an, 'A', { taxCode })), {
+    parties: [seat(an, 'B'), forCompany],
+  });
+  await signAll([an, boss], await approveAll([an, boss], opposite));
+  const companys = await sendWith(seat(an, 'A', { taxCode }));
+  await reviseContract(boss, companys, { terms: { valueVnd: 1 } });
+  expect((await boss.api.call(endpoints.unattended, { organisationId })).items).toEqual([]);
+
+  await remove(an);
+  expect((await listedIds(an)).sort()).toEqual(
+    [alongside.contract.id, opposite.contract.id].sort(),
+  );
+});
+
+test('an administrator who becomes the counterparty leaves the company on its own side', async () => {
+  const { boss, an, chi, organisationId, send, remove } = await company();
+  const member = memberOf(await organisationOf(boss, organisationId), chi.user.id)!;
+  await appointAdministrator(boss, organisationId, member);
+  const state = await reviseContract(an, await send(), {
+    parties: [seat(chi, 'B'), seat(an, 'A')],
+  });
+  expect(partyOf(state, boss.user.id)).toMatchObject({ side: 'A', organisationId });
+  await remove(chi);
+  expect(accessOf(await fetchContract(chi, state.contract.id), chi.user.id)).toBe('ready');
+});
+
+test('an integration follows its company to another side, and the counterparty gets no reference', async () => {
+  const { boss, an, binh, organisationId } = await company();
+  const erp = await addIntegration(boss, organisationId, ['send']);
+  const { contract } = await sendForOrganisation(organisationId, [erp], {
+    parties: [seat(an, 'A', { taxCode }), seat(binh, 'B')],
+    viewers: [erp],
+  });
+  await server.db
+    .updateTable('contracts')
+    .set({ externalRef: 'DH-17' })
+    .where('id', '=', contract.id)
+    .execute();
+  const swapped = await reviseContract(binh, await fetchContract(binh, contract.id), {
+    parties: [seat(binh, 'A'), seat(an, 'B', { taxCode })],
+  });
+  expect([partyOf(swapped, erp.user.id)?.side, swapped.contract.externalRef]).toEqual(['B', null]);
+});
+
+test('an administrator with new keys takes over no contract until they are verified again', async () => {
+  const { boss, send } = await company();
+  const state = await send();
+  await server.db
+    .updateTable('users')
+    .set({ kycStatus: 'none' })
+    .where('id', '=', boss.user.id)
+    .execute();
+  const toBoss = { contractId: state.contract.id, partyId: partyOf(state, boss.user.id)!.id };
+  expect(await outcomeOf(boss.api.call(commandEndpoints.moveOwnership, toBoss))).toBe('owner_only');
 });
