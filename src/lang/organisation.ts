@@ -57,6 +57,10 @@ export const organisation = {
     vi: '{{name}} sẽ chỉ còn đọc được các hợp đồng mà mình ký hoặc quản lý.',
     en: '{{name}} will keep only the contracts that they sign or own.',
   },
+  keysOutlive: {
+    vi: 'Khóa API và webhook do người này tạo vẫn hoạt động: hãy thu hồi chúng trong mục Tích hợp.',
+    en: 'API keys and webhooks that they made go on working: revoke those under Integrations.',
+  },
   remove: { vi: 'Đưa ra khỏi tổ chức', en: 'Remove from the organisation' },
   removeEffect: {
     vi: '{{name}} mất ngay quyền xem các hợp đồng của tổ chức, và các bên khác được báo. Chữ ký cũ vẫn giữ nguyên. Sau đó bạn cử người đại diện mới trong Sổ hợp đồng.',

@@ -19,13 +19,14 @@ export function MemberSheet({ organisationId, member, onClose }: MemberSheetProp
   const { t } = useTranslation();
   const confirmed = useConfirmedStep();
   const named = { organisationId, userId: member.userId };
+  const caveat = member.role === 'administrator' ? ` ${t('organisation.keysOutlive')}` : '';
   const step = (
     name: 'appoint' | 'demote' | 'remove',
     task: Step['task'],
   ): ReturnType<typeof confirmed> =>
     confirmed({
       label: t(`organisation.${name}`),
-      effect: t(`organisation.${name}Effect`, { name: member.fullName }),
+      effect: t(`organisation.${name}Effect`, { name: member.fullName }) + caveat,
       destructive: name === 'remove',
       task: (device) => task(device).then(onClose),
     });
