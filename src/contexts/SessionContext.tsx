@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
+import { otherTabs } from '@/platform/other-tabs';
 import { SessionKeeper, type OpenSession, type SessionState } from '@/session/session-keeper';
 
 type Access = SessionState & { keeper: SessionKeeper };
@@ -26,6 +27,7 @@ export function SessionProvider({
   const access = useMemo(() => state && { ...state, keeper }, [state, keeper]);
   useEffect(() => {
     keeper.restore().catch(console.warn);
+    return otherTabs.onSignOut((userId) => void keeper.leave(userId).catch(console.warn));
   }, [keeper]);
   return access && <SessionContext value={access}>{children}</SessionContext>;
 }

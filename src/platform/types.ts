@@ -56,6 +56,12 @@ export interface ReturnLink {
   set(href: string | null): void;
 }
 
+/** Each holds the keys in its own memory, and offline no 401 would make it drop them. */
+export interface OtherTabs {
+  tellOfSignOut(userId: string): void;
+  onSignOut(listener: (userId: string) => void): () => void;
+}
+
 export type PrepareOfflineStart = () => void;
 
 export interface CrashReports {

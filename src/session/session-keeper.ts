@@ -4,6 +4,7 @@ import { accountEndpoints, type LockedSession } from '@giaplai/core/accounts/end
 import type { User } from '@giaplai/core/accounts/user';
 import { loadMainPart } from '@/navigation/deferred';
 import { removeTemporaryFiles } from '@/platform/files';
+import { otherTabs } from '@/platform/other-tabs';
 import { forgetSession, loadSession, saveSession } from './stored-session';
 import { watchedApi } from './watched-api';
 import type { Ending, Workspace } from './workspace';
@@ -79,11 +80,19 @@ export class SessionKeeper {
   };
 
   readonly signOut = async (): Promise<void> => {
+    const userId = this.state?.current?.user.id;
+    if (!userId) return;
+    otherTabs.tellOfSignOut(userId);
+    await this.leave(userId);
+  };
+
+  /** Signs this user out of this tab alone. */
+  async leave(userId: string): Promise<void> {
     const current = this.state?.current;
-    if (!current) return;
+    if (current?.user.id !== userId) return;
     this.revoke(current);
     await this.end(current.token, 'signedOut');
-  };
+  }
 
   /** Not awaited: leaving a device must work offline, and the token goes with it either way. */
   private revoke(session: { token: string }): void {

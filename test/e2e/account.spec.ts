@@ -74,6 +74,23 @@ test('the cache is sealed, serves while the server is out of reach, and is gone 
   expect((await an.api.call(accountEndpoints.listSessions, {})).items).toHaveLength(1);
 });
 
+test('signing out with no connection also signs out the browser’s other tabs', async ({
+  server,
+  open,
+}) => {
+  const an = await server.signUp();
+  const other = await open(an, { path: '/settings' });
+  await expect(other.getByText(an.user.email)).toBeVisible();
+  const page = await other.context().newPage();
+  await page.goto('/settings');
+  await expect(page.getByText(an.user.email)).toBeVisible();
+
+  await page.context().route(/\/(api\/v1\/|health)/, (route) => route.abort());
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(other).toHaveURL('/sign-in');
+});
+
 test('the theme and language can be chosen by keyboard, and outlive a reload', async ({
   server,
   open,

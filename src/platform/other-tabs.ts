@@ -1,0 +1,7 @@
+import type { OtherTabs } from './types';
+
+// A phone runs one copy of the app.
+export const otherTabs: OtherTabs = {
+  tellOfSignOut: () => undefined,
+  onSignOut: () => () => undefined,
+};
