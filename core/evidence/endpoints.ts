@@ -13,6 +13,6 @@ export const evidenceEndpoints = {
     summary: 'Name this server and its operator',
     access: 'public',
     input: z.object({}),
-    output: systemSchema,
+    output: systemSchema.extend({ contact: z.string().nullable() }),
   }),
 };

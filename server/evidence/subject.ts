@@ -7,6 +7,7 @@ export const evidence: Subject = {
     openRoute(evidenceEndpoints.system, async ({ services }) => ({
       url: services.publicUrl,
       operator: services.identity.controller,
+      contact: services.identity.controllerContact ?? null,
     })),
   ],
 };

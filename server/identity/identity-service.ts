@@ -26,4 +26,6 @@ export interface IdentityService {
   retentionDays: number;
   /** Who answers for the data, as the consent names them. */
   controller: string;
+  /** Where users send requests about their data. */
+  controllerContact?: string;
 }

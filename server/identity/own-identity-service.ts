@@ -8,5 +8,6 @@ export function ownIdentityService(settings: Settings): IdentityService {
     autoApprove: settings.IDENTITY_AUTO_APPROVE,
     retentionDays: settings.IDENTITY_RETENTION_DAYS,
     controller: settings.OPERATOR_NAME ?? new URL(settings.PUBLIC_URL).hostname,
+    controllerContact: settings.OPERATOR_CONTACT,
   };
 }

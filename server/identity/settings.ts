@@ -9,4 +9,5 @@ export const identitySettings = {
     .max(3660)
     .default(14),
   OPERATOR_NAME: z.string().max(200).optional(),
+  OPERATOR_CONTACT: z.string().max(300).optional(),
 };

@@ -1,7 +1,7 @@
 import { lookUpCode } from '@giaplai/core/anchors/look-up';
 import { personOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { evidenceEndpoints, type System } from '@giaplai/core/evidence/endpoints';
+import { evidenceEndpoints, systemSchema, type System } from '@giaplai/core/evidence/endpoints';
 import type { Device } from '../../device';
 import { timeIn } from './formats';
 import type { Report } from './report';
@@ -21,7 +21,7 @@ export async function conversionBy(
 ): Promise<Conversion> {
   const signed = state.anchors.find(({ eventId }) => !eventId);
   return {
-    system: await api.call(evidenceEndpoints.system, {}),
+    system: systemSchema.parse(await api.call(evidenceEndpoints.system, {})),
     code: signed ? lookUpCode(signed) : null,
     converter: personOf(state, user.id)?.fullName ?? user.email,
     at: new Date().toISOString(),

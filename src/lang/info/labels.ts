@@ -4,6 +4,7 @@ export const info = {
   title: { vi: 'Thông tin', en: 'Information' },
   faq: { vi: 'Câu hỏi thường gặp', en: 'Frequently asked questions' },
   revised: { vi: 'Cập nhật ngày {{date}}', en: 'Updated {{date}}' },
+  contact: { vi: 'Liên hệ', en: 'Contact' },
   operator: { vi: 'Đơn vị vận hành', en: 'Operator' },
   server: { vi: 'Máy chủ', en: 'Server' },
 } satisfies Words;

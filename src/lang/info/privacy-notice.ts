@@ -51,25 +51,25 @@ export const privacyNotice: Article = [
     vi: [
       'Ai khác nhận dữ liệu',
       'Những người tham gia hợp đồng thấy họ tên, email và hoạt động của bạn trên hợp đồng đó. Tổ chức mà một bên đại diện, phần mềm do tổ chức đó kết nối và cán bộ tòa án được cấp quyền cũng có thể thấy.',
-      'Dịch vụ email và SMS của đơn vị vận hành chuyển mã và thông báo, không kèm nội dung hợp đồng. Nhà cung cấp chữ ký số do bạn chọn nhận thông tin tài khoản ký, mô tả yêu cầu và mã băm cần ký. Blockchain chỉ nhận mã băm, và mã này không thể xóa.',
+      'Dịch vụ email và SMS của đơn vị vận hành chuyển mã và thông báo, có họ tên và tên hợp đồng nhưng không kèm nội dung. Nhà cung cấp chữ ký số do bạn chọn nhận thông tin tài khoản ký, mô tả yêu cầu và mã băm cần ký. Blockchain chỉ nhận mã băm, và mã này không thể xóa.',
       'Khi cơ quan có thẩm quyền yêu cầu theo luật, đơn vị vận hành có thể phải cung cấp dữ liệu đang giữ; trong đó không có khóa giải mã hợp đồng.',
     ],
     en: [
       'Who else receives data',
       'The people on a contract see your name, e-mail and activity on it. So may an organisation for which a party acts, software that it connects, and a court reviewer who has been granted access.',
-      'The operator’s mail and SMS services carry codes and notices, without a contract’s text. A signing provider that you choose receives your signing account, a description of the request and the hashes to sign. The blockchain receives only a hash, which cannot be removed.',
+      'The operator’s mail and SMS services carry codes and notices, with names and a contract’s title but not its text. A signing provider that you choose receives your signing account, a description of the request and the hashes to sign. The blockchain receives only a hash, which cannot be removed.',
       'On a lawful request from an authority, the operator may have to hand over what it holds. That includes no key to a contract.',
     ],
   },
   {
     vi: [
       'Báo cáo sự cố',
-      'Báo cáo sự cố luôn tắt cho đến khi bạn bật trong Cài đặt trên điện thoại. Khi bật, Google (Firebase Crashlytics, ở nước ngoài) nhận vị trí lỗi trong mã, kiểu và tình trạng máy, thời điểm mở ứng dụng và một mã cài đặt ngẫu nhiên, không kèm hợp đồng, họ tên hay email. Trình duyệt không gửi báo cáo nào.',
+      'Báo cáo sự cố luôn tắt cho đến khi bạn bật trong Cài đặt trên điện thoại; lựa chọn này áp dụng cho mọi người dùng máy đó. Khi bật, Google (Firebase Crashlytics, ở nước ngoài) nhận vị trí lỗi trong mã, kiểu và tình trạng máy, thời điểm mở ứng dụng và một mã cài đặt ngẫu nhiên, không kèm hợp đồng, họ tên hay email. Trình duyệt không gửi báo cáo nào.',
       'Trên Android, bộ quét mã QR là thành phần ML Kit của Google. Thành phần này xử lý hình ảnh ngay trên máy nhưng có thể gửi số liệu hoạt động của nó cho Google.',
     ],
     en: [
       'Crash reports',
-      'They are off until you turn them on in Settings on a phone. Google (Firebase Crashlytics, outside Vietnam) then receives where the code failed, the device’s model and state, when the app was opened and a random installation number, with no contract, name or e-mail. A browser sends none.',
+      'They are off until you turn them on in Settings on a phone, for everyone who uses that phone. Google (Firebase Crashlytics, outside Vietnam) then receives where the code failed, the device’s model and state, when the app was opened and a random installation number, with no contract, name or e-mail. A browser sends none.',
       'On Android the QR scanner is Google’s ML Kit. It reads pictures on the device, but may send Google figures about its own use.',
     ],
   },
@@ -87,12 +87,12 @@ export const privacyNotice: Article = [
     vi: [
       'Thời gian lưu giữ',
       'Hợp đồng đã gửi và bằng chứng kèm theo không tự động bị xóa, vì các bên cần chúng để thực hiện hợp đồng, làm kế toán và giải quyết tranh chấp.',
-      'Khi bạn đóng tài khoản, máy chủ xóa thông tin đăng nhập, bản nháp, mẫu riêng và ảnh xác minh. Thông tin và chữ ký của bạn trong các hợp đồng đó, cùng kết quả xác minh danh tính, được giữ lại.',
+      'Khi bạn đóng tài khoản, máy chủ xóa thông tin đăng nhập, bản nháp, mẫu riêng và ảnh xác minh. Thông tin và chữ ký của bạn trong các hợp đồng đó, cùng kết quả xác minh danh tính, được giữ lại. Dữ liệu đã xóa có thể còn trong bản sao lưu cho đến khi đơn vị vận hành thay bản đó.',
     ],
     en: [
       'How long it is kept',
       'Sent contracts and their evidence are never deleted automatically, because the parties need them for performance, accounting and disputes.',
-      'Closing your account deletes your credentials, drafts, own templates and identity pictures. Your details and signatures in those contracts stay, as do the results of your identity checks.',
+      'Closing your account deletes your credentials, drafts, own templates and identity pictures. Your details and signatures in those contracts stay, as do the results of your identity checks. Deleted data can remain in a backup until the operator replaces it.',
     ],
   },
   {

@@ -1,3 +1,4 @@
+import type { OutputOf } from '@giaplai/core/api/endpoint';
 import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,17 +13,17 @@ export function OperatorGroup(): ReactNode {
   const { t } = useTranslation();
   const { api } = useVisitor();
   const online = useOnline();
-  const [operator, setOperator] = useState<string>();
+  const [{ operator, contact }, setSystem] = useState<
+    Partial<OutputOf<typeof evidenceEndpoints.system>>
+  >({});
   useEffect(() => {
     if (!online) return;
-    api.call(evidenceEndpoints.system, {}).then(
-      (system) => setOperator(system.operator),
-      () => undefined,
-    );
+    api.call(evidenceEndpoints.system, {}).then(setSystem, () => undefined);
   }, [api, online]);
   return (
     <ListGroup>
       {operator && <ListRow icon="business-outline" label={t('info.operator')} value={operator} />}
+      {contact && <ListRow icon="mail-outline" label={t('info.contact')} detail={contact} />}
       <ListRow icon="server-outline" label={t('info.server')} value={new URL(serverUrl()).host} />
     </ListGroup>
   );

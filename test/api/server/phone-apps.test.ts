@@ -3,6 +3,7 @@ import { cp, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
 import { appLinkSettings, phoneApps } from '@giaplai/server/app-links/settings';
 import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
@@ -147,4 +148,10 @@ test('the .well-known files name the apps of the settings, and are absent withou
       },
     },
   ]);
+});
+
+test('the privacy notice gets the operator’s contact without an account', async () => {
+  server.services.identity.controllerContact = 'privacy@example.test';
+  const { contact } = await server.api.call(evidenceEndpoints.system, {});
+  expect(contact).toBe('privacy@example.test');
 });
