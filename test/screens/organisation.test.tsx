@@ -1,11 +1,14 @@
 import { createOrganisation } from '@giaplai/client/organisations/organisations';
 import { partyOf } from '@giaplai/core/contracts/lookups';
 import { accessOf } from '@giaplai/core/contracts/readers';
+import { summaryFor } from '@giaplai/core/contracts/summary';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { integrationEndpoints } from '@giaplai/core/integrations/endpoints';
+import { organisationEndpoints } from '@giaplai/core/organisations/endpoints';
 import { privacyEndpoints } from '@giaplai/core/privacy/endpoints';
 import { webhookEndpoints } from '@giaplai/core/webhooks/endpoints';
 import { screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 import { sampleCompany, sendForOrganisation } from '../../dev/sample/organisation-steps';
 import { sendContract } from '../../dev/sample/steps';
 import { answerAlert, expectRoute, openApp, press, type } from './support/app';
@@ -94,6 +97,47 @@ test('an API key is shown once, and a refused webhook address says why', async (
   await type('Receiver’s address', 'https://erp.invalid/');
   await press('Add');
   await screen.findByText(/on a private network/);
+});
+
+test('the register leads from its totals to the contracts, which it exports', async () => {
+  const { organisation, lan, binh } = await company();
+  const state = await sendForOrganisation(organisation.id, [lan, binh]);
+  const entry = { ...summaryFor(state, boss.user), externalRef: null, representatives: [] };
+  api.on(organisationEndpoints.totals, () => ({
+    items: [{ group: 'negotiating', count: 1, valueVnd: 0 }],
+  }));
+  api.on(organisationEndpoints.register, () => ({ items: [entry], next: null }));
+  await openApp(api, boss, `/organisations/${organisation.id}/register`);
+  await press(/Negotiating/);
+  await screen.findByText(entry.title);
+  await press('Export as CSV');
+  await waitFor(() => expect(strFromU8(phone.shared[0].bytes)).toContain(entry.title));
+});
+
+test('a webhook that was turned off after failures is turned on again', async () => {
+  const { id } = await createOrganisation(boss, sampleCompany);
+  const webhook = {
+    id: crypto.randomUUID(),
+    url: 'https://erp.invalid/',
+    state: 'failing',
+    createdAt: boss.user.createdAt,
+  };
+  api.on(integrationEndpoints.list, () => ({ items: [] }));
+  api.on(webhookEndpoints.list, () => ({ items: [webhook] }));
+  api.on(webhookEndpoints.deliveries, () => ({ items: [], next: null }));
+  api.on(webhookEndpoints.switch, ({ on }) => Object.assign(webhook, { state: on ? 'on' : 'off' }));
+  await openApp(api, boss, `/organisations/${id}/webhooks/${webhook.id}`);
+  await press('Turn on');
+  expect(await screen.findByRole('button', { name: 'Turn off' })).toBeOnTheScreen();
+});
+
+test('personal data goes to the share sheet as a ZIP', async () => {
+  const nothing = { devices: [], identityChecks: [], organisations: [], seats: [], signatures: [] };
+  api.on(privacyEndpoints.data, () => ({ account: boss.user, ...nothing }));
+  await openApp(api, boss, '/account/data');
+  await press('Save as ZIP');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  expect(strFromU8(unzipSync(phone.shared[0].bytes)['account.json'])).toContain(boss.user.email);
 });
 
 test('closing an account says what is kept, asks for the password, and signs out', async () => {
