@@ -5,12 +5,15 @@ import { spellsAt } from '../bytes';
 import { decryptPdf } from '../decrypt';
 import { loadPdf } from '../load-pdf';
 import { addReadingCopy, coverFor } from './cover';
+import { compareWithIndex } from './same-objects';
 
 /** The PDF to which the app's own pages are added. */
 export interface Host {
   document: PDFDocument;
   /** Set when the base PDF is to begin with these bytes. */
   original?: Uint8Array;
+  /** The original stays in place, and readers are known to see the objects that pdf-lib saw. */
+  keepsObjects?: boolean;
   isCover: boolean;
 }
 
@@ -62,13 +65,16 @@ async function extend(original: Uint8Array): Promise<Host | null> {
     context.largestObjectNumber,
     (context.trailerInfo.Size?.asNumber() ?? 0) - 1,
   );
-  return { document, original, isCover: false };
+  const objects = compareWithIndex(original, context);
+  if (objects === 'different') return null;
+  return { document, original, keepsObjects: objects === 'same', isCover: false };
 }
 
 async function coverWithCopy(original: Uint8Array): Promise<Host | null> {
   if (original.length > limits.storedFileBytes * 0.45) return null;
   const source = await decryptPdf(original);
-  if (hasUndrawnValues(source)) return null;
+  if (hasUndrawnValues(source) || compareWithIndex(original, source.context) === 'different')
+    return null;
   const document = await coverFor(original);
   addReadingCopy(document, source);
   return { document, isCover: true };

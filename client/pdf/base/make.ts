@@ -7,7 +7,7 @@ import { printedText } from '../page-texts';
 import type { DocumentResources } from '../resources';
 import { openSigningForm } from '../signing/form';
 import { bind } from './bind';
-import { hostsFor, type HostMaker } from './hosts';
+import { hostsFor, type Host, type HostMaker } from './hosts';
 import { layOutSheets, type Sheets } from './sheets';
 
 export interface Made {
@@ -19,9 +19,15 @@ export interface Made {
 const textOn = async (pdf: PDFDocumentProxy, page: number): Promise<string> =>
   printedText(await pdf.getPage(page));
 
+async function identityOf(pdf: PDFDocumentProxy, page: number): Promise<string> {
+  const { ref, view, rotate } = await pdf.getPage(page);
+  return JSON.stringify([ref, view, rotate]);
+}
+
 /** Has a second library read the result, and opens it as a signer's device will. */
 async function rehearse(
   { body, statement }: BasePdfSource,
+  { keepsObjects }: Host,
   { bytes, sheets }: Made,
   { pdfjs }: DocumentResources,
 ): Promise<void> {
@@ -39,9 +45,9 @@ async function rehearse(
         (await textOn(made, made.numPages)).includes(statement.bodySha256),
         'pdf_damaged',
       );
-      // pdf-lib takes the last copy of an object in a file, and readers the one that its index names.
+      const read = keepsObjects ? identityOf : textOn;
       for (let page = 1; page <= count; page += 1)
-        refuseUnless((await textOn(made, page)) === (await textOn(original, page)), 'pdf_damaged');
+        refuseUnless((await read(made, page)) === (await read(original, page)), 'pdf_damaged');
     }),
   );
 }
@@ -58,7 +64,7 @@ export async function makeBasePdf(
     const sheets = await layOutSheets(source, host.isCover, resources);
     try {
       const made = { bytes: await bind(source, host, sheets), sheets, makeHost };
-      await rehearse(source, made, resources);
+      await rehearse(source, host, made, resources);
       return made;
     } catch {
       continue;

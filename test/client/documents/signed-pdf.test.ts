@@ -155,6 +155,40 @@ test('a reading copy never shows a page that the original hides from readers', a
   );
 });
 
+describe.each([false, true])('an original (compressed: %s)', async (useObjectStreams) => {
+  const shadows: Record<string, string> = {};
+  const sound = await pdfOf(['Price 100'], {
+    useObjectStreams,
+    change(document) {
+      const { context, catalog } = document;
+      const grey = { Subtype: 'Image', Width: 1, Height: 1, BitsPerComponent: 8, Length: 1 };
+      const picture = context.stream('a', { ...grey, ColorSpace: 'DeviceGray' });
+      const layer = context.register(context.obj({ Type: 'OCG' }));
+      const refs = [picture, context.obj({ OCGs: [layer], D: { OFF: [layer] } })].map((object) =>
+        context.register(object),
+      );
+      document.getPage(0).node.setXObject(PDFName.of('Seal'), refs[0]);
+      catalog.set(PDFName.of('OCProperties'), refs[1]);
+      shadows.picture = `${refs[0].objectNumber} 0 obj ${picture.dict}\nstream\nz\nendstream`;
+      shadows.layer = `${refs[1].objectNumber} 0 obj <</OCGs [${layer}] /D <<>>>>`;
+    },
+  });
+  const hostOf = async (bytes: Uint8Array) =>
+    (await makeBasePdf(trialSource({ format: 'pdf', bytes }), resources)).makeHost();
+
+  test('is extended without reading its pages when its index names the objects in it', async () => {
+    expect((await hostOf(sound)).keepsObjects).toBe(true);
+  });
+
+  test.each(['picture', 'layer'])('is only attached when it hides a second %s', async (kind) => {
+    const file = Buffer.from(sound).toString('latin1');
+    const ending = file.slice(file.lastIndexOf('startxref'));
+    const bytes = Buffer.from(`${file}\n${shadows[kind]}\nendobj\n${ending}`, 'latin1');
+    const { isCover, document } = await hostOf(new Uint8Array(bytes));
+    expect([isCover, document.getPageCount()]).toEqual([true, 0]);
+  });
+});
+
 test('fifty signers with the longest names each get a field on a page, clear of the others', async () => {
   const long = 'Công ty Trách nhiệm hữu hạn '.repeat(8);
   const signers = Array.from({ length: 50 }, (_, at) => ({
