@@ -26,6 +26,11 @@ function demandShownAsStated(state: ContractState, statement: VersionStatement):
   );
 }
 
+/** The signed PDF grows from the base PDF, so its absence would come to light only after signing. */
+function demandBasePdf(device: Device, statement: VersionStatement): void {
+  refuseUnless(statement.basePdfSha256 || !device.basePdfs, 'base_pdf_missing');
+}
+
 /** Opens the body and every file, and finds that they are what the statement names. */
 async function checkVersion(
   device: Device,
@@ -35,6 +40,7 @@ async function checkVersion(
   const { statement, body, basePdf, attachments } = await openVersion(device, state, versionId);
   const { contractId } = statement;
   demandShownAsStated(state, statement);
+  demandBasePdf(device, statement);
   await demandFilesOpen(device, contractId, attachments);
   if (basePdf && device.basePdfs) {
     const source = { statement, body: await loadBody(device, contractId, body) };
@@ -70,6 +76,7 @@ export async function statementToSign(
 ): Promise<VersionStatement> {
   const statement = provenStatement(state, versionId);
   demandShownAsStated(state, statement);
+  demandBasePdf(device, statement);
   const isApproved = state.approvals.some(
     ({ versionId: approved, act }) =>
       approved === versionId &&

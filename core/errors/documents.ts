@@ -86,6 +86,11 @@ export const documentErrors = {
     vi: 'Có hình ảnh trong nội dung bị hỏng hoặc không phải PNG, JPEG. Hãy xóa hoặc thay hình đó.',
     en: 'A picture in the text is damaged, or is not a PNG or JPEG. Remove or replace it.',
   },
+  base_pdf_missing: {
+    status: 422,
+    vi: 'Phiên bản này được gửi mà không có bản PDF để ký, nên sẽ không có bản PDF đã ký. Hãy gửi lại dưới dạng bản chỉnh sửa.',
+    en: 'This version was sent without a PDF to sign, so there would be no signed PDF. Send it again as a revision.',
+  },
   base_pdf_differs: {
     status: 422,
     vi: 'Bản PDF để ký không khớp với nội dung của phiên bản này. Hãy đề xuất phiên bản mới.',

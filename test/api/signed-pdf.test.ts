@@ -6,7 +6,13 @@ import { bodyOf } from '@giaplai/core/body/builders';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import { expect, test } from 'vitest';
 import { nodeResources } from '../../dev/documents/resources';
-import { approveAll, concludeContract, sendContract } from '../../dev/sample/steps';
+import {
+  approveAll,
+  concludeContract,
+  reviseContract,
+  sendContract,
+  signAll,
+} from '../../dev/sample/steps';
 import { serverForTests } from '../support/api-server';
 
 const server = await serverForTests({ basePdfs: true });
@@ -39,4 +45,17 @@ test('a version whose base PDF says something else cannot be approved', async ()
   };
   const state = await sendContract([cheat, duc], { document });
   await expect(approveAll([duc], state)).rejects.toMatchObject({ code: 'base_pdf_differs' });
+});
+
+test('a version without a base PDF is neither approved nor signed until it is sent again', async () => {
+  const [bareAn, bareDuc] = [an, duc].map((person) => ({ ...person, basePdfs: undefined }));
+  const refusal = { code: 'base_pdf_missing' };
+  const sent = await sendContract([bareAn, duc], { document });
+  await expect(approveAll([duc], sent)).rejects.toMatchObject(refusal);
+  const approvedElsewhere = await approveAll([bareAn, bareDuc], sent);
+  await expect(signAll([duc], approvedElsewhere)).rejects.toMatchObject(refusal);
+
+  const again = await reviseContract(duc, approvedElsewhere, { document });
+  const signed = await signAll([an, duc], await approveAll([an, duc], again));
+  expect(await loadSignedPdfSource(duc, signed)).not.toBeNull();
 });

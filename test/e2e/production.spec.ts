@@ -6,14 +6,16 @@ import { signingEndpoints } from '@giaplai/core/signing/endpoints';
 import { expect, test, type Page } from '@playwright/test';
 import { madeUpHolder } from '../../dev/identity/made-up-holder';
 import { specimenPictures, submitPictures } from '../../dev/identity/specimen';
+import { nodeBasePdfs } from '../../dev/documents/base-pdfs';
 import { deviceFor, testPassword as password, type SignedInDevice } from '../../dev/people';
 import { drawingFor } from '../../dev/sample/drawing';
 import { approveAll, sendContract } from '../../dev/sample/steps';
 import { followPoses, giveConsent, photographCard } from '../support/identity-screens';
+import { button, heading } from '../support/locators';
 import { desk, openProfile } from '../support/profile';
 import { startProduction } from '../support/production';
 import { proveAddress } from '../support/sign-in';
-import { askForCode, button, enterCode, heading } from '../support/signing-screens';
+import { askForCode, enterCode } from '../support/signing-screens';
 import { stageCamera } from '../support/staged-camera';
 
 test.skip(!!process.env.WEB_APP_URL, 'It needs the exported web app.');
@@ -68,7 +70,7 @@ async function offerFromVerifiedSeller(operator: SignedInDevice) {
     operator.api.call(deskEndpoints.approve, { sessionId, personConfirmed: true }),
   ).toPass();
 
-  const sent = await sendContract([seller], {
+  const sent = await sendContract([{ ...seller, basePdfs: nodeBasePdfs(server.url) }], {
     parties: [
       { email: seller.user.email, role: 'signer', side: 'A' },
       { email: anh.email, role: 'signer', side: 'B' },

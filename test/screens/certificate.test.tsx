@@ -127,6 +127,7 @@ test('a request that the server brings up needs consent and a tap, and its evide
       { ...signature, type: 'sign', signatureBlobRef: contractId, certificate: details },
       user,
     );
+    api.on(fileEndpoints.downloadPart, () => Uint8Array.of(0));
     return requestAt('signed');
   });
   api.on(endpoints.confirm, confirmed);
@@ -138,7 +139,6 @@ test('a request that the server brings up needs consent and a tap, and its evide
   await expectText('Tick the consent box before you sign.');
   expect(confirmed).not.toHaveBeenCalled();
 
-  api.on(fileEndpoints.downloadPart, () => Uint8Array.of(0));
   await consent();
   await press('Continue signing');
   await press('Sign with this certificate');

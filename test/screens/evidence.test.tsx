@@ -38,7 +38,6 @@ beforeEach(async () => {
     typesetReport: (report) => bytesOf(report.title),
   });
   an = await api.signUp({ fullName: 'Nguyễn Thị Ánh' });
-  an.basePdfs = { make: async () => bytesOf('%PDF-base'), check: async () => undefined };
   duc = await api.signUp({ fullName: 'Trần Văn Đức' });
 });
 

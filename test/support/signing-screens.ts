@@ -44,5 +44,3 @@ export async function pressAndConfirm(page: Page, name: string) {
   await button(page, name).click();
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
-
-export { button, heading };

@@ -126,6 +126,10 @@ export class MemoryApi implements Api {
       crypto: this.crypto,
       keys: keysFromSeed(session.seed),
       knownKeys: new Map(),
+      basePdfs: {
+        make: async () => new TextEncoder().encode('%PDF-base'),
+        check: async () => undefined,
+      },
     };
   }
 
