@@ -65,6 +65,10 @@ export const negotiation = {
     vi: 'Phần được góp ý không có trong phiên bản này.',
     en: 'What it refers to is not in this version.',
   },
+  onPageOfVersion: {
+    vi: 'Ý kiến này viết cho trang {{page}} của phiên bản {{number}}.',
+    en: 'Written on page {{page}} of version {{number}}.',
+  },
   seeInVersion: { vi: 'Xem trong phiên bản {{number}}', en: 'See it in version {{number}}' },
 
   export: { vi: 'Xuất phiên bản {{number}}', en: 'Export version {{number}}' },

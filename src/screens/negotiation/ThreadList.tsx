@@ -3,6 +3,7 @@ import type { Situation } from '@giaplai/core/contracts/obstacles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { pageAt } from '@/documents/viewer/types';
 import { Quote } from './Quote';
 import { ThreadCard } from './ThreadCard';
 import type { Discussion, PlacedThread } from './use-discussion';
@@ -35,10 +36,13 @@ export function ThreadList({ situation, discussion, place, onShow }: ThreadListP
         <Quote {...discussion.passageAt(here)} onPress={() => onShow(discussion.versionId, here)} />
       );
     const { number } = byId(situation.state.versions, versionId);
+    const page = pageAt(clauseAnchor);
     return (
       <Quote
         name={t('negotiation.seeInVersion', { number })}
-        text={t('negotiation.notInVersion')}
+        text={
+          page ? t('negotiation.onPageOfVersion', { page, number }) : t('negotiation.notInVersion')
+        }
         onPress={() => onShow(versionId, clauseAnchor)}
       />
     );

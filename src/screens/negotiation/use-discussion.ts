@@ -2,7 +2,6 @@ import type { OpenedVersion } from '@giaplai/client/contracts/open-version';
 import { citationsOf } from '@giaplai/core/body/citations';
 import { blockText } from '@giaplai/core/body/plain-text';
 import { allBlocks } from '@giaplai/core/body/walk';
-import { byId } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { pageAt } from '@/documents/viewer/types';
 import { useComments } from '@/store/outbox';
 import { threadsOf, type Thread } from './threads';
+import { usePagePlaces } from './use-page-places';
 
 export interface Passage {
   name: string;
@@ -17,7 +17,7 @@ export interface Passage {
 }
 
 export interface PlacedThread extends Thread {
-  /** Null for a thread on the whole contract, and for one whose clause this version lacks. */
+  /** Null for a thread on the whole contract, and for one whose clause or page this version lacks. */
   place: string | null;
 }
 
@@ -46,14 +46,13 @@ export function useDiscussion(
     [body, language],
   );
 
-  const threads = threadsOf(comments ?? [], null).map((thread) => {
-    const { clauseAnchor, versionId } = thread.first;
-    // A clause keeps its id from version to version; a page number means nothing in another file.
-    const isHere = clauses
-      ? clauses.blocks.has(clauseAnchor ?? '')
-      : !!pageAt(clauseAnchor ?? '') &&
-        byId(state.versions, versionId).sha256 === statement.bodySha256;
-    return { ...thread, place: isHere ? clauseAnchor : null };
+  const unplaced = threadsOf(comments ?? [], null);
+  const pageOf = usePagePlaces(state, statement, unplaced);
+  const threads = unplaced.map((thread) => {
+    if (!clauses) return { ...thread, place: pageOf(thread) };
+    // A clause keeps its id from version to version.
+    const { clauseAnchor } = thread.first;
+    return { ...thread, place: clauses.blocks.has(clauseAnchor ?? '') ? clauseAnchor : null };
   });
   const counts = new Map<string, number>();
   for (const { place, first, replies } of threads)
