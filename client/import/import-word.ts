@@ -6,7 +6,7 @@ import { allBlocks, isTextBlock } from '@giaplai/core/body/walk';
 import { isRefusal, Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { legacyFontOf } from '@giaplai/core/text/legacy-fonts';
-import { countUnprintable } from '../export/layout/glyphs';
+import { unprintableIn } from '../export/layout/glyphs';
 import { notesFrom, type ImportNote, type NoteCode, type NoteCounts } from './notes';
 import { readBlocks } from './word/blocks';
 import { automateNumbers, languageOf } from './word/clause-numbers';
@@ -95,7 +95,7 @@ export function importWord(bytes: Uint8Array): ImportedWord {
     notes: notesFrom({
       ...counts,
       legacy_font: legacyFontOf(text) !== null,
-      unprintable: countUnprintable(text),
+      unprintable: unprintableIn(text).length,
     }),
   };
 }

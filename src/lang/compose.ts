@@ -90,6 +90,12 @@ export const compose = {
     en: 'The text and attachments are encrypted on this device. The server can read the title, type, number, value, dates and parties.',
   },
   sendInvites: { vi: 'Gửi lời mời', en: 'Send invites' },
+  unprintableTitle: { vi: 'Có chữ không in được', en: 'Some text cannot be printed' },
+  unprintableMessage: {
+    vi: '{{examples}}\n\nChữ hoặc ký hiệu mà phông của bản PDF không có ({{number}}) sẽ in thành [?] trong bản PDF đã ký. Hãy viết lại, hoặc nhập nội dung dưới dạng PDF.',
+    en: '{{examples}}\n\nWords or signs that the PDF’s fonts lack ({{number}}) will print as [?] in the signed PDF. Rewrite them, or import the text as a PDF.',
+  },
+  sendAnyway: { vi: 'Vẫn gửi', en: 'Send anyway' },
   sendTitle: { vi: 'Gửi cho những người này?', en: 'Send it to these people?' },
   sendMessage: {
     vi: '{{addresses}}\n\nHọ sẽ đọc được nội dung và tệp đính kèm.',

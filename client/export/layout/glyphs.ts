@@ -23,8 +23,8 @@ const runsByFont = new RegExp(`([${hangul}]+)|([${han}]+)|[${regular}]+`, 'g');
 const withLookAlikes = (text: string): string =>
   lookAlikes.reduce((changed, [signs, other]) => changed.replace(signs, other), text);
 
-export const countUnprintable = (text: string): number =>
-  withLookAlikes(text).match(unprintable)?.length ?? 0;
+export const unprintableIn = (text: string): string[] =>
+  withLookAlikes(text).match(unprintable) ?? [];
 
 /** What no font has becomes "[?]", since a font's own stand-in looks like a tick box. */
 export function splitByFont(text: string): { text: string; font: 'regular' | 'han' | 'hangul' }[] {

@@ -18,6 +18,7 @@ import { Composer } from './Composer';
 import { useAutosave } from './use-autosave';
 import { useDesk } from './use-desk';
 import { useDraftDeletion } from './use-draft-deletion';
+import { usePrintWarning } from './use-print-warning';
 import { demandSendable, useProposal } from './use-proposal';
 import { contentOf, type Work } from './work';
 import { isRefusal } from '@giaplai/core/errors/refusal';
@@ -33,6 +34,7 @@ export function DraftComposer({
   const device = useDevice();
   const { api, user } = device;
   const confirm = useConfirm();
+  const acceptsPrint = usePrintWarning();
   const toast = useToast();
   const online = useOnline();
   const desk = useDesk(fresh);
@@ -52,6 +54,7 @@ export function DraftComposer({
       const { parties, body, attachments } = desk.current();
       const content = { terms, parties, body, attachments };
       demandSendable(content);
+      if (!(await acceptsPrint(content))) return;
       const organisation = organisationNamedIn(
         parties,
         user.email,

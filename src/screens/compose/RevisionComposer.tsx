@@ -14,6 +14,7 @@ import { useSubmit } from '@/hooks/use-submit';
 import { signalChange } from '@/store/feed-signals';
 import { Composer } from './Composer';
 import { useDesk } from './use-desk';
+import { usePrintWarning } from './use-print-warning';
 import { demandSendable, useProposal } from './use-proposal';
 import { useRevisionWarning } from './use-revision-warning';
 import { isUnchanged, withClausesTraced, type Work } from './work';
@@ -29,6 +30,7 @@ export function RevisionComposer({
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
+  const acceptsPrint = usePrintWarning();
   const toast = useToast();
   const desk = useDesk(fresh);
   const { state } = situation;
@@ -46,7 +48,9 @@ export function RevisionComposer({
       const body = withClausesTraced(work);
       const content = { terms, parties, body, attachments };
       demandSendable(content);
-      refuseUnless(!isUnchanged(work), 'revision_unchanged');
+      // Sending a version again is how it gets the base PDF that it lacks.
+      refuseUnless(!isUnchanged(work) || !latest.statement.basePdfSha256, 'revision_unchanged');
+      if (!(await acceptsPrint(content))) return;
       if (warning.undoesSomething && !(await confirm(warning.question))) return;
       desk.change({ body });
       await propose(base.id, content).finally(() => signalChange(fresh.contractId));
