@@ -18,7 +18,7 @@ export function AboutScreen(): ReactNode {
         <AppMark size={84} />
         <Text variant="verdict">{t('common.appName')}</Text>
         <Text variant="note" tone="secondary">
-          {t('settings.version', { version: Constants.expoConfig?.version })}
+          {t('info.version', { version: Constants.expoConfig?.version })}
         </Text>
       </Column>
       <Passages article={about} />
