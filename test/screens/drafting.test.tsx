@@ -1,12 +1,12 @@
 import { sendCode, verifyCode } from '@giaplai/client/accounts/sign-in';
 import { replaceKeys } from '@giaplai/client/accounts/sign-up';
-import { openComments } from '@giaplai/client/contracts/comments';
+import { openComments, postComment } from '@giaplai/client/contracts/comments';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { bodyOf } from '@giaplai/core/body/builders';
 import { plainText } from '@giaplai/core/body/plain-text';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Alert, Share } from 'react-native';
 import { pack, unpack } from '@/documents/dom/parcel';
 import { JobQueue } from '@/documents/engine/job-queue';
 import { approveAll, draftContract, reviseContract, sendContract } from '../../dev/sample/steps';
@@ -106,7 +106,57 @@ test('a version is exported to the share sheet, and revised', async () => {
   await type('Contract text', 'Giá là 90 triệu đồng.');
   await press('Continue');
   await press('Send revision');
+  await expectRoute(`/contracts/${contract.id}/negotiate`);
   expect(await screen.findByRole('button', { name: 'Giá là 90 triệu đồng.' })).toBeOnTheScreen();
+});
+
+test('a version without a PDF to sign is refused, and may be sent again unchanged', async () => {
+  const { contract } = await sendContract([{ ...an, basePdfs: undefined }, binh], price(100));
+  await openApp(api, binh, `/contracts/${contract.id}/negotiate`);
+  await press('Approve this version');
+  expect(await screen.findByText(/Send it again as a revision/)).toBeOnTheScreen();
+  await press('Propose revision');
+  await press('Continue');
+  await press('Send revision');
+  await expectRoute(`/contracts/${contract.id}/negotiate`);
+  const { versions } = await fetchContract(an, contract.id);
+  expect(versions.map(({ statement }) => !!statement.basePdfSha256)).toEqual([false, true]);
+});
+
+test('the proposer is told of typed text that the signed PDF cannot print', async () => {
+  const { contract } = await sendContract([an, binh], price(100));
+  await openApp(api, binh, `/contracts/${contract.id}/negotiate`);
+  await press('Propose revision');
+  await type('Contract text', 'Giá ราคา 合同');
+  await press('Continue');
+  await press('Send revision');
+  await waitFor(() => expect(Alert.alert.mock.lastCall[1]).toMatch(/^ราคา\n.*print as \[\?\]/s));
+  expect((await fetchContract(an, contract.id)).versions).toHaveLength(1);
+  await answerAlert('Send anyway');
+  await expectRoute(`/contracts/${contract.id}/negotiate`);
+  expect(await screen.findByRole('button', { name: 'Giá ราคา 合同' })).toBeOnTheScreen();
+});
+
+test('a comment follows its page into another PDF, or says where it was written', async () => {
+  const pdfOf = (...pages: string[]) => ({
+    pdf: {
+      name: 'a.pdf',
+      mediaType: 'application/pdf',
+      bytes: new TextEncoder().encode(pages.join('\f')),
+    },
+  });
+  let state = await sendContract([an, binh], pdfOf('Giá là 100 triệu', 'Phạt vi phạm 8%'));
+  for (const clauseAnchor of ['page:1', 'page:2'])
+    state = await postComment(an, state, {
+      versionId: state.versions[0].id,
+      clauseAnchor,
+      text: 'Cao quá.',
+    });
+  await reviseContract(an, state, pdfOf('Trang bìa', 'Mục lục', 'Giá là 100 triệu'));
+  await openApp(api, binh, `/contracts/${state.contract.id}/negotiate`);
+  await press(/^Comments/, 'tab');
+  expect(await screen.findByText('Page 3')).toBeOnTheScreen();
+  expect(screen.getByText('Written on page 2 of version 1.')).toBeOnTheScreen();
 });
 
 test('the comparison starts from the version that the reader last approved', async () => {
