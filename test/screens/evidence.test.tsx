@@ -25,6 +25,7 @@ beforeEach(async () => {
   api.on(evidenceEndpoints.system, () => ({
     url: 'https://giaplai.example.test',
     operator: 'Công ty Giáp Lai',
+    contact: 'hotro@example.test',
   }));
   for (const endpoint of [
     anchorEndpoints.network,
