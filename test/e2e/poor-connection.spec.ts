@@ -6,7 +6,7 @@ import { draftContract, sendContract } from '../../dev/sample/steps';
 import { signInOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import { chooseFile, latestContract, latestDraft, retype } from '../support/drafting-screens';
+import { chooseFile, latestDraft, retype } from '../support/drafting-screens';
 import { button, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { pdfOfSize } from '../support/sample-pdf';
@@ -95,7 +95,8 @@ test('20 MiB go up at 2 Mbit/s, and go on by themselves after a cut in the middl
 }) => {
   test.slow();
   const an = await server.signUp();
-  const page = await open(an, { path: '/contracts/new' });
+  const { contract } = await draftContract([an]);
+  const page = await open(an, { path: `/contracts/${contract.id}/edit` });
   const stored: string[] = [];
   page.on('response', (answer) => {
     if (answer.request().method() === 'PUT' && answer.ok()) stored.push(answer.url());
@@ -120,8 +121,9 @@ test('20 MiB go up at 2 Mbit/s, and go on by themselves after a cut in the middl
   expect(stored.length).toBeLessThan(40);
   await setLink(false);
 
-  await expect(shown(page, 'Draft saved')).toBeVisible({ timeout: 120_000 });
+  const attached = async () => (await latestDraft(an)).attachments;
+  await expect.poll(attached, { timeout: 120_000 }).toHaveLength(1);
   expect(stored.length).toBeLessThan(44);
-  const [{ contract }, { attachments }] = await Promise.all([latestContract(an), latestDraft(an)]);
-  expect(Buffer.compare(await downloadFile(an, contract.id, attachments[0]), file.bytes)).toBe(0);
+  const [attachment] = await attached();
+  expect(Buffer.compare(await downloadFile(an, contract.id, attachment), file.bytes)).toBe(0);
 });
