@@ -13,6 +13,7 @@ test('the terms and the privacy notice open before sign-up, and name the operato
   api.on(evidenceEndpoints.system, () => ({
     url: 'https://giaplai.example.test',
     operator: 'Công ty Sông Hàn',
+    contact: null,
   }));
   await openApp(api);
   await press('Terms of use', 'link');
