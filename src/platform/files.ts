@@ -49,7 +49,9 @@ export const pickFile: Files['pickFile'] = async (mediaTypes) => {
 
 export const saveFile: Files['saveFile'] = async ({ name, mediaType, bytes }) => {
   removeFolder(SHARED);
-  const file = new File(Paths.cache, SHARED, safeFileName(name));
+  // expo-file-system leaves square brackets unescaped, and Android refuses such an address.
+  const fileName = safeFileName(name).replaceAll('[', '(').replaceAll(']', ')');
+  const file = new File(Paths.cache, SHARED, fileName);
   file.create({ intermediates: true });
   file.write(bytes);
   try {

@@ -161,6 +161,7 @@ test.each([
   ['invoice\u202efdp.exe', 'invoice-fdp.exe'],
   [`${'ợ'.repeat(200)}.docx`, `${'ợ'.repeat(60)}.docx`],
   ['..', 'giaplai'],
+  ['[Dự thảo] Hợp đồng.pdf', '(Dự thảo) Hợp đồng.pdf'],
 ])('a shared file cannot choose its folder or hide its kind: %#', async (name, expected) => {
   await saveFile({ ...fileOf(MARKER), name });
   expect(phone.shared).toMatchObject([{ name: expected }]);
