@@ -25,11 +25,12 @@ footer { margin-top: 24px; font-size: 11px; color: #5b6472 }`;
 
 const fontRanges = { hangul: 'U+1100-11FF, U+3130-318F, U+AC00-D7AF', han: 'U+2E80-9FFF' };
 
+// One face for every weight: a bold that the browser makes up prints as shapes, not as text.
 const fontFaces = (path: string): string =>
   Object.entries(fontRanges)
     .map(
       ([name, range]) =>
-        `@font-face { font-family: ${name}; src: url(${path}/${name}.ttf); unicode-range: ${range} }`,
+        `@font-face { font-family: ${name}; src: url(${path}/${name}.ttf); font-weight: 400 700; unicode-range: ${range} }`,
     )
     .join('');
 
