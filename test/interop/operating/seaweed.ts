@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { tryStore } from '@giaplai/server/files/open-store';
 import { s3Store } from '@giaplai/server/files/s3-store';
 import { AwsClient } from 'aws4fetch';
@@ -10,6 +11,9 @@ import { expect, vi } from 'vitest';
 import { steadyPort } from '../../support/network';
 
 const account = { accessKeyId: 'giaplai', secretAccessKey: 'a/test+secret', region: 'us-east-1' };
+
+/** For this long a new master waits for volume servers: it may take one write and stall the next. */
+const SETTLING_MS = 16_000;
 
 async function portFlags(service: string, port?: number) {
   const [http, grpc] = [port ?? (await steadyPort()), await steadyPort()];
@@ -39,6 +43,7 @@ export async function startSeaweed() {
   await once(child, 'spawn');
   const ended = once(child, 'exit');
   const endpoint = `http://127.0.0.1:${port}`;
+  let settled: Promise<void> | undefined;
 
   return {
     /** Lets rclone reach it as `s3:`. */
@@ -56,6 +61,7 @@ export async function startSeaweed() {
       const patience = { timeout: 90_000, interval: 500 };
       const create = async () => (await client.fetch(url, { method: 'PUT' })).status;
       await vi.waitFor(async () => expect(await create()).toBe(200), patience);
+      await (settled ??= sleep(SETTLING_MS));
       await vi.waitFor(() => tryStore(s3Store({ url, ...account })), patience);
       return {
         FILES_DIR: '',
