@@ -14,8 +14,15 @@ const targets: Record<string, (outdir: string) => Promise<void>> = {
     await exportApp(outdir, ['--platform=web']);
     await buildServiceWorker(outdir);
   },
-  // The bundles only, to catch what a phone cannot import. Hermes has no compiler for Arm Linux.
-  phones: (outdir) => exportApp(outdir, ['--platform=ios', '--platform=android', '--no-bytecode']),
+  // The bundles only, to catch what a phone cannot import or compile.
+  async phones(outdir) {
+    const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+    const flags = ['--platform=ios', '--platform=android'];
+    // An export renames a DOM component's chunks and then cannot find them. Native builds do not.
+    await exportApp(outdir, hasHermesCompiler ? flags : [...flags, '--no-bytecode'], {
+      EXPO_NO_BUNDLE_SPLITTING: '1',
+    });
+  },
 };
 
 async function main(): Promise<void> {

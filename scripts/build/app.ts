@@ -6,10 +6,15 @@ import { SetupError } from '@giaplai/server/setup-error';
 import { spawnExpo } from '../../dev/expo';
 import { filesIn } from './files';
 
-export async function exportApp(outdir: string, flags: string[]): Promise<void> {
+export async function exportApp(
+  outdir: string,
+  flags: string[],
+  env?: NodeJS.ProcessEnv,
+): Promise<void> {
   const expo = spawnExpo(
     ['export', `--output-dir=${outdir}`, ...flags, '--source-maps', 'external'],
     'inherit',
+    env,
   );
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new SetupError('The app could not be exported.');
