@@ -9,7 +9,7 @@ const tooling = /^(\/|(\.\.\/)*)(dev|test|bench|scripts)\//;
 /** Refuses a build that holds a file of the development tooling, or the test password. */
 export async function checkRelease(outdir: string): Promise<void> {
   const sources = new Set<string>();
-  for (const map of await filesIn(outdir, /\.js\.map$/)) {
+  for (const map of await filesIn(outdir, /\.map$/)) {
     for (const source of JSON.parse(await readFile(map, 'utf8')).sources) sources.add(source);
   }
   // Otherwise a change in how sources are named would pass everything.
@@ -18,7 +18,7 @@ export async function checkRelease(outdir: string): Promise<void> {
   }
 
   const strays = [...sources].filter((source) => tooling.test(source));
-  for (const file of await filesIn(outdir, /\.(js|html|json)$/)) {
+  for (const file of await filesIn(outdir, /\.(js|hbc|html|json)$/)) {
     if ((await readFile(file)).includes(testPassword)) strays.push(`the test password, in ${file}`);
   }
   if (strays.length > 0) throw new SetupError([`${outdir} must not hold:`, ...strays].join('\n  '));
