@@ -3,7 +3,7 @@ import type { Block, Report } from './report';
 
 const styles = `
 @page { size: A4; margin: 16mm; @bottom-right { content: counter(page) "/" counter(pages); font: 11px sans-serif; color: #5b6472 } }
-body { margin: 0; color: #111827; font: 13px/1.45 -apple-system, Roboto, "Segoe UI", "Noto Sans", Arial, hangul, han, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body { margin: 0; color: #111827; font: 13px/1.45 hangul, han, -apple-system, Roboto, "Segoe UI", "Noto Sans", Arial, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 h1 { margin: 0; font-size: 22px }
 h1 + p { margin: 0 0 16px; font-size: 15px; font-weight: 600; color: #5b6472 }
 h2 { margin: 24px 0 8px; font-size: 16px }
@@ -23,6 +23,7 @@ td { font-weight: 600 }
 .valid { color: #047857 } .differs { color: #b91c1c } .unchecked { color: #92400e }
 footer { margin-top: 24px; font-size: 11px; color: #5b6472 }`;
 
+/** These fonts lead the list: after another font, Chromium can print Hangul as empty boxes. */
 const fontRanges = { hangul: 'U+1100-11FF, U+3130-318F, U+AC00-D7AF', han: 'U+2E80-9FFF' };
 
 // One face for every weight: a bold that the browser makes up prints as shapes, not as text.
