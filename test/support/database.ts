@@ -14,12 +14,22 @@ export interface TestDatabase {
   drop(): Promise<unknown>;
 }
 
+/** Not `with (force)`, which PostgreSQL refuses to an ordinary role while autovacuum is at work. */
+async function dropDatabase(client: pg.Client, name: string): Promise<void> {
+  await client.query(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = $1 and usename = current_user`,
+    [name],
+  );
+  await client.query(`drop database if exists ${name}`);
+}
+
 async function refreshTemplate(client: pg.Client): Promise<void> {
   const { rows } = await client.query<{ datname: string }>(
     `select datname from pg_database where starts_with(datname, 'giaplai_template_')`,
   );
   if (rows.some(({ datname }) => datname === template)) return;
-  for (const { datname } of rows) await client.query(`drop database ${datname} with (force)`);
+  for (const { datname } of rows) await dropDatabase(client, datname);
 
   // Named only once it is whole, so that a run cut short leaves no half-made template.
   const unfinished = `${template}_new`;
@@ -54,7 +64,6 @@ export async function createTestDatabase({
   if (dump) await withDatabase(name, (client) => client.query(dump));
   return {
     url: databaseUrlFor(name),
-    drop: () =>
-      withPostgres((client) => client.query(`drop database if exists ${name} with (force)`)),
+    drop: () => withPostgres((client) => dropDatabase(client, name)),
   };
 }
