@@ -8,7 +8,7 @@ import { createApp } from './app';
 import { Desk, type DeskOptions } from './desk';
 import { ownPageOnly } from './own-page-only';
 
-export interface Companion {
+interface Companion {
   /** It holds a secret, which keeps out the other users and programs of this computer. */
   url: string;
   stop(): void;

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { databaseUrlFor, devDatabaseName, withDatabase } from './databases';
 import { projectRoot } from './expo';
 
-export interface DevData {
+interface DevData {
   databaseUrl: string;
   dataDir: string;
   isEmpty: boolean;

@@ -13,7 +13,7 @@ import { localReach } from './webhook-reach';
 
 type Basics = 'db' | 'pool' | 'clock' | 'log' | 'publicUrl';
 
-export interface Surroundings extends Pick<Services, Basics> {
+interface Surroundings extends Pick<Services, Basics> {
   /** Where a stand-in keeps its files. */
   dataDir: string;
   inbox: Inbox;

@@ -1,8 +1,8 @@
 import { recoveryCodeDigits, recoveryCodeSchema } from '@giaplai/core/accounts/fields';
+import { randomHex } from '@giaplai/core/crypto/hex';
 import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { isRefusal, parseOrRefuse, Refusal } from '@giaplai/core/errors/refusal';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { hex } from '@scure/base';
 import { openSeed, sealSeed } from './sealed-seed';
 
 /** Forty random digits are over 132 bits, so unlike a password they need no stretching. */
@@ -12,7 +12,7 @@ export async function makeRecoveryCode(
   crypto: Primitives,
   seed: Uint8Array,
 ): Promise<{ recoveryCode: string; seedUnderRecoveryCode: string }> {
-  const recoveryCode = BigInt(`0x1${hex.encode(crypto.randomBytes(32))}`)
+  const recoveryCode = BigInt(`0x1${randomHex(crypto)}`)
     .toString()
     .slice(-recoveryCodeDigits)
     .replace(/\d{5}\B/g, '$& ');

@@ -14,7 +14,7 @@ import { limits } from '@giaplai/core/limits';
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Api } from './api';
 
-export interface HttpApiOptions {
+interface HttpApiOptions {
   /** The server's address, such as https://example.vn. */
   baseUrl: string;
   crypto: Pick<Primitives, 'randomBytes'>;

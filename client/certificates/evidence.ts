@@ -1,6 +1,7 @@
 import { decodeEvidence } from '@giaplai/core/certificates/evidence';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
+import { sha256Hex } from '@giaplai/core/crypto/hex';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { partCount } from '@giaplai/core/limits';
@@ -24,10 +25,7 @@ export async function downloadEvidenceBytes(
     { concurrency: 1 },
   );
   const bytes = concatBytes(...parts);
-  refuseUnless(
-    hex.encode(await crypto.sha256(bytes)) === certificate.evidenceSha256,
-    'content_altered',
-  );
+  refuseUnless((await sha256Hex(crypto, bytes)) === certificate.evidenceSha256, 'content_altered');
   return bytes;
 }
 

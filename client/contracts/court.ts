@@ -8,7 +8,7 @@ import type { Device } from '../device';
 import { attest } from '../keys/account-keys';
 import { shareIfPossible } from './sharing';
 
-export interface NewGrant {
+interface NewGrant {
   reviewerEmail: string;
   caseNumber: string;
   days?: number;

@@ -3,6 +3,7 @@ import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { inviteeSchema, termsSchema } from '@giaplai/core/contracts/terms';
 import { canonicalHash } from '@giaplai/core/crypto/canonical';
+import { randomHex } from '@giaplai/core/crypto/hex';
 import { uuidFromHex } from '@giaplai/core/crypto/ids';
 import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
 import { hex } from '@scure/base';
@@ -28,7 +29,7 @@ export interface DraftRef {
 }
 
 export function newDraftRef({ crypto, keys }: Device): DraftRef {
-  const nonce = hex.encode(crypto.randomBytes(32));
+  const nonce = randomHex(crypto);
   return { contractId: contractIdFor(keys.signingKey, nonce), nonce, saveId: null };
 }
 

@@ -11,9 +11,9 @@ import {
 import type { SignatureInput } from '@giaplai/core/contracts/commands';
 import { isAttested } from '@giaplai/core/crypto/attestation';
 import { canonicalHash, isSameJson } from '@giaplai/core/crypto/canonical';
+import { randomHex } from '@giaplai/core/crypto/hex';
 import { randomId } from '@giaplai/core/crypto/ids';
 import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
-import { hex } from '@scure/base';
 import { z } from 'zod';
 import type { Device } from '../device';
 import { storedFileSchema, type StoredFile } from '../files/stored-file';
@@ -49,7 +49,7 @@ export function composeEvent(
   const body = parseOrRefuse(eventBodySchema, {
     ...form,
     format: 'giaplai-event-1',
-    salt: hex.encode(crypto.randomBytes(32)),
+    salt: randomHex(crypto),
   });
   const statement = parseOrRefuse(eventStatementSchema, {
     format: 'giaplai-statement-1',

@@ -6,12 +6,12 @@ import { subjectOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { versionStatementSchema, type VersionStatement } from '@giaplai/core/contracts/statements';
 import { inviteeSchema, type Capacity } from '@giaplai/core/contracts/terms';
+import { randomHex } from '@giaplai/core/crypto/hex';
 import { randomId } from '@giaplai/core/crypto/ids';
 import { parseOrRefuse, refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import type { Organisation } from '@giaplai/core/organisations/organisation';
 import { partiesDroppedBy } from '@giaplai/core/organisations/seats';
-import { hex } from '@scure/base';
 import type { Device } from '../device';
 import type { StoredFile, TransferOptions } from '../files/stored-file';
 import { uploadFile } from '../files/upload';
@@ -24,7 +24,7 @@ import { versionManifestSchema } from './open-version';
 import { fetchContract, shareIfPossible } from './sharing';
 import { admissionOf } from './viewers';
 
-export interface Proposal {
+interface Proposal {
   contractId: string;
   /** The version that the user edited; null when sending a draft. */
   basedOn: string | null;
@@ -37,7 +37,7 @@ export interface Proposal {
 
 async function storeBody(device: Device, contractId: string, body: Body): Promise<StoredFile> {
   if (body.format === 'pdf') return body.file;
-  const bytes = encodeBody(body.document, hex.encode(device.crypto.randomBytes(32)));
+  const bytes = encodeBody(body.document, randomHex(device.crypto));
   return uploadFile(
     device,
     contractId,

@@ -7,6 +7,7 @@ import { keysOwedBy, readersOf, type KeyGap } from '@giaplai/core/contracts/read
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { fingerprintOf } from '@giaplai/core/crypto/public-keys';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { allPages } from '../api/all-pages';
 import type { Device } from '../device';
 import { attest } from '../keys/account-keys';
 import { contentKeyOf, nullIfRefused, wrapFor } from './content-keys';
@@ -88,13 +89,11 @@ export async function shareIfPossible(
 
 /** What a device does when it comes online: serve everyone who joined in the meantime. */
 export async function shareAllOwedKeys(device: Device): Promise<void> {
-  let cursor: string | undefined;
-  do {
-    const page = await device.api.call(contractEndpoints.list, { only: 'owed_keys', cursor });
-    for (const { id } of page.items) {
-      const state = await fetchContract(device, id).catch(nullIfRefused);
-      if (state) await shareIfPossible(device, state);
-    }
-    cursor = page.next ?? undefined;
-  } while (cursor);
+  const owing = await allPages((page) =>
+    device.api.call(contractEndpoints.list, { ...page, only: 'owed_keys' }),
+  );
+  for (const { id } of owing) {
+    const state = await fetchContract(device, id).catch(nullIfRefused);
+    if (state) await shareIfPossible(device, state);
+  }
 }

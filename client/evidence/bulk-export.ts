@@ -1,10 +1,10 @@
 import { dateInVietnam } from '@giaplai/core/calendar';
 import { standsAt } from '@giaplai/core/contracts/lookups';
 import type { ContractSummary } from '@giaplai/core/contracts/summary';
+import { sha256Hex } from '@giaplai/core/crypto/hex';
 import { isRefusal, refuseUnless, wordRefusal } from '@giaplai/core/errors/refusal';
 import type { Member } from '@giaplai/core/evidence/layout';
 import type { Language } from '@giaplai/core/language';
-import { hex } from '@scure/base';
 import { fetchContract } from '../contracts/sharing';
 import type { Device } from '../device';
 import { registerCsv, type RegisterColumn } from '../export/register';
@@ -80,7 +80,7 @@ export function bulkExport(
       const note = leftOut.length
         ? wordRefusal('package_incomplete', { number: leftOut.length }, language)
         : '';
-      return { ...contract, file, note, sha256: hex.encode(await device.crypto.sha256(bytes)) };
+      return { ...contract, file, note, sha256: await sha256Hex(device.crypto, bytes) };
     } catch (error) {
       const isPassing = isRefusal(
         error,

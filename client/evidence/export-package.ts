@@ -2,6 +2,7 @@ import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { keyringSchema } from '@giaplai/core/contracts/keyring';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { canonicalBytes } from '@giaplai/core/crypto/canonical';
+import { sha256Hex } from '@giaplai/core/crypto/hex';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { packageLimits, paths, portableName, type Member } from '@giaplai/core/evidence/layout';
 import {
@@ -11,7 +12,6 @@ import {
   type Manifest,
 } from '@giaplai/core/evidence/manifest';
 import { noticeEndpoints } from '@giaplai/core/notices/endpoints';
-import { hex } from '@scure/base';
 import { allPages } from '../api/all-pages';
 import type { Device } from '../device';
 import type { PlainFile } from '../files/stored-file';
@@ -22,7 +22,7 @@ import { conversionBy } from './report/conversion';
 import { packageReport, type History } from './report/package-report';
 import type { EvidenceTools } from './tools';
 
-export interface ExportedPackage extends PlainFile {
+interface ExportedPackage extends PlainFile {
   /** The paths of files that could not be opened. A package that lacks any does not verify in full. */
   leftOut: string[];
 }
@@ -44,8 +44,7 @@ export async function exportPackage(
 ): Promise<ExportedPackage> {
   const { id: contractId, title, concludedAt } = state.contract;
   refuseUnless(concludedAt, 'nothing_to_export');
-  const hashOf = async (bytes: Uint8Array): Promise<string> =>
-    hex.encode(await device.crypto.sha256(bytes));
+
   const [{ records, members, leftOut }, history, conversion] = await Promise.all([
     collectRecords(device, state, (fraction) => onProgress?.(0.8 * fraction)),
     fetchHistory(device, contractId),
@@ -65,7 +64,9 @@ export async function exportPackage(
   const report = await tools.typesetReport(
     packageReport({ state, records, members: contents, sums, leftOut, history, conversion }),
   );
-  const list = writeSums(new Map([[paths.report, await hashOf(report)], ...sums]));
+  const list = writeSums(
+    new Map([[paths.report, await sha256Hex(device.crypto, report)], ...sums]),
+  );
   const manifest: Manifest = {
     kind: 'export',
     package: 'giaplai-evidence-1',
@@ -73,7 +74,7 @@ export async function exportPackage(
     exporter: { email: device.user.email, fullName: conversion.converter },
     exportedAt: conversion.at,
     system: conversion.system,
-    sumsSha256: await hashOf(list),
+    sumsSha256: await sha256Hex(device.crypto, list),
   };
   const all: Member[] = [
     [paths.report, report],

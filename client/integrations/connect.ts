@@ -6,7 +6,7 @@ import { attest, keysFromSeed } from '../keys/account-keys';
 import { fetchOrganisations } from '../organisations/organisations';
 import { withAppointedOnly } from '../organisations/stewards';
 
-export interface Connection extends Omit<Device, 'user' | 'keys'> {
+interface Connection extends Omit<Device, 'user' | 'keys'> {
   apiKey: string;
   /** 32 random bytes that the holder makes once and keeps. They never leave it. */
   seed: Uint8Array;

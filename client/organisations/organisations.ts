@@ -1,7 +1,7 @@
+import { randomHex } from '@giaplai/core/crypto/hex';
 import { appointmentClaim, organisationIdFor } from '@giaplai/core/organisations/appointments';
 import { organisationEndpoints } from '@giaplai/core/organisations/endpoints';
 import type { Member, Organisation } from '@giaplai/core/organisations/organisation';
-import { hex } from '@scure/base';
 import type { Device } from '../device';
 import { attest } from '../keys/account-keys';
 
@@ -14,7 +14,7 @@ export function createOrganisation(
   fields: { name: string; taxCode: string },
 ): Promise<Organisation> {
   const { signingKey } = keys;
-  const nonce = hex.encode(crypto.randomBytes(32));
+  const nonce = randomHex(crypto);
   const claim = appointmentClaim(organisationIdFor(signingKey, nonce), {
     email: user.email,
     signingKey,

@@ -4,6 +4,7 @@ import type { InviteeInput, TermsInput } from '@giaplai/core/contracts/terms';
 import type { Language } from '@giaplai/core/language';
 import { amountInWords } from '@giaplai/core/text/amount-in-words';
 import { formalDate } from '@giaplai/core/text/dates';
+import { fillIn } from '@giaplai/core/text/fill-in';
 import { formatMoney } from '@giaplai/core/text/money';
 import { blank, blocksOf } from './outline';
 import { partyDetails } from './party-details';
@@ -28,8 +29,7 @@ export function templateTitle(id: TemplateId, language: Language): string {
   return templates[id][language].title;
 }
 
-const fill = (pattern: string, values: Record<string, string | false | null | undefined>): string =>
-  pattern.replace(/\{(\w+)\}/g, (_, name: string) => values[name] || blank);
+const fill: typeof fillIn = (pattern, values) => fillIn(pattern, values, blank);
 
 export function fillTemplate(
   id: TemplateId,

@@ -1,19 +1,19 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 
-export interface MerkleProof {
+interface MerkleProof {
   leafIndex: number;
   treeSize: number;
   /** Sibling hashes, from the leaf upwards. */
   path: string[];
 }
 
-export interface MerkleTree {
+interface MerkleTree {
   root: string;
   pathOf(leafIndex: number): string[];
 }
 
-const hashOfHex = (digits: string): string => bytesToHex(sha256(hexToBytes(digits)));
+const hashOfHex = (digits: string): string => hex.encode(sha256(hex.decode(digits)));
 const leafHash = (entry: string): string => hashOfHex(`00${entry}`);
 const nodeHash = (left: string, right: string): string => hashOfHex(`01${left}${right}`);
 const parentOf = (index: number): number => Math.floor(index / 2);

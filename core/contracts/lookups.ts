@@ -71,6 +71,10 @@ export function allSubjects(state: ContractState): Subject[] {
   return [...state.versions, ...state.events].map(({ statement }) => subjectOf(statement));
 }
 
+export function isSubjectId(state: ContractState, id: string): boolean {
+  return allSubjects(state).some((subject) => subjectIdOf(subject) === id);
+}
+
 export function statementOf(state: ContractState, subject: Subject): Statement {
   const { statement } = subject.eventId
     ? byId(state.events, subject.eventId)

@@ -29,7 +29,7 @@ export function tabOf(contract: Pick<Contract, 'baseStatus' | 'termEnded'>): Tab
 }
 
 const awaitedActionSchema = z.enum(['approve', 'sign', 'counter_sign']);
-export type AwaitedAction = z.infer<typeof awaitedActionSchema>;
+type AwaitedAction = z.infer<typeof awaitedActionSchema>;
 
 export function actionAwaitedFrom(
   state: ContractState,

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import canonicalize from 'canonicalize';
 
 /** RFC 8785 JSON as UTF-8: the form in which everything is hashed and signed. */
@@ -8,7 +9,7 @@ export function canonicalBytes(value: object): Uint8Array {
 }
 
 export function canonicalHash(value: object): string {
-  return bytesToHex(sha256(canonicalBytes(value)));
+  return hex.encode(sha256(canonicalBytes(value)));
 }
 
 export function isSameJson(first: unknown, second: unknown): boolean {

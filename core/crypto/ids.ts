@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { randomHex } from './hex';
 import type { Primitives } from './primitives';
 
 /** Shapes 16 unpredictable bytes as a version 4 UUID. */
@@ -8,5 +8,5 @@ export function uuidFromHex(digits: string): string {
 }
 
 export function randomId(crypto: Pick<Primitives, 'randomBytes'>): string {
-  return uuidFromHex(hex.encode(crypto.randomBytes(16)));
+  return uuidFromHex(randomHex(crypto, 16));
 }

@@ -1,14 +1,13 @@
 import type { z } from 'zod';
 import type { Language } from '../language';
+import { fillIn } from '../text/fill-in';
 import { errorCatalogue, isErrorCode, type ErrorCode } from './catalogue';
 import type { ErrorStatus } from './definition';
 
 export type RefusalDetails = Record<string, string | number>;
 
 export function wordRefusal(code: ErrorCode, details: RefusalDetails, language: Language): string {
-  return errorCatalogue[code][language].replace(/\{(\w+)\}/g, (_, name: string) =>
-    String(details[name] ?? ''),
-  );
+  return fillIn(errorCatalogue[code][language], details);
 }
 
 /** An expected "no", with a stable code. Any other error is a fault. */

@@ -1,7 +1,8 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64, hex } from '@scure/base';
+import { base64 } from '@scure/base';
 import { z } from 'zod';
 import { attestedBytes, type Attestation, type Claim } from '../crypto/attestation';
+import { sha256Hex } from '../crypto/hex';
 import type { Primitives } from '../crypto/primitives';
 import { emailSchema, hashSchema, idSchema, instantSchema } from '../fields';
 import { systemSchema } from './endpoints';
@@ -27,7 +28,7 @@ export async function hashMembers(
   members: Members,
 ): Promise<Sums> {
   const sums: Sums = new Map();
-  for (const [path, bytes] of members) sums.set(path, hex.encode(await crypto.sha256(bytes)));
+  for (const [path, bytes] of members) sums.set(path, await sha256Hex(crypto, bytes));
   return sums;
 }
 

@@ -16,7 +16,7 @@ const checkNameSchema = z.enum([
   'same_person',
   'duplicate',
 ]);
-export type CheckName = z.infer<typeof checkNameSchema>;
+type CheckName = z.infer<typeof checkNameSchema>;
 
 export const checkSchema = z.object({
   name: checkNameSchema,

@@ -2,6 +2,8 @@ import type { Happening, HappeningDetail, NamedHappening } from '../contracts/ha
 import { nameOf, personOf } from '../contracts/lookups';
 import type { ContractState } from '../contracts/state';
 import type { Language } from '../language';
+import { plainDate } from '../text/dates';
+import { fillIn } from '../text/fill-in';
 import { eventTypeNames } from './event-names';
 import {
   oneSidedSentences,
@@ -44,11 +46,6 @@ function sentenceFor({ kind, detail, actorName, personName }: NamedHappening): S
   return sentences[kind];
 }
 
-const dateFormats: Record<Language, Intl.DateTimeFormatOptions> = {
-  vi: { day: '2-digit', month: '2-digit', year: 'numeric', timeZone: 'UTC' },
-  en: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
-};
-
 /** The version or event that a happening concerns, as it reads inside a sentence. */
 export function nameRecord(
   { eventType, versionNumber }: HappeningDetail,
@@ -62,18 +59,14 @@ export function nameRecord(
 /** The one sentence that tells of a happening in mail, the inbox and the history. */
 export function wordHappening(happening: NamedHappening, language: Language): string {
   const { actorName, personName, detail } = happening;
-  const values: Record<string, string | number | null | undefined> = {
+  return fillIn(sentenceFor(happening)[language], {
     actor: actorName,
     person: personName ?? actorName,
     version: detail.versionNumber,
     event: detail.eventType && eventTypeNames[detail.eventType][language],
     record: nameRecord(detail, language),
-    // Both languages put the day first, as British English does.
-    date: detail.date && new Date(detail.date).toLocaleDateString('en-GB', dateFormats[language]),
+    date: detail.date && plainDate(detail.date, language),
     court: detail.courtName,
     case: detail.caseNumber,
-  };
-  return sentenceFor(happening)[language].replace(/\{(\w+)\}/g, (_, name: string) =>
-    String(values[name] ?? ''),
-  );
+  });
 }

@@ -1,10 +1,10 @@
-import { hex } from '@scure/base';
 import { anchorRecordOf } from '../contracts/anchor-record';
 import type { CommandInputs } from '../contracts/commands';
 import { activeParties, byId, statementOf } from '../contracts/lookups';
 import { obstacleTo } from '../contracts/obstacles';
 import type { Subject } from '../contracts/records/contract';
 import { canonicalHash } from '../crypto/canonical';
+import { randomHex } from '../crypto/hex';
 import { refuseIf } from '../errors/refusal';
 import { announce, newRecord, note, type ActorChange, type Change } from './change';
 import { detailOf } from './detail';
@@ -18,7 +18,7 @@ export function addAnchor(change: Change, { versionId, eventId }: Subject): stri
     versionId,
     eventId,
     previousHash,
-    salt: hex.encode(change.randomBytes(32)),
+    salt: randomHex(change),
   };
   const subjectHash = canonicalHash(anchorRecordOf(state, anchor));
   state.anchors.push({

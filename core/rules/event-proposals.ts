@@ -1,7 +1,7 @@
 import type { CommandInputs, SignatureInput } from '../contracts/commands';
 import { faultInEvent } from '../contracts/event-faults';
 import { currentSigners, eventKinds, isNotice } from '../contracts/event-kinds';
-import { byId, signaturesOn } from '../contracts/lookups';
+import { byId, isSubjectId, signaturesOn } from '../contracts/lookups';
 import { obstacleTo } from '../contracts/obstacles';
 import type { ContractEvent } from '../contracts/records/event';
 import type { EventStatement } from '../contracts/statements';
@@ -36,10 +36,7 @@ export function addEvent(
   const { eventId: id, contractId, effectiveDate, terms } = statement;
   refuseIf(faultInEvent(change, statement));
   refuseUnless(contractId === state.contract.id, 'signature_invalid');
-  refuseUnless(
-    ![...state.versions, ...state.events].some((record) => record.id === id),
-    'id_taken',
-  );
+  refuseUnless(!isSubjectId(state, id), 'id_taken');
   refuseUnless(
     statement.versionId === state.contract.currentVersionId && namesItsSigners(change, statement),
     'stale_version',

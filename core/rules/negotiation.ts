@@ -3,7 +3,14 @@ import { acts } from '../contracts/acts';
 import type { CommandInputs } from '../contracts/commands';
 import { currentSigners } from '../contracts/event-kinds';
 import { faultInLineUp } from '../contracts/line-up';
-import { activeParties, currentVersion, hasBeen, partyAt, signersOf } from '../contracts/lookups';
+import {
+  activeParties,
+  currentVersion,
+  hasBeen,
+  isSubjectId,
+  partyAt,
+  signersOf,
+} from '../contracts/lookups';
 import { administersSigner, obstacleTo } from '../contracts/obstacles';
 import { currentPin, sideSpokenFor } from '../contracts/readers';
 import type { Capacity } from '../contracts/terms';
@@ -88,10 +95,7 @@ export function propose(change: ActorChange, input: CommandInputs['propose']): v
     'stale_version',
   );
   refuseUnless(statement.contractId === contract.id, 'signature_invalid');
-  refuseUnless(
-    ![...state.versions, ...state.events].some(({ id }) => id === versionId),
-    'id_taken',
-  );
+  refuseUnless(!isSubjectId(state, versionId), 'id_taken');
   refuseUnless(!terms.deadline || terms.deadline >= dateInVietnam(at), 'deadline_past');
   if (hasBeen(contract, 'disputed')) demandOtherSidesKept(change, statement.signers);
   demandOwnAct(change, acts.propose(statement), act);

@@ -25,3 +25,8 @@ export function formalDate(date: string, language: Language): string {
   if (language === 'en') return `${Number(day)} ${months[Number(month) - 1]} ${year}`;
   return `ngày ${day} tháng ${Number(month) > 2 ? Number(month) : month} năm ${year}`;
 }
+
+/** As a notice or a report writes it. English names the month, which figures would leave in doubt. */
+export function plainDate(date: string, language: Language): string {
+  return language === 'vi' ? date.split('-').reverse().join('/') : formalDate(date, language);
+}

@@ -1,4 +1,4 @@
-export type LegacyFont = 'TCVN3' | 'VNI';
+type LegacyFont = 'TCVN3' | 'VNI';
 
 /** Latin-1 sequences that these fonts draw as Vietnamese letters, and that real words rarely hold. */
 const telltales: Record<LegacyFont, RegExp> = {

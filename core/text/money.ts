@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Language } from '../language';
 import { foldForSearch } from './fold';
 
-export type ParsedMoney = { value: number | null } | { error: 'value_invalid' | 'value_ambiguous' };
+type ParsedMoney = { value: number | null } | { error: 'value_invalid' | 'value_ambiguous' };
 
 /** Spelt as folded for search, which turns tỷ into ti. */
 const unitZeros: Record<string, number> = {

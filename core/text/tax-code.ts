@@ -1,6 +1,6 @@
 const weights = [31, 29, 23, 19, 17, 13, 7, 5, 3];
 
-/** Grounds for a warning only. A 12-digit personal number has no check digit. */
+/** A 12-digit personal number has no check digit. */
 export function hasValidCheckDigit(taxCode: string): boolean {
   const digits = taxCode.replace(/\D/g, '');
   if (digits.length === 12) return true;

@@ -14,7 +14,7 @@ import { isSameJson } from '../crypto/canonical';
 import type { Expectations, RecordedSignature } from './evidence';
 import { unless, type Finding } from './findings';
 
-export interface CertificateSignature {
+interface CertificateSignature {
   statement: Statement;
   /** Its `signedAt` is anchored, and is the time at which the certificate is to be judged. */
   signature: RecordedSignature;

@@ -1,8 +1,8 @@
-import { hex } from '@scure/base';
 import { decodeBody } from '../body/encoding';
 import { imageHashesOf } from '../body/images';
 import type { AnchorRecord } from '../contracts/anchor-record';
 import type { Statement } from '../contracts/statements';
+import { sha256Hex } from '../crypto/hex';
 import type { Primitives } from '../crypto/primitives';
 import { isRefusal } from '../errors/refusal';
 import type { ExaminedFile, FileFault, RecordedSignature, StatedFile } from './evidence';
@@ -59,7 +59,7 @@ export async function examineFiles(
       examined.push({ ...file, name, found: content });
       continue;
     }
-    const found = { sha256: hex.encode(await crypto.sha256(content)) };
+    const found = { sha256: await sha256Hex(crypto, content) };
     const bytes = file.role === 'certificate_evidence' ? content : undefined;
     examined.push({ ...file, name, found, bytes });
     if (file.role === 'body' && isWritten) wanted.push(...imagesNamedIn(content));

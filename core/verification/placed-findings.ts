@@ -1,7 +1,7 @@
 import { verdictOf, type Finding } from './findings';
 import { aspects, type Verdicts, type Verification } from './verify';
 
-export interface PlacedFinding {
+interface PlacedFinding {
   finding: Finding;
   /** The records in which it occurs. None for a finding on the evidence as a whole. */
   places: number[];

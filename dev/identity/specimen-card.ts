@@ -5,7 +5,7 @@ import QRCode from 'qrcode';
 import { letterMrz } from './mrz-lettering';
 import { mrzLinesOf, qrTextOf } from './specimen-codes';
 
-export interface Specimen {
+interface Specimen {
   holder: CardHolder;
   /** The 2021 card has its QR code on the front, and the 2024 card on the back. */
   model: 2021 | 2024;

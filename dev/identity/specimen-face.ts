@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { paintFace, TEXTURE_SIZE, type Looks } from './specimen-looks';
 
 /** In degrees: to the person's own left, and upwards. */
-export interface Turn {
+interface Turn {
   yaw: number;
   pitch: number;
 }

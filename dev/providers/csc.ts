@@ -6,7 +6,7 @@ import { base64, base64Digest, chainOf, sha256Oid, standingWords, statusOf } fro
 import { accountIn, partner, signerSecrets, tokenFor } from './logins';
 import { signerApp } from './signer-app';
 
-export interface CscOptions {
+interface CscOptions {
   /** The signer types a PIN and a code, in place of confirming in an app. */
   typedSecrets?: boolean;
   pssOnly?: boolean;

@@ -13,9 +13,9 @@ export const signerAnswers = [
   'fail',
   'wrong_signature',
 ] as const;
-export type SignerAnswer = (typeof signerAnswers)[number];
+type SignerAnswer = (typeof signerAnswers)[number];
 
-export interface SignerRequest {
+interface SignerRequest {
   account: string;
   certificate: TestCertificate;
   scheme?: SignatureScheme;
@@ -24,7 +24,7 @@ export interface SignerRequest {
   documents: { id: string; digest: Uint8Array }[];
 }
 
-export interface Outcome {
+interface Outcome {
   answer: Exclude<SignerAnswer, 'wrong_signature'>;
   /** Empty unless approved. */
   signed: { id: string; signature: string }[];

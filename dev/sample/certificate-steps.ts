@@ -13,7 +13,7 @@ import { base64 } from '@scure/base';
 import { testAuthority, type TestCertificate } from '../certificates/authority';
 import { madeUpIdNumber } from '../identity/made-up-holder';
 
-export interface TokenSketch {
+interface TokenSketch {
   target?: SigningTarget;
   /** By default a good one of the signer's own. */
   certificate?: TestCertificate;

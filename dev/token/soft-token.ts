@@ -8,14 +8,14 @@ import type { TestCertificate } from '../certificates/authority';
 export const tokenPin = '13572468';
 export const softTokenDriver = process.env.SOFTHSM2_MODULE ?? '/usr/lib/softhsm/libsofthsm2.so';
 
-export interface SoftToken {
+interface SoftToken {
   folder: string;
   unplug(): void;
   plugIn(): void;
   destroy(): void;
 }
 
-export type TokenEntry = Pick<TestCertificate, 'der'> &
+type TokenEntry = Pick<TestCertificate, 'der'> &
   Partial<Pick<TestCertificate, 'privateKey'>> & { asksEachTime?: boolean };
 
 function run(program: string, ...args: string[]): void {

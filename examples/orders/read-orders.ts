@@ -10,7 +10,7 @@ import { z } from 'zod';
 /** Something that whoever runs the example can put right. */
 export class Problem extends Error {}
 
-export type DateOrder = 'dmy' | 'mdy';
+type DateOrder = 'dmy' | 'mdy';
 
 /** "1.18400000E+08" holds every digit. "1.18E+08" may have been rounded, and stays to be refused. */
 const writtenOut = (amount: string): string =>

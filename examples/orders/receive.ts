@@ -17,7 +17,7 @@ import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 
 const MOST_BYTES = 10_000;
 
-export interface Cabinet {
+interface Cabinet {
   device: Device;
   resources: DocumentResources;
   folder: string;
