@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import * as asn1 from 'asn1js';
 import * as pki from 'pkijs';
 import { refuseUnless } from '../errors/refusal';
-import { ifReadable } from './der';
+import { ifReadable, spanOf } from './der';
 import { comparableName, comparablePlace, webAddressesIn } from './names';
 import { readPublicKey, type PublicKey, type Signed } from './signature';
 
@@ -47,7 +47,9 @@ const handled = new Set([
 /** These narrow what a CA may issue. They are not evaluated, so they must not be passed over. */
 const constraints = new Set([pki.id_NameConstraints, pki.id_PolicyConstraints]);
 
-function parse(der: Uint8Array): Certificate {
+function parse(bytes: Uint8Array): Certificate {
+  // A saved file may end in a line break.
+  const der = bytes.subarray(0, spanOf(bytes).end);
   const fields = pki.Certificate.fromBER(new Uint8Array(der));
   const { extensions = [] } = fields;
   // Not `parsedValue`, which gives a malformed extension its default values.

@@ -1,24 +1,14 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import * as asn1 from 'asn1js';
-import {
-  AlgorithmIdentifier,
-  Attribute,
-  Certificate,
-  ContentInfo,
-  EncapsulatedContentInfo,
-  id_sha256,
-  IssuerAndSerialNumber,
-  RSASSAPSSParams,
-  SignedAndUnsignedAttributes,
-  SignedData,
-  SignerInfo,
-} from 'pkijs';
-import { derOf, octets } from './der';
+import { ContentInfo, id_sha256 } from 'pkijs';
+import { membersOf, spanOf, type Span } from './der';
 import { oids } from './oids';
 import type { SignatureScheme } from './scheme';
+import { nil, octets, oid, sequence, set, tagged, value } from './write-der';
 
-const parseCertificate = (der: Uint8Array): Certificate => Certificate.fromBER(new Uint8Array(der));
+const attribute = (type: string, content: Uint8Array): Uint8Array =>
+  sequence(oid(type), set(content));
+
+const smallInteger = (number: number): Uint8Array => value(0x02, Uint8Array.of(number));
 
 /** The DER that a key signs for a detached CAdES signature over content with this SHA-256 digest. */
 export function signedAttributesFor(
@@ -26,25 +16,13 @@ export function signedAttributesFor(
   certificate: Uint8Array,
   contentIdentifier?: Uint8Array,
 ): Uint8Array {
-  const sequence = (item: asn1.BaseBlock): asn1.Sequence => new asn1.Sequence({ value: [item] });
   const certificateIds = sequence(sequence(octets(sha256(certificate))));
-  const attributes = [
-    new Attribute({
-      type: oids.contentType,
-      values: [new asn1.ObjectIdentifier({ value: ContentInfo.DATA })],
-    }),
-    new Attribute({ type: oids.messageDigest, values: [octets(digest)] }),
-    new Attribute({ type: oids.signingCertificateV2, values: [sequence(certificateIds)] }),
-  ];
-  if (contentIdentifier)
-    attributes.push(
-      new Attribute({ type: oids.contentIdentifier, values: [octets(contentIdentifier)] }),
-    );
-  // DER orders a set by its members' encodings.
-  const members = attributes
-    .map((attribute) => attribute.toSchema())
-    .sort((first, second) => (bytesToHex(derOf(first)) < bytesToHex(derOf(second)) ? -1 : 1));
-  return derOf(new asn1.Set({ value: members }));
+  return set(
+    attribute(oids.contentType, oid(ContentInfo.DATA)),
+    attribute(oids.messageDigest, octets(digest)),
+    attribute(oids.signingCertificateV2, sequence(certificateIds)),
+    ...(contentIdentifier ? [attribute(oids.contentIdentifier, octets(contentIdentifier))] : []),
+  );
 }
 
 export interface CmsParts {
@@ -57,21 +35,28 @@ export interface CmsParts {
   timestampToken?: Uint8Array;
 }
 
-function algorithmOf(scheme: SignatureScheme): AlgorithmIdentifier {
-  if (scheme === 'ecdsa') return new AlgorithmIdentifier({ algorithmId: oids.ecdsaWithSha256 });
-  const named = (
-    algorithmId: string,
-    algorithmParams: object = new asn1.Null(),
-  ): AlgorithmIdentifier => new AlgorithmIdentifier({ algorithmId, algorithmParams });
-  if (scheme === 'rsa-pkcs1') return named(oids.sha256WithRsa);
-  const pss = new RSASSAPSSParams({
-    hashAlgorithm: named(id_sha256),
-    maskGenAlgorithm: named(oids.mgf1, named(id_sha256).toSchema()),
-    saltLength: 32,
-  });
-  return named(oids.rsaPss, pss.toSchema());
+function algorithmOf(scheme: SignatureScheme): Uint8Array {
+  if (scheme === 'ecdsa') return sequence(oid(oids.ecdsaWithSha256));
+  if (scheme === 'rsa-pkcs1') return sequence(oid(oids.sha256WithRsa), nil);
+  const hash = sequence(oid(id_sha256), nil);
+  const mask = sequence(oid(oids.mgf1), hash);
+  const saltLength = smallInteger(32);
+  return sequence(
+    oid(oids.rsaPss),
+    sequence(tagged(0, hash), tagged(1, mask), tagged(2, saltLength)),
+  );
 }
 
+function issuerAndSerialOf(certificate: Uint8Array): Uint8Array {
+  const [signed] = membersOf(certificate, spanOf(certificate)) as [Span];
+  const [serial, , issuer] = membersOf(certificate, signed)
+    // The version comes first, where there is one.
+    .filter(({ tag }) => tag !== 0xa0)
+    .map(({ at, end }) => certificate.subarray(at, end)) as [Uint8Array, Uint8Array, Uint8Array];
+  return sequence(issuer, serial);
+}
+
+/** A detached SignedData with one signer (RFC 5652, section 5). */
 export function assembleCms({
   signedAttributes,
   signature,
@@ -80,41 +65,23 @@ export function assembleCms({
   chain = [],
   timestampToken,
 }: CmsParts): Uint8Array {
-  const signer = parseCertificate(certificate);
-  const digestAlgorithm = new AlgorithmIdentifier({ algorithmId: id_sha256 });
-  const members = (asn1.fromBER(signedAttributes).result as asn1.Set).valueBlock.value;
-  const signerInfo = new SignerInfo({
-    version: 1,
-    sid: new IssuerAndSerialNumber({ issuer: signer.issuer, serialNumber: signer.serialNumber }),
+  const version = smallInteger(1);
+  const digestAlgorithm = sequence(oid(id_sha256));
+  const signerInfo = sequence(
+    version,
+    issuerAndSerialOf(certificate),
     digestAlgorithm,
-    signedAttrs: new SignedAndUnsignedAttributes({
-      type: 0,
-      attributes: members.map((schema) => new Attribute({ schema })),
-    }),
-    signatureAlgorithm: algorithmOf(scheme),
-    signature: octets(signature),
-  });
-  if (timestampToken)
-    signerInfo.unsignedAttrs = new SignedAndUnsignedAttributes({
-      type: 1,
-      attributes: [
-        new Attribute({
-          type: oids.signatureTimestamp,
-          values: [asn1.fromBER(timestampToken).result],
-        }),
-      ],
-    });
-  const signedData = new SignedData({
-    version: 1,
-    digestAlgorithms: [digestAlgorithm],
-    encapContentInfo: new EncapsulatedContentInfo({ eContentType: ContentInfo.DATA }),
-    certificates: [signer, ...chain.map(parseCertificate)],
-    signerInfos: [signerInfo],
-  });
-  return derOf(
-    new ContentInfo({
-      contentType: ContentInfo.SIGNED_DATA,
-      content: signedData.toSchema(),
-    }).toSchema(),
+    tagged(0, signedAttributes.subarray(spanOf(signedAttributes).start)),
+    algorithmOf(scheme),
+    octets(signature),
+    ...(timestampToken ? [tagged(1, attribute(oids.signatureTimestamp, timestampToken))] : []),
   );
+  const signedData = sequence(
+    version,
+    set(digestAlgorithm),
+    sequence(oid(ContentInfo.DATA)),
+    tagged(0, certificate, ...chain),
+    set(signerInfo),
+  );
+  return sequence(oid(ContentInfo.SIGNED_DATA), tagged(0, signedData));
 }

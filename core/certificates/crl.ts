@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import * as pki from 'pkijs';
 import type { Certificate } from './certificate';
-import { ifReadable, membersOf, type Span } from './der';
+import { ifReadable, membersOf, spanOf, type Span } from './der';
 import { comparableName, comparablePlace } from './names';
 import type { Signed } from './signature';
 
@@ -88,8 +88,7 @@ function scopeOf(extensions: pki.Extension[]): (certificate: Certificate) => boo
 
 function parse(der: Uint8Array): Crl {
   const copyOf = ({ at, end }: Span): BufferSource => new Uint8Array(der.subarray(at, end));
-  const [whole] = membersOf(der, { start: 0, end: der.length }) as [Span];
-  const [signed, , signature] = membersOf(der, whole) as [Span, Span, Span];
+  const [signed, , signature] = membersOf(der, spanOf(der)) as [Span, Span, Span];
   const [algorithm, name, issued, ...optional] = membersOf(der, signed).filter(
     ({ tag }) => tag !== tags.integer,
   ) as [Span, Span, Span, ...Span[]];

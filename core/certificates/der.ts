@@ -22,21 +22,26 @@ export interface Span {
   end: number;
 }
 
+export function spanOf(der: Uint8Array, at = 0, limit = der.length): Span {
+  const first = der[at + 1] ?? 0;
+  const start = at + 2 + (first > 0x80 ? first - 0x80 : 0);
+  let length = first < 0x80 ? first : 0;
+  for (let next = at + 2; next < start; next++) length = length * 256 + (der[next] ?? 0);
+  const end = start + length;
+  if (first === 0x80 || end > limit) throw new Error('Malformed DER');
+  return { tag: der[at] ?? 0, at, start, end };
+}
+
 /**
  * Steps over a value's members without decoding them. asn1js builds a tree of objects, and stops
  * at 10,000 of them, which a list of a few thousand revoked certificates already passes.
  */
-export function membersOf(der: Uint8Array, parent: Pick<Span, 'start' | 'end'>): Span[] {
+export function membersOf(der: Uint8Array, parent: Span): Span[] {
   const members: Span[] = [];
   for (let at = parent.start; at < parent.end;) {
-    const first = der[at + 1] ?? 0;
-    const start = at + 2 + (first > 0x80 ? first - 0x80 : 0);
-    let length = first < 0x80 ? first : 0;
-    for (let next = at + 2; next < start; next++) length = length * 256 + (der[next] ?? 0);
-    const end = start + length;
-    if (first === 0x80 || end > parent.end) throw new Error('Malformed DER');
-    members.push({ tag: der[at] ?? 0, at, start, end });
-    at = end;
+    const member = spanOf(der, at, parent.end);
+    members.push(member);
+    at = member.end;
   }
   return members;
 }

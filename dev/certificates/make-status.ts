@@ -18,7 +18,7 @@ export function makeCrl(
   withdrawn: Iterable<[serial: string, Withdrawal]> = [],
   extensions: Uint8Array[] = [],
 ): Uint8Array {
-  const ending = (reason: Uint8Array): Buffer =>
+  const ending = (reason: Uint8Array): Uint8Array =>
     Buffer.concat([der.time(thisUpdate), der.sequence(extension(id_CRLReason, reason))]);
   const endings = { revoked: ending(reasons.revoked), suspended: ending(reasons.suspended) };
   const entries = Array.from(withdrawn, ([serial, how]) =>

@@ -145,9 +145,16 @@ test('the holder is read from every UID, and from nowhere else', () => {
 test('a certificate file is read however it was saved', () => {
   const text = Buffer.from(ca.der).toString('base64');
   const pem = `-----BEGIN CERTIFICATE-----\r\n${text.replace(/.{64}/g, '$&\r\n')}\r\n-----END CERTIFICATE-----\r\n`;
-  const found = (file) => certificatesIn(Buffer.from(file)).map(({ serial }) => serial);
-  for (const file of [ca.der, text, pem, `\ufeff${pem}`, `0 s:CN = CA\n${pem}`])
-    expect(found(file)).toEqual([ca.serial]);
+  const found = (file) => certificatesIn(Buffer.from(file)).map(({ sha256 }) => sha256);
+  for (const file of [
+    ca.der,
+    [...ca.der, 0x0d, 0x0a],
+    text,
+    pem,
+    `\ufeff${pem}`,
+    `0 s:CN = CA\n${pem}`,
+  ])
+    expect(found(file)).toEqual([readCertificate(ca.der).sha256]);
   expect(found(pem + pem)).toHaveLength(2);
   for (const file of ['', 'không phải chứng thư', ca.der.subarray(0, 100)])
     expect(found(file)).toEqual([]);
