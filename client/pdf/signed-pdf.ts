@@ -1,12 +1,4 @@
-import {
-  PDFHexString,
-  PDFName,
-  PDFObjectCopier,
-  PDFStream,
-  type PDFContext,
-  type PDFDocument,
-  type PDFRef,
-} from '@cantoo/pdf-lib';
+import { PDFHexString, PDFName, type PDFRef } from '@cantoo/pdf-lib';
 import type { ValidationData } from '@giaplai/core/certificates/validation-data';
 import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -14,9 +6,11 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import pMap from 'p-map';
 import type { DocumentResources } from './resources';
 import { endingOf, writeRevision } from './revision';
+import { appearanceOf } from './signing/appearance';
 import { box, openSigningForm, type SigningForm } from './signing/form';
+import { createLettering } from './signing/lettering';
 import { addCheckedSignature, type PadesUpdate } from './signing/pades';
-import { recordLines, renderRecord, type SignerRecord } from './signing/record';
+import { recordLines, type SignerRecord } from './signing/record';
 
 export interface PdfSigner extends SignerRecord {
   /** Their position in the statement. */
@@ -50,20 +44,6 @@ async function withPadesSignatures(
   return { pdf, signers };
 }
 
-function appearanceFrom(rendered: PDFDocument, context: PDFContext): PDFRef {
-  const { node } = rendered.getPage(0);
-  const copier = PDFObjectCopier.for(rendered.context, context);
-  const stream = copier.copy(node.lookup(PDFName.Contents, PDFStream));
-  const entries = context.obj({
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [0, 0, box.width, box.recordHeight],
-    Resources: copier.copy(node.Resources() ?? context.obj({})),
-  });
-  for (const [key, value] of entries.entries()) stream.dict.set(key, value);
-  return context.register(stream);
-}
-
 function addSecurityStore(
   { context, catalog, catalogRef }: SigningForm,
   all: ValidationData[],
@@ -95,26 +75,30 @@ export async function assembleSignedPdf(
 ): Promise<Uint8Array> {
   const { pdf, signers } = await withPadesSignatures(source);
   const form = await openSigningForm(pdf);
+  const { context } = form;
+  const lettering = createLettering(resources);
   const records = await pMap(
     signers,
-    async (signer) => ({ signer, rendered: await renderRecord(signer, resources) }),
+    async (signer) => ({ signer, commands: await appearanceOf(signer, lettering) }),
     { concurrency: 1 },
   );
-  const update = await writeRevision(form.context, endingOf(pdf), () => [
-    ...records.map(({ signer, rendered }) => {
+  const update = await writeRevision(context, endingOf(pdf), () => {
+    const appearance = {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [0, 0, box.width, box.recordHeight],
+      Resources: lettering.embed(context),
+    };
+    const filled = records.map(({ signer, commands }) => {
       const field = form.fields[signer.signerIndex];
       refuseUnless(field, 'base_pdf_differs');
+      const drawn = context.register(context.stream(commands, appearance));
       field.dict.set(PDFName.of('V'), PDFHexString.fromText(recordLines(signer).join('\r')));
-      field.dict.set(
-        PDFName.of('AP'),
-        form.context.obj({ N: appearanceFrom(rendered, form.context) }),
-      );
+      field.dict.set(PDFName.of('AP'), context.obj({ N: drawn }));
       return field.ref;
-    }),
-    ...addSecurityStore(
-      form,
-      source.signers.flatMap(({ pades }) => pades ?? []),
-    ),
-  ]);
+    });
+    const validationData = source.signers.flatMap(({ pades }) => pades ?? []);
+    return [...filled, ...addSecurityStore(form, validationData)];
+  });
   return concatBytes(pdf, update);
 }
