@@ -5,7 +5,7 @@ import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Statement } from '@giaplai/core/contracts/statements';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import pMap from 'p-map';
-import { openVersion } from '../contracts/open-version';
+import { openManifest } from '../contracts/open-version';
 import type { Device } from '../device';
 import { downloadFile } from '../files/download';
 import { uploadFile } from '../files/upload';
@@ -20,7 +20,7 @@ async function uploadPdfUpdate(
   { statement, contentKey }: Signable,
 ): Promise<PdfUpdate> {
   const { contractId, versionId, signers } = statement;
-  const { basePdf: file } = await openVersion(device, state, versionId);
+  const { basePdf: file } = await openManifest(device, state, versionId);
   refuseUnless(file, 'content_altered');
   if (!device.basePdfs) throw new Error('Signing this version needs a device with basePdfs.');
   const placeOf = (signer: { email: string }): number =>

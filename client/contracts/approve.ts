@@ -4,13 +4,13 @@ import { capacityOf, signersOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import { termsSchema, type Capacity } from '@giaplai/core/contracts/terms';
-import { isAttested } from '@giaplai/core/crypto/attestation';
 import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Device } from '../device';
 import { demandFilesOpen } from '../files/check-files';
 import { downloadFile } from '../files/download';
 import { attest } from '../keys/account-keys';
+import { isAttestedOnce } from './checked-acts';
 import { imagesShownIn, loadBody } from './content';
 import { openVersion, provenStatement } from './open-version';
 
@@ -81,7 +81,7 @@ export async function statementToSign(
     ({ versionId: approved, act }) =>
       approved === versionId &&
       act.signingKey === device.keys.signingKey &&
-      isAttested(acts.approve(statement), act),
+      isAttestedOnce(acts.approve(statement), act),
   );
   return isApproved ? statement : checkVersion(device, state, versionId);
 }

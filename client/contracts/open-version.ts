@@ -73,12 +73,12 @@ function admittedViewers(state: ContractState): Invitee[] {
     .map((party) => ({ ...capacityOf(party), role: 'viewer' }));
 }
 
-/** Opens a written body at once. A PDF, pictures and attachments are fetched when they are shown. */
-export async function openVersion(
+/** A version's statement and the files that it names, with nothing fetched. */
+export async function openManifest(
   device: Device,
   state: ContractState,
   versionId: string,
-): Promise<OpenedVersion> {
+): Promise<z.output<typeof versionManifestSchema> & { statement: VersionStatement }> {
   const statement = provenStatement(state, versionId);
   const subject = subjectOf(statement);
   const key = await contentKeyOf(device, state, subject);
@@ -90,9 +90,9 @@ export async function openVersion(
     sealedManifest,
     versionManifestSchema,
   );
-  const { body: bodyFile, images, attachments, basePdf } = manifest;
+  const { body, attachments, basePdf } = manifest;
   refuseUnless(
-    bodyFile.sha256 === statement.bodySha256 &&
+    body.sha256 === statement.bodySha256 &&
       (basePdf?.sha256 ?? null) === statement.basePdfSha256 &&
       isSameJson(
         attachments.map(({ sha256 }) => sha256),
@@ -100,6 +100,17 @@ export async function openVersion(
       ),
     'content_altered',
   );
+  return { ...manifest, statement };
+}
+
+/** Opens a written body at once. A PDF, pictures and attachments are fetched when they are shown. */
+export async function openVersion(
+  device: Device,
+  state: ContractState,
+  versionId: string,
+): Promise<OpenedVersion> {
+  const manifest = await openManifest(device, state, versionId);
+  const { statement, body: bodyFile, images, attachments, basePdf } = manifest;
   const body: Body =
     statement.bodyFormat === 'pdf'
       ? { format: 'pdf', file: bodyFile }

@@ -5,7 +5,7 @@ import type { ContractState } from '@giaplai/core/contracts/state';
 import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import pMap from 'p-map';
 import { openPades } from '../certificates/evidence';
-import { openVersion } from '../contracts/open-version';
+import { openManifest } from '../contracts/open-version';
 import { trustIn } from '../contracts/trust';
 import type { Device } from '../device';
 import { downloadFile } from '../files/download';
@@ -25,7 +25,7 @@ export async function loadSignedPdfSource(
   state: ContractState,
   transfer: TransferOptions = {},
 ): Promise<SignedPdfSource | null> {
-  const { statement, basePdf: file } = await openVersion(device, state, currentVersion(state).id);
+  const { statement, basePdf: file } = await openManifest(device, state, currentVersion(state).id);
   if (!file) return null;
 
   const openSigner = async (signature: Signature): Promise<PdfSigner> => {
