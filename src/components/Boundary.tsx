@@ -1,0 +1,19 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+
+interface BoundaryProps extends PropsWithChildren {
+  fallback(drawAgain: () => void): ReactNode;
+}
+
+/** Keeps a failure to draw its children from taking what lies around them too. */
+export class Boundary extends Component<BoundaryProps, { failed: boolean }> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    const { fallback, children } = this.props;
+    return this.state.failed ? fallback(() => this.setState({ failed: false })) : children;
+  }
+}
