@@ -82,4 +82,16 @@ export default defineConfig(
   layer('core', [], [node, react, database]),
   layer('server', ['core'], [react]),
   layer('companion', ['core'], [react, database]),
+  layer('examples', ['client', 'core'], [react, database]),
+  {
+    files: ['scripts/{build,expo,copy-document-assets}.ts', 'scripts/{build,verify}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '/(dev|test)/', message: 'A release works without dev/ and test/.' }],
+        },
+      ],
+    },
+  },
 );

@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { projectRoot } from '../scripts/expo';
 import { databaseUrlFor, devDatabaseName, withDatabase } from './databases';
-import { projectRoot } from './expo';
 
 interface DevData {
   databaseUrl: string;

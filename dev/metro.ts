@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SetupError } from '@giaplai/server/setup-error';
-import { spawnExpo } from './expo';
+import { spawnExpo } from '../scripts/expo';
 import { freePort } from './free-port';
 
 /** Resolves with Metro's address once it answers. It ends with this process. */

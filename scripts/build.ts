@@ -2,11 +2,11 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { exitOnError, SetupError } from '@giaplai/server/setup-error';
-import { projectRoot } from '../dev/expo';
 import { exportApp, prepareForServing } from './build/app';
 import { checkRelease } from './build/check-release';
 import { buildServer } from './build/server';
 import { buildServiceWorker } from './build/service-worker';
+import { projectRoot } from './expo';
 
 const targets: Record<string, (outdir: string) => Promise<void>> = {
   server: buildServer,

@@ -3,7 +3,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { SetupError } from '@giaplai/server/setup-error';
-import { spawnExpo } from '../../dev/expo';
+import { spawnExpo } from '../expo';
 import { filesIn } from './files';
 
 export async function exportApp(

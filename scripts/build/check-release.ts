@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { SetupError } from '@giaplai/server/setup-error';
-import { testPassword } from '../../dev/people';
 import { filesIn } from './files';
 
 /** Metro names a source from the project's root, and esbuild from the output folder. */
 const tooling = /^(\/|(\.\.\/)*)(dev|test|bench|scripts)\//;
 
-/** Refuses a build that holds a file of the development tooling, or the test password. */
+/** Refuses a build that holds a file of the development tooling. */
 export async function checkRelease(outdir: string): Promise<void> {
   const sources = new Set<string>();
   for (const map of await filesIn(outdir, /\.map$/)) {
@@ -18,8 +17,5 @@ export async function checkRelease(outdir: string): Promise<void> {
   }
 
   const strays = [...sources].filter((source) => tooling.test(source));
-  for (const file of await filesIn(outdir, /\.(js|hbc|html|json)$/)) {
-    if ((await readFile(file)).includes(testPassword)) strays.push(`the test password, in ${file}`);
-  }
   if (strays.length > 0) throw new SetupError([`${outdir} must not hold:`, ...strays].join('\n  '));
 }

@@ -1,31 +1,49 @@
-import { cp } from 'node:fs/promises';
+import { cp, readFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { dirname, join, relative, sep } from 'node:path';
 import { build, type Plugin } from 'esbuild';
-import { projectRoot } from '../../dev/expo';
+import { projectRoot } from '../expo';
 
 // Paths below server/, which server/own-files.ts finds again in the build.
 const programs = ['main', 'admin/main', 'identity/checker/worker'];
 const folders = ['video/page'];
 
+/** Libraries of hundreds of modules each, which cost tens of megabytes to load one by one. */
+const bundled = /^(@giaplai|viem|kysely|zod)(\/|$)/;
+const inLibrary = /[\\/]node_modules[\\/].+\.m?js$/;
+
 /**
- * Leaves packages in node_modules. They are imported by path, because npm keeps some inside a
- * workspace, where a name would not be found from dist/.
+ * Leaves other packages in node_modules. They are imported by path, because npm keeps some inside
+ * a workspace, where a name would not be found from dist/.
  */
 function installedPackages(outfile: string): Plugin {
   return {
     name: 'installed-packages',
     setup(bundler) {
-      bundler.onResolve({ filter: /^[^./]/ }, async ({ path, kind, resolveDir, pluginData }) => {
-        if (pluginData || kind === 'entry-point' || isBuiltin(path) || path.startsWith('@giaplai/'))
-          return;
-        const found = await bundler.resolve(path, { kind, resolveDir, pluginData: true });
-        const fromOutfile = relative(dirname(outfile), found.path).replaceAll(sep, '/');
-        return { path: fromOutfile, external: true, errors: found.errors };
-      });
+      bundler.onResolve(
+        { filter: /^[^./]/ },
+        async ({ path, kind, importer, resolveDir, pluginData }) => {
+          if (pluginData || kind === 'entry-point' || isBuiltin(path)) return;
+          if (bundled.test(path) || inLibrary.test(importer)) return;
+          const found = await bundler.resolve(path, { kind, resolveDir, pluginData: true });
+          const fromOutfile = relative(dirname(outfile), found.path).replaceAll(sep, '/');
+          return { path: fromOutfile, external: true, errors: found.errors };
+        },
+      );
     },
   };
 }
+
+/** Node holds a program's whole source map in memory. An empty map keeps a file out of it. */
+const unmappedLibraries: Plugin = {
+  name: 'unmapped-libraries',
+  setup(bundler) {
+    const emptyMap = btoa(JSON.stringify({ version: 3, sources: [''], mappings: 'A' }));
+    bundler.onLoad({ filter: inLibrary }, async ({ path }) => ({
+      contents: `${await readFile(path)}\n//# sourceMappingURL=data:application/json;base64,${emptyMap}`,
+    }));
+  },
+};
 
 export async function buildServer(outdir: string): Promise<void> {
   const source = join(projectRoot, 'server');
@@ -39,10 +57,11 @@ export async function buildServer(outdir: string): Promise<void> {
       target: 'node20',
       format: 'esm',
       sourcemap: true,
+      sourcesContent: false,
       // The files that Node itself would choose.
       conditions: [],
       mainFields: ['main'],
-      plugins: [installedPackages(outfile)],
+      plugins: [installedPackages(outfile), unmappedLibraries],
     });
   }
   for (const folder of folders)

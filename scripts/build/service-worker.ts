@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { namedByContent } from '@giaplai/server/http/web-app';
 import { build } from 'esbuild';
-import { projectRoot } from '../../dev/expo';
+import { projectRoot } from '../expo';
 import { filesIn } from './files';
 
 const keptFromTheStart = /^\/(_expo\/|assets\/|index\.html|favicon|document-assets\/pdf\.worker)/;

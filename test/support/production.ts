@@ -1,9 +1,9 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startLocalChain } from '../../dev/chain/local-chain';
-import { projectRoot } from '../../dev/expo';
 import { startInbox } from '../../dev/mail/inbox';
 import { nodePrimitives as crypto } from '../../dev/node-primitives';
+import { projectRoot } from '../../scripts/expo';
 import { apiAt } from './balancer';
 import { createTestDatabase } from './database';
 import { steadyPort } from './network';

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { localNetwork } from '../../dev/chain/local-network';
-import { projectRoot } from '../../dev/expo';
 import { buildServer } from '../../scripts/build/server';
+import { projectRoot } from '../../scripts/expo';
 
 type Settings = Record<string, string>;
 

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,7 +7,7 @@ import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
 import { appLinkSettings, phoneApps } from '@giaplai/server/app-links/settings';
 import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
-import { projectRoot } from '../../../dev/expo';
+import { projectRoot } from '../../../scripts/expo';
 import { serverForTests } from '../../support/api-server';
 
 const server = await serverForTests();
@@ -26,7 +26,7 @@ async function resolveBuild(added: Record<string, string> = {}) {
     'react-native.config.js',
   ])
     await cp(join(projectRoot, file), join(cwd, file));
-  for (const folder of ['node_modules', 'assets', 'server'])
+  for (const folder of ['node_modules', 'assets', 'plugins', 'server'])
     await symlink(join(projectRoot, folder), join(cwd, folder), 'junction');
   for (const [name, text] of Object.entries(added)) await writeFile(join(cwd, name), text);
 
@@ -38,19 +38,38 @@ async function resolveBuild(added: Record<string, string> = {}) {
   };
   const run = async (program: string, ...args: string[]) => {
     const script = join(projectRoot, 'node_modules/expo/bin', program);
-    return JSON.parse(
-      (await promisify(execFile)(process.execPath, [script, ...args, '--json'], { cwd, env }))
-        .stdout,
-    );
+    return (await promisify(execFile)(process.execPath, [script, ...args], { cwd, env })).stdout;
+  };
+  const ask = async (program: string, ...args: string[]) =>
+    JSON.parse(await run(program, ...args, '--json'));
+  /** Generates the native projects, and gives the text of these files of theirs. */
+  const prebuild = async (...files: string[]) => {
+    const template = join(projectRoot, 'node_modules/expo/template.tgz');
+    await run('cli', 'prebuild', '--no-install', '--template', template);
+    return Promise.all(files.map((file) => readFile(join(cwd, file), 'utf8')));
   };
   const [config, { dependencies }] = await Promise.all([
-    run('cli', 'config', '--type', 'introspect'),
-    run('autolinking', 'react-native-config', '--platform', 'ios'),
+    ask('cli', 'config', '--type', 'introspect'),
+    ask('autolinking', 'react-native-config', '--platform', 'ios'),
   ]);
-  return { config, ...config._internal.modResults, linked: Object.keys(dependencies) };
+  return {
+    config,
+    ...config._internal.modResults,
+    linked: Object.keys(dependencies),
+    ask,
+    prebuild,
+  };
 }
 
-test('a phone build has its permission texts and app links, and no Firebase without its files', async () => {
+/** Each element under this one, by name, with its value or what the merger does to it. */
+function entriesOf({ $, ...children }): Record<string, string> {
+  return Object.assign(
+    { [$?.['android:name']]: $?.['android:value'] ?? $?.['tools:node'] },
+    ...Object.values(children).flat().map(entriesOf),
+  );
+}
+
+test('a phone build has its permission texts and app links, asks nothing of Google, and has no Firebase without its files', async () => {
   const { config, ios, android, linked } = await resolveBuild();
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
     'vn.giaplai.app',
@@ -93,13 +112,51 @@ test('a phone build has its permission texts and app links, and no Firebase with
     },
   });
 
+  expect(entriesOf(application)).toMatchObject({
+    'android.webkit.WebView.EnableSafeBrowsing': 'false',
+    'android.webkit.WebView.MetricsOptOut': 'true',
+    'androidx.emoji2.text.EmojiCompatInitializer': 'remove',
+    'com.google.android.gms.metadata.ModuleDependencies': 'remove',
+    'com.google.mlkit.vision.DEPENDENCIES': 'remove',
+    'expo.modules.updates.ENABLED': 'false',
+  });
   expect(config.extra.hasFirebase).toBe(false);
   expect(linked).toContain('react-native-quick-crypto');
   expect(JSON.stringify([linked, config.plugins])).not.toContain('firebase');
 });
 
+test('no library brings ML Kit or Play Services into an Android release', async () => {
+  const { android, ask } = await resolveBuild();
+  const [{ modules, configuration }, { dependencies }] = await Promise.all([
+    ask('autolinking', 'resolve', '--platform', 'android'),
+    ask('autolinking', 'react-native-config', '--platform', 'android'),
+  ]);
+  const libraries = [
+    ...modules.flatMap(({ projects }) => projects),
+    ...Object.values(dependencies).map(({ name, platforms }) => ({ ...platforms.android, name })),
+  ].filter(({ isPureCxxDependency }) => !isPureCxxDependency);
+  const uses = new Set();
+  for (const { name, sourceDir } of libraries) {
+    const script = (await readdir(sourceDir)).find((file) => file.startsWith('build.gradle'));
+    const text = await readFile(join(sourceDir, script), 'utf8');
+    for (const [, how] of text.matchAll(/(\w+)\W+com\.google\.(android\.gms|mlkit|firebase)/g))
+      uses.add(`${name}: ${how}`);
+  }
+  expect([...uses]).toEqual([
+    'expo-camera: barcodeDependencyConfiguration',
+    'expo-dev-launcher: debugOnly',
+  ]);
+  // The first is compileOnly with this property, which the prebuilt library ignores.
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'expo.camera.barcode-scanner-enabled',
+    value: 'false',
+  });
+  expect(configuration.buildFromSource).toEqual(['expo-camera']);
+});
+
 test('with its files Crashlytics is built in, and collects nothing by default', async () => {
-  const { config, ios, linked } = await resolveBuild({
+  const { config, ios, android, linked, prebuild } = await resolveBuild({
     'google-services.json': '{}',
     'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>',
   });
@@ -110,6 +167,27 @@ test('with its files Crashlytics is built in, and collects nothing by default', 
     app_data_collection_default_enabled: false,
     crashlytics_auto_collection_enabled: false,
   });
+  expect(ios.infoPlist.FirebaseSessionsEnabled).toBe(false);
+
+  const entries = entriesOf(android.manifest.manifest.application[0]);
+  expect(entries).toMatchObject({
+    firebase_data_collection_default_enabled: 'false',
+    firebase_sessions_enabled: 'false',
+  });
+  // What the library declares would override the switch that follows the user.
+  const library = 'node_modules/@react-native-firebase/crashlytics/android/src/main';
+  const declared = await readFile(join(projectRoot, library, 'AndroidManifest.xml'), 'utf8');
+  const fates = [...declared.matchAll(/android:name="(.+?)"/g)].map(([, name]) => entries[name]);
+  expect(fates).toEqual(['remove', 'remove']);
+
+  const [gradle, swift] = await prebuild(
+    'android/app/build.gradle',
+    'ios/GipLai/AppDelegate.swift',
+  );
+  expect(gradle).toContain("exclude module: 'firebase-crashlytics-ndk'");
+  expect(swift).toMatch(
+    /import FirebaseCrashlytics.*isExcludedFromBackup.*FirebaseApp\.configure.*sendUnsentReports/s,
+  );
 });
 
 test('the .well-known files name the apps of the settings, and are absent without them', async () => {

@@ -5,12 +5,16 @@ import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readSettings, settingNames } from '@giaplai/server/settings';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { projectRoot } from '../../../dev/expo';
+import { fixedSigningCode } from '../../../dev/fixed-signing-code';
 import { freePort } from '../../../dev/free-port';
 import { startInbox } from '../../../dev/mail/inbox';
+import { testPassword } from '../../../dev/people';
+import { cast } from '../../../dev/sample/cast';
 import { prepareForServing } from '../../../scripts/build/app';
 import { checkRelease } from '../../../scripts/build/check-release';
+import { filesIn } from '../../../scripts/build/files';
 import { buildServer } from '../../../scripts/build/server';
+import { projectRoot } from '../../../scripts/expo';
 import { createTestDatabase } from '../../support/database';
 import { callRaw, steadyPort } from '../../support/network';
 
@@ -150,3 +154,20 @@ test('the built server holds nothing from dev/, and a build that did would be re
   );
   await expect(checkRelease(server)).rejects.toThrow('dev/stand-ins.ts');
 });
+
+test.each(['src', 'client', 'core', 'server', 'companion'])(
+  '%s/ holds no test login',
+  async (folder) => {
+    const logins = [
+      testPassword,
+      fixedSigningCode,
+      ...Object.values(cast).map(({ email }) => email),
+    ];
+    const files = await filesIn(join(projectRoot, folder), /\.(tsx?|js|json)$/);
+    const sources = await Promise.all(
+      files.filter((file) => !file.includes('node_modules')).map((file) => readFile(file, 'utf8')),
+    );
+    expect(sources).not.toEqual([]);
+    expect(logins.filter((login) => sources.some((source) => source.includes(login)))).toEqual([]);
+  },
+);
