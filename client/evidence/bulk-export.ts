@@ -2,7 +2,7 @@ import { dateInVietnam } from '@giaplai/core/calendar';
 import { standsAt } from '@giaplai/core/contracts/lookups';
 import type { ContractSummary } from '@giaplai/core/contracts/summary';
 import { sha256Hex } from '@giaplai/core/crypto/hex';
-import { isRefusal, refuseUnless, wordRefusal } from '@giaplai/core/errors/refusal';
+import { isRefusal, mayPassLater, refuseUnless, wordRefusal } from '@giaplai/core/errors/refusal';
 import type { Member } from '@giaplai/core/evidence/layout';
 import type { Language } from '@giaplai/core/language';
 import { fetchContract } from '../contracts/sharing';
@@ -62,6 +62,7 @@ export function bulkExport(
     isFinished: false,
   };
   let part = { members: [] as Member[], size: 0 };
+  const failedOnServer = new Set<string>();
 
   async function entryFor(contract: ContractSummary): Promise<Entry> {
     try {
@@ -82,14 +83,11 @@ export function bulkExport(
         : '';
       return { ...contract, file, note, sha256: await sha256Hex(device.crypto, bytes) };
     } catch (error) {
-      const isPassing = isRefusal(
-        error,
-        'unreachable',
-        'timed_out',
-        'rate_limited',
-        'unauthenticated',
-      );
-      if (isPassing || !isRefusal(error)) throw error;
+      if (!isRefusal(error)) throw error;
+      // A file that the server has lost fails every time, and must not hold up the other contracts.
+      const isLasting = error.code === 'server_error' && failedOnServer.has(contract.id);
+      if (error.code === 'server_error') failedOnServer.add(contract.id);
+      if (mayPassLater(error) && !isLasting) throw error;
       return { ...contract, note: wordRefusal(error.code, error.details, language) };
     }
   }

@@ -29,6 +29,11 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is Refus
   return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
 }
 
+/** The server or the session was at fault, so the same request is worth sending again. */
+export function mayPassLater(error: unknown): boolean {
+  return isRefusal(error) && (error.status >= 500 || error.status === 401 || error.status === 429);
+}
+
 export function refuseUnless(condition: unknown, code: ErrorCode): asserts condition {
   if (!condition) throw new Refusal(code);
 }

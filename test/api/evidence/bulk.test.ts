@@ -10,6 +10,7 @@ import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { concludeContract, sendContract } from '../../../dev/sample/steps';
 import { serverForTests } from '../../support/api-server';
+import { intercepting, listOf } from '../contracts/helpers';
 import { tools } from './packages';
 
 const server = await serverForTests();
@@ -73,4 +74,21 @@ test('many contracts are saved in parts with a register, and a lost connection l
       chain: { findings: [{ code: 'not_recorded' }] },
     },
   });
+});
+
+test('an outage of the file store leaves no contract out, and a lost file holds up no other', async () => {
+  const [an, duc] = [await server.signUp(), await server.signUp()];
+  await concludeContract([an, duc]);
+  const { contract: damaged } = await concludeContract([an, duc]);
+  let isDown = true;
+  const device = intercepting(an, 'downloadFilePart', (send, { contractId }) =>
+    isDown || contractId === damaged.id ? Promise.reject(new Refusal('server_error')) : send(),
+  );
+  const options = { tools, language: 'en', save: async () => undefined } as const;
+  const saveNextPart = bulkExport(device, (await listOf(an)).reverse(), options);
+
+  await expect(saveNextPart()).rejects.toMatchObject({ code: 'server_error' });
+  isDown = false;
+  await expect(saveNextPart()).rejects.toMatchObject({ code: 'server_error' });
+  expect(await saveNextPart()).toMatchObject({ exported: 1, noted: 1, isFinished: true });
 });
