@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { opacity, radius, space } from '@/theme';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { ListGroup } from './ListGroup';
+import { RadioRow } from './RadioRow';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface Option<Value extends string> {
   value: Value;
@@ -35,13 +34,11 @@ export function Choices<Value extends string>({
         {options.map((option) => {
           const chosen = option.value === value;
           return (
-            <Touchable
+            <RadioRow
               key={option.value}
-              role="radio"
-              aria-checked={chosen}
+              chosen={chosen}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={styles.option}
             >
               {option.icon && (
                 <Icon name={option.icon} size={22} tone={option.disabled ? 'secondary' : 'text'} />
@@ -59,28 +56,10 @@ export function Choices<Value extends string>({
                   </Text>
                 )}
               </Column>
-              <View style={option.disabled && { opacity: opacity.disabled }}>
-                <Icon
-                  name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  tone={chosen ? 'text' : 'secondary'}
-                />
-              </View>
-            </Touchable>
+            </RadioRow>
           );
         })}
       </ListGroup>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.group,
-  },
-});

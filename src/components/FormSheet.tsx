@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { Action } from '@/hooks/use-action';
-import { ActionError } from './ActionError';
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps extends PropsWithChildren {
@@ -9,7 +8,7 @@ interface FormSheetProps extends PropsWithChildren {
   submitLabel: string;
   submit: Action;
   destructive?: boolean;
-  visible: boolean;
+  visible?: boolean;
   onClose(): void;
 }
 
@@ -19,18 +18,15 @@ export function FormSheet({
   submitLabel,
   submit,
   destructive,
+  visible = true,
   ...sheet
 }: FormSheetProps): ReactNode {
   const footer = (
-    <>
-      <ActionError action={submit} />
-      <Button
-        variant={destructive ? 'destructive' : 'primary'}
-        label={submitLabel}
-        busy={submit.busy}
-        onPress={submit.run}
-      />
-    </>
+    <ActionButton
+      action={submit}
+      variant={destructive ? 'destructive' : 'primary'}
+      label={submitLabel}
+    />
   );
-  return <Sheet footer={footer} {...sheet} />;
+  return <Sheet visible={visible} footer={footer} {...sheet} />;
 }

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
-import { radius, space } from '@/theme';
+import { layout, radius, space } from '@/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -37,6 +37,17 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactNod
     </Column>
   );
 }
+
+/** The shape of a row in a group. */
+export const groupRow: ViewStyle = {
+  minHeight: layout.control,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+  borderRadius: radius.group,
+};
 
 const styles = StyleSheet.create({
   group: { borderRadius: radius.group },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, opacity, radius, space } from '@/theme';
+import { opacity, space } from '@/theme';
 import { Icon, type IconName } from './Icon';
+import { groupRow } from './ListGroup';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,12 +63,12 @@ export function ListRow({
         <Touchable
           onPress={onPress}
           disabled={disabled}
-          style={[styles.row, disabled && { opacity: opacity.disabled }]}
+          style={[groupRow, styles.row, disabled && { opacity: opacity.disabled }]}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[groupRow, styles.row]}>{content}</View>
       )}
       {trailing}
     </Row>
@@ -75,16 +76,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    minHeight: layout.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.group,
-  },
+  row: { flex: 1 },
   texts: { rowGap: space.xxs },
   label: { flexShrink: 1, maxWidth: '100%' },
   beforeControl: { paddingRight: space.sm },

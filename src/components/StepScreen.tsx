@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Action } from '@/hooks/use-action';
-import { ActionError } from './ActionError';
-import { Button } from './Button';
+import { ActionButton } from './ActionButton';
 import { Screen } from './Screen';
 import type { ScreenHeaderProps } from './ScreenHeader';
 import { Column } from './Stack';
@@ -26,12 +25,7 @@ export function StepScreen({
     <Screen
       {...heading}
       width="narrow"
-      footer={
-        <>
-          <ActionError action={submit} />
-          <Button label={submitLabel} busy={submit.busy} onPress={submit.run} />
-        </>
-      }
+      footer={<ActionButton action={submit} label={submitLabel} />}
     >
       {!!intro && <Text tone="secondary">{intro}</Text>}
       <Column gap="lg">{children}</Column>

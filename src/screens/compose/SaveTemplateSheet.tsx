@@ -5,10 +5,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
 import { FormText } from '@/components/FormFields';
-import { Sheet } from '@/components/Sheet';
+import { FormSheet } from '@/components/FormSheet';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useSubmit } from '@/hooks/use-submit';
@@ -33,17 +31,11 @@ export function SaveTemplateSheet({ work, onClose }: { work: Work; onClose(): vo
     toast.show(t('compose.templateSaved'));
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('compose.saveTemplate')}
+      submitLabel={t(isTaken ? 'compose.replaceTemplate' : 'common.save')}
+      submit={saving}
       onClose={onClose}
-      footer={
-        <Button
-          label={t(isTaken ? 'compose.replaceTemplate' : 'common.save')}
-          busy={saving.busy}
-          onPress={saving.run}
-        />
-      }
     >
       <FormText
         control={form.control}
@@ -52,7 +44,6 @@ export function SaveTemplateSheet({ work, onClose }: { work: Work; onClose(): vo
         hint={t('compose.ownTemplateHint')}
         onSubmitEditing={saving.run}
       />
-      <ActionError action={saving} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,8 +10,7 @@ import { useRef, type ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { CardRow } from '@/components/CardRow';
 import { FormSelect, FormText } from '@/components/FormFields';
 import { Select } from '@/components/Select';
@@ -129,8 +128,7 @@ export function GrantForm({ contractId, courts, onGranted }: GrantFormProps): Re
           label: t('court.days', { days }),
         }))}
       />
-      <ActionError action={submit} />
-      <Button label={t('court.grant')} busy={submit.busy} disabled={!online} onPress={submit.run} />
+      <ActionButton action={submit} label={t('court.grant')} disabled={!online} />
     </Column>
   );
 }

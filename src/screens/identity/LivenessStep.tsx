@@ -3,8 +3,7 @@ import { isRefusal } from '@giaplai/core/errors/refusal';
 import type { Challenge, Pose } from '@giaplai/core/identity/capture';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { Icon, type IconName } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
@@ -53,16 +52,12 @@ export function LivenessStep({ attempt, onDone, ...heading }: LivenessStepProps)
   });
 
   const footer = (
-    <>
-      <ActionError action={next} />
-      <Button
-        icon={pose && 'camera'}
-        label={t(pose ? 'identity.takePicture' : 'identity.ready')}
-        busy={next.busy}
-        disabled={!camera.isReady}
-        onPress={next.run}
-      />
-    </>
+    <ActionButton
+      action={next}
+      icon={pose && 'camera'}
+      label={t(pose ? 'identity.takePicture' : 'identity.ready')}
+      disabled={!camera.isReady}
+    />
   );
   return (
     <Screen title={t('identity.liveness')} width="narrow" footer={footer} {...heading}>

@@ -23,7 +23,6 @@ export function CreateSheet({ onClose }: { onClose(): void }): ReactNode {
   );
   return (
     <FormSheet
-      visible
       title={t('organisation.create')}
       submitLabel={t('organisation.confirmCreate')}
       submit={submit}

@@ -7,15 +7,10 @@ import { FormText } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
 import { useToast } from '@/contexts/ToastContext';
 import { useSubmit } from '@/hooks/use-submit';
+import type { OrganisationSheetProps } from './sheet';
 import { useOrganisationChange } from './use-organisation-change';
 
-export function InviteSheet({
-  organisationId,
-  onClose,
-}: {
-  organisationId: string;
-  onClose(): void;
-}): ReactNode {
+export function InviteSheet({ organisationId, onClose }: OrganisationSheetProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const change = useOrganisationChange();
@@ -34,7 +29,6 @@ export function InviteSheet({
   );
   return (
     <FormSheet
-      visible
       title={t('organisation.invite')}
       submitLabel={t('organisation.sendInvitation')}
       submit={submit}

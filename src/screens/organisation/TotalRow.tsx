@@ -1,13 +1,12 @@
 import type { RegisterGroup, RegisterTotal } from '@giaplai/core/organisations/register';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { groupRow } from '@/components/ListGroup';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/use-format';
-import { layout, radius, space } from '@/theme';
 import { standingLooks, type Look } from '../contract/standing';
 import { useGroupName } from './use-group-name';
 
@@ -28,7 +27,7 @@ export function TotalRow({
   const name = useGroupName(group);
   return (
     <Touchable
-      style={styles.row}
+      style={groupRow}
       onPress={() => router.push(`/organisations/${organisationId}/contracts?group=${group}`)}
     >
       <Icon name={looks[group].icon} tone={looks[group].tone} size={22} />
@@ -45,15 +44,3 @@ export function TotalRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: layout.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.group,
-  },
-});

@@ -31,7 +31,6 @@ export function CloseSheet({ onClose }: { onClose(): void }): ReactNode {
   );
   return (
     <FormSheet
-      visible
       destructive
       title={t('privacy.closeQuestion')}
       submitLabel={t('privacy.closeForGood')}

@@ -2,8 +2,7 @@ import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { Column } from '@/components/Stack';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
@@ -22,14 +21,12 @@ export function RetryAnchors({ situation }: { situation: Situation }): ReactNode
   if (failed.length === 0 || obstacleTo.retryAnchor(situation)) return null;
   return (
     <Column>
-      <ActionError action={retry} />
-      <Button
+      <ActionButton
+        action={retry}
         variant="secondary"
         icon="refresh"
         label={t('proof.retry')}
-        busy={retry.busy}
         disabled={!online}
-        onPress={retry.run}
       />
     </Column>
   );

@@ -8,7 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { ActionError } from '@/components/ActionError';
+import { ActionButton } from '@/components/ActionButton';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormText } from '@/components/FormFields';
@@ -77,12 +77,10 @@ export function SignInForm(): ReactNode {
           />
         </Row>
       </View>
-      <ActionError action={submit} />
-      <Button
+      <ActionButton
+        action={submit}
         label={t('account.signIn')}
         variant={isInvited ? 'secondary' : 'primary'}
-        busy={submit.busy}
-        onPress={submit.run}
       />
       <Button
         label={t('account.signInTitle')}

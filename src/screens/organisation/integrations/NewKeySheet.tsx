@@ -9,18 +9,13 @@ import { Field } from '@/components/Field';
 import { FormText } from '@/components/FormFields';
 import { useFormat } from '@/hooks/use-format';
 import { useSubmit } from '@/hooks/use-submit';
+import type { OrganisationSheetProps } from '../sheet';
 import { useOrganisationChange } from '../use-organisation-change';
 import { SecretSheet } from './SecretSheet';
 
 const offered: Scope[] = ['send', 'read'];
 
-export function NewKeySheet({
-  organisationId,
-  onClose,
-}: {
-  organisationId: string;
-  onClose(): void;
-}): ReactNode {
+export function NewKeySheet({ organisationId, onClose }: OrganisationSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const change = useOrganisationChange();

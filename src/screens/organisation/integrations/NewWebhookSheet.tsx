@@ -5,16 +5,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/FormFields';
 import { useSubmit } from '@/hooks/use-submit';
+import type { OrganisationSheetProps } from '../sheet';
 import { useOrganisationChange } from '../use-organisation-change';
 import { SecretSheet } from './SecretSheet';
 
-export function NewWebhookSheet({
-  organisationId,
-  onClose,
-}: {
-  organisationId: string;
-  onClose(): void;
-}): ReactNode {
+export function NewWebhookSheet({ organisationId, onClose }: OrganisationSheetProps): ReactNode {
   const { t } = useTranslation();
   const change = useOrganisationChange();
   const [secret, setSecret] = useState<string | null>(null);

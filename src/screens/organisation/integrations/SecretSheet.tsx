@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/ActionButton';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Sheet } from '@/components/Sheet';
-import { ActionError } from '@/components/ActionError';
 import type { Action } from '@/hooks/use-action';
 
 interface SecretSheetProps {
@@ -32,10 +32,7 @@ export function SecretSheet({
   const footer = secret ? (
     <Button label={t('integrations.saved')} onPress={onClose} />
   ) : (
-    <>
-      <ActionError action={submit} />
-      <Button label={submitLabel} busy={submit.busy} onPress={submit.run} />
-    </>
+    <ActionButton action={submit} label={submitLabel} />
   );
   return (
     <Sheet visible title={title} onClose={onClose} footer={footer}>

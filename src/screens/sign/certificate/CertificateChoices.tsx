@@ -1,11 +1,9 @@
 import type { RemoteCertificate } from '@giaplai/core/certificates/endpoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
-import { Touchable } from '@/components/Touchable';
-import { space } from '@/theme';
+import { RadioRow } from '@/components/RadioRow';
 import { CertificateFacts } from './CertificateFacts';
 
 export const isUsable = ({ status, providerMessage }: RemoteCertificate): boolean =>
@@ -30,34 +28,16 @@ export function CertificateChoices({
     <View role="radiogroup" aria-label={t('certificate.choose')}>
       <ListGroup>
         {usableFirst.map((certificate) => (
-          <Touchable
+          <RadioRow
             key={certificate.keyHandle}
-            role="radio"
-            aria-checked={certificate === chosen}
+            chosen={certificate === chosen}
             disabled={!isUsable(certificate)}
             onPress={() => onChoose(certificate)}
-            style={styles.option}
           >
             <CertificateFacts certificate={certificate} />
-            {isUsable(certificate) && (
-              <Icon
-                name={certificate === chosen ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-              />
-            )}
-          </Touchable>
+          </RadioRow>
         ))}
       </ListGroup>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-});

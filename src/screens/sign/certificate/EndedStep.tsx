@@ -2,8 +2,7 @@ import { refusalOf } from '@giaplai/client/certificates/signing';
 import type { SigningRequest } from '@giaplai/core/certificates/endpoints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionError } from '@/components/ActionError';
-import { Button } from '@/components/Button';
+import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Text } from '@/components/Text';
@@ -37,8 +36,7 @@ export function EndedStep({
           <CardRow label={t('certificate.fromProvider', { provider })} value={providerMessage} />
         </Card>
       )}
-      <ActionError action={dismiss} />
-      <Button label={t('common.retry')} busy={dismiss.busy} onPress={dismiss.run} />
+      <ActionButton action={dismiss} label={t('common.retry')} />
     </>
   );
 }

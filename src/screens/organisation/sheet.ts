@@ -1,0 +1,4 @@
+export interface OrganisationSheetProps {
+  organisationId: string;
+  onClose(): void;
+}
