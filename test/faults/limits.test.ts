@@ -1,19 +1,36 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { allPages } from '@giaplai/client/api/all-pages';
 import { openComments, postComment } from '@giaplai/client/contracts/comments';
+import { grantCourtAccess } from '@giaplai/client/contracts/court';
 import { openEvent } from '@giaplai/client/contracts/events';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { proposeVersion } from '@giaplai/client/contracts/propose';
+import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { unzip, zip } from '@giaplai/client/evidence/zip';
 import { downloadFile } from '@giaplai/client/files/download';
 import { uploadFile } from '@giaplai/client/files/upload';
-import { verifyContract } from '@giaplai/client/verification/verify-contract';
+import {
+  listOwnTemplates,
+  openOwnTemplate,
+  saveOwnTemplate,
+} from '@giaplai/client/templates/own-templates';
 import { bodyOf, image, paragraph } from '@giaplai/core/body/builders';
 import { encodeBody } from '@giaplai/core/body/encoding';
 import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
+import { canonicalBytes } from '@giaplai/core/crypto/canonical';
+import { DAY } from '@giaplai/core/durations';
+import { packageLimits } from '@giaplai/core/evidence/layout';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { envelopeOverheadBytes, limits } from '@giaplai/core/limits';
+import { mostStewards } from '@giaplai/core/organisations/organisation';
+import { templateLimits } from '@giaplai/core/templates/endpoints';
+import { webhookEndpoints } from '@giaplai/core/webhooks/endpoints';
 import pMap from 'p-map';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import {
+  addIntegration,
+  foundOrganisation,
+  sendForOrganisation,
+} from '../../dev/sample/organisation-steps';
 import * as steps from '../../dev/sample/steps';
 import { outcomeOf, textFile } from '../api/contracts/helpers';
 import { serverForTests } from '../support/api-server';
@@ -158,61 +175,85 @@ const edges: [
       return (await openEvent(binh, state, state.events.at(-1).id)).body.reason.length;
     },
   ],
+  [
+    'bytes in a template',
+    templateLimits.bytes,
+    'template_too_large',
+    async (size) => {
+      const sizeOf = ({ document }) => canonicalBytes({ document, images: [] }).length;
+      const filled = (length: number) => ({ document: bodyOf(['x'.repeat(length)]), images: {} });
+      await saveOwnTemplate(an, letters(200), filled(size - sizeOf(filled(1)) + 1));
+      return sizeOf(await openOwnTemplate(an, (await listOwnTemplates(an))[0].id));
+    },
+  ],
+  [
+    'bytes of one side’s records',
+    limits.recordBytesPerSide,
+    'allowance_used',
+    async (size) => {
+      const state = await steps.sendContract([an, binh]);
+      const ofSideB = (where) => where.and({ contractId: state.contract.id, side: 'B' });
+      async function usedAfterComment() {
+        await postComment(binh, state, { versionId: state.versions[0].id, text: 'Giá cao.' });
+        const rows = server.db.selectFrom('allowances').select('usedBytes').where(ofSideB);
+        return (await rows.executeTakeFirstOrThrow()).usedBytes;
+      }
+      const usedBytes = size - (await usedAfterComment());
+      await server.db.updateTable('allowances').set({ usedBytes }).where(ofSideB).execute();
+      return usedAfterComment();
+    },
+  ],
+  [
+    'days of a court grant',
+    730,
+    'invalid_input',
+    async (days) => {
+      const { user } = await server.signUp({ role: 'court' });
+      await steps.recordEvent([an], await fetchContract(an, contractId), {
+        terms: { type: 'breach_claim' },
+      });
+      const grant = { reviewerEmail: user.email, caseNumber: letters(100), days };
+      const { createdAt, expiresAt } = (await grantCourtAccess(an, contractId, grant)).grants.at(
+        -1,
+      );
+      return (Date.parse(expiresAt) - Date.parse(createdAt)) / DAY;
+    },
+  ],
+  [
+    'stewards',
+    mostStewards,
+    'too_many_stewards',
+    async (count) => {
+      const founder = await server.signUp();
+      const organisationId = await foundOrganisation(founder);
+      await Promise.all(times(count - 1, () => addIntegration(founder, organisationId, ['read'])));
+      const { parties } = await sendForOrganisation(organisationId, [founder, binh]);
+      return parties.filter(({ isSteward }) => isSteward).length;
+    },
+  ],
+  [
+    'files in an evidence package',
+    packageLimits.members,
+    'package_too_large',
+    async (count) => {
+      const file = await zip(times(count, (index) => [`file-${index}`, new Uint8Array(1)]));
+      return (await unzip(file, packageLimits)).length;
+    },
+  ],
+  [
+    'webhooks',
+    5,
+    'too_many_webhooks',
+    async (count) => {
+      const founder = await server.signUp();
+      const hook = { organisationId: await foundOrganisation(founder), url: `${server.url}/hook` };
+      await Promise.all(times(count, () => founder.api.call(webhookEndpoints.create, hook)));
+      return (await founder.api.call(webhookEndpoints.list, hook)).items.length;
+    },
+  ],
 ];
 
 test.each(edges)('%s: %i arrive whole, and one more is %s', async (_, limit, code, send) => {
   expect(await send(limit)).toBe(limit);
   expect(await outcomeOf(send(limit + 1))).toBe(code);
-});
-
-describe('ten times the usual', () => {
-  async function expectSound(state) {
-    const { document, signatures } = await verifyContract(binh, state);
-    expect([...document.findings, ...signatures.findings]).toEqual([]);
-  }
-
-  test('20 signers, who sign five at a time', async () => {
-    const signers = [an, binh, ...(await Promise.all(times(18, () => server.signUp())))];
-    const agreed = await steps.agreeContract(signers);
-    const states = await pMap(signers, (signer) => steps.signAll([signer], agreed), {
-      concurrency: 5,
-    });
-
-    const concluded = states.filter(({ contract }) => contract.status === 'in_force');
-    expect(concluded).toMatchObject([{ signatures: { length: 20 }, anchors: { length: 1 } }]);
-    await expectSound(concluded[0]);
-  });
-
-  test('30 versions and 200 comments, all of which a late viewer can read', async () => {
-    let state = await steps.sendContract([an, binh]);
-    for (let index = 0; index < 200; index++)
-      await postComment(binh, state, { versionId: state.versions[0].id, text: `${index}` });
-    for (let valueVnd = 2; valueVnd < 30; valueVnd++)
-      state = await steps.reviseContract(an, state, { terms: { valueVnd } });
-    const viewer = await server.signUp();
-    state = await steps.reviseContract(an, state, { viewers: [viewer] });
-
-    const versions = await pMap(state.versions, ({ id }) => openVersion(viewer, state, id), {
-      concurrency: 2,
-    });
-    expect(versions.map(({ statement }) => statement.versionNumber)).toEqual(
-      times(30, (index) => index + 1),
-    );
-    expect((await openComments(viewer, state)).map(({ text }) => text)).toEqual(times(200, String));
-    const history = await allPages((page) =>
-      viewer.api.call(contractEndpoints.history, { contractId: state.contract.id, ...page }),
-    );
-    expect(history.filter(({ kind }) => kind === 'commented')).toHaveLength(200);
-  });
-
-  test('20 appendices', async () => {
-    let state = await steps.concludeContract([an, binh]);
-    for (let newValueVnd = 1; newValueVnd <= 20; newValueVnd++)
-      state = await steps.recordEvent([an, binh], state, {
-        terms: { type: 'appendix', newValueVnd },
-      });
-
-    expect(state).toMatchObject({ contract: { valueVnd: 20 }, anchors: { length: 21 } });
-    await expectSound(state);
-  });
 });

@@ -1,15 +1,16 @@
+import { EventEmitter, once } from 'node:events';
 import type { RequestListener } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { createHttpApi } from '@giaplai/client/api/http-api';
 import { accountEndpoints } from '@giaplai/core/accounts/endpoints';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { listen } from '@giaplai/server/http/listen';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { nodePrimitives } from '../../../dev/node-primitives';
 
 const onePart = { contractId: 'a/b', fileId: 'c', part: 0 };
 
-async function apiAnsweredBy(listener: RequestListener, timeout = 60_000) {
+async function apiAnsweredBy(listener: RequestListener, transport: object = { timeout: 60_000 }) {
   const { socket, port } = await listen('127.0.0.1', 0);
   socket.on('request', listener);
   onTestFinished(() => socket.close().closeAllConnections());
@@ -17,13 +18,25 @@ async function apiAnsweredBy(listener: RequestListener, timeout = 60_000) {
     baseUrl: `http://127.0.0.1:${port}/`,
     crypto: nodePrimitives,
     language: () => 'vi',
-    transport: { proxy: false, timeout },
+    transport: { proxy: false, ...transport },
   });
 }
 
-test('a server that never answers is a timeout, in the user’s language', async () => {
-  const api = await apiAnsweredBy(() => undefined, 50);
-  await expect(api.call(accountEndpoints.get, {})).rejects.toMatchObject({
+test('a server that never answers is a timeout after 15 seconds, in the user’s language', async () => {
+  const arrivals = new EventEmitter();
+  const api = await apiAnsweredBy((_, response) => arrivals.emit('request', response), {});
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  async function answeredAfter(ms: number) {
+    const answer = api.call(accountEndpoints.get, {});
+    const [response] = await once(arrivals, 'request');
+    vi.advanceTimersByTime(ms);
+    response.end('{}');
+    return answer;
+  }
+
+  expect(await answeredAfter(14_999)).toEqual({});
+  await expect(answeredAfter(15_000)).rejects.toMatchObject({
     code: 'timed_out',
     message: expect.stringContaining('Máy chủ không phản hồi'),
   });

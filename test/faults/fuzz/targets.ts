@@ -15,8 +15,10 @@ import { madeUpHolder } from '../../../dev/identity/made-up-holder';
 import { mrzLinesOf, qrTextOf } from '../../../dev/identity/specimen-codes';
 import { nodePrimitives as crypto } from '../../../dev/node-primitives';
 import { tools } from '../../api/evidence/packages';
+import { ca, crlBy, judged, leafWith, root } from '../../core/certificates/pki';
 import { storedSets, verifierFor } from '../../stored/sets';
 import { damagedBytes, damagedJsonBytes, damagedText } from './damage';
+import { wordFile } from './word-file';
 
 /** `check` may throw a refusal. Whatever the parser accepts instead, it asserts to be right. */
 export interface Target<Input = never> {
@@ -35,6 +37,8 @@ const body = members.get('records/0001/body.json')!;
 const basePdf = members.get('records/0001/base.pdf')!;
 const pades = await preparePadesUpdate(crypto, basePdf, 0, new Date(0));
 const holder = madeUpHolder({ email: 'anh@example.test', fullName: 'Nguyễn Thị Ánh' });
+const revoked = leafWith();
+const [rootCrl, crl] = [crlBy(root), crlBy(ca, [[revoked.serial, 'revoked']])];
 
 const utf8 = (text: string) => new TextEncoder().encode(text);
 const longTexts = ['1', '1.', '1 ', '000.', '1k', '|', '<', '\u0301'].map((piece) =>
@@ -130,6 +134,18 @@ export const targets: Record<string, Target> = {
         cms: utf8('cms'),
       });
       ok(Buffer.from(update).equals(pades.update));
+    },
+  },
+  'Word file': wordFile,
+  'revocation list': {
+    runs: 500,
+    sound: crl,
+    damaged: damagedBytes(crl),
+    extremes: [new Uint8Array(), new Uint8Array(16 * 2 ** 20)],
+    async check(list: Uint8Array) {
+      const outcome = await judged(revoked, { crls: [rootCrl, list] });
+      ok(['revoked', 'unknown: no_revocation_data'].includes(outcome), outcome);
+      ok(list !== crl || outcome === 'revoked');
     },
   },
   'QR text of an ID card': {
