@@ -4,8 +4,8 @@ import { collectionNames, type ContractState } from '@giaplai/core/contracts/sta
 import type { EventType } from '@giaplai/core/contracts/statements';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
-import { sql } from 'kysely';
 import type { Database } from '../database/connect';
+import { prepared } from '../database/prepared';
 
 const WRAPPED_KEY_BYTES = 450;
 
@@ -49,6 +49,11 @@ function isRemedy(before: ContractState, after: ContractState): boolean {
     : after.grants.length > before.grants.length;
 }
 
+const charge = prepared<{ usedBytes: number }>(`
+  insert into allowances (contract_id, side, purse, used_bytes) values ($1, $2, $3, $4)
+  on conflict (contract_id, side, purse) do update set used_bytes = allowances.used_bytes + $4
+  returning used_bytes as "usedBytes"`);
+
 /**
  * Records are never deleted, so a party could otherwise swell a contract until nobody could open
  * it. A side's signers share one allowance and its viewers another: nobody can use up the others'.
@@ -65,15 +70,6 @@ export async function chargeAllowance(
   if (!party || bytes === 0) return;
   const { contractId, side } = party;
   const purse = isRemedy(before, after) ? 'remedy' : party.role;
-  const { usedBytes } = await trx
-    .insertInto('allowances')
-    .values({ contractId, side, purse, usedBytes: bytes })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['contractId', 'side', 'purse'])
-        .doUpdateSet({ usedBytes: sql`allowances.used_bytes + ${bytes}` }),
-    )
-    .returning('usedBytes')
-    .executeTakeFirstOrThrow();
-  refuseUnless(usedBytes <= limits.recordBytesPerSide, 'allowance_used');
+  const [purseAfter] = await charge(trx, [contractId, side, purse, bytes]);
+  refuseUnless(purseAfter && purseAfter.usedBytes <= limits.recordBytesPerSide, 'allowance_used');
 }

@@ -6,7 +6,6 @@ import type { Database } from '../database/connect';
 import { publish } from '../feed/publish';
 import { discardFilesOf } from '../files/keep-files';
 import type { Services } from '../services';
-import { dropListRows } from './list-rows';
 import { lockContract } from './locks';
 
 export async function deleteDraft(
@@ -21,7 +20,7 @@ export async function deleteDraft(
   refuseIf(obstacleTo.deleteDraft({ state, actor, now }));
 
   await discardFilesOf(services, trx, contractId);
-  await dropListRows(trx, contractId, []);
+  await trx.deleteFrom('listRows').where('contractId', '=', contractId).execute();
   await trx.deleteFrom('drafts').where('contractId', '=', contractId).execute();
   await trx.deleteFrom('contracts').where('id', '=', contractId).execute();
   const revision = state.contract.revision + 1;

@@ -15,7 +15,6 @@ export interface FoundRow {
 }
 
 const cursorSchema = z.tuple([instantSchema.startsWith('2'), idSchema]);
-const statements = new Map<string, ReturnType<typeof prepared<FoundRow>>>();
 
 // A search walks the index alone, and fetches from the table only the rows that match. The offset
 // keeps the planner from turning those fetches into a second scan.
@@ -76,7 +75,5 @@ export async function findListRows(
     ) page`;
 
   if (unusual.length > 0) return (await services.pool.query<FoundRow>(text, values)).rows;
-  const statement = statements.get(text) ?? prepared<FoundRow>(text);
-  statements.set(text, statement);
-  return statement(services.pool, values);
+  return prepared<FoundRow>(text)(services.pool, values);
 }

@@ -4,8 +4,7 @@ import { activeGrants, keysOwedIn, stateSeenBy } from '@giaplai/core/contracts/r
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { summaryFor, tabOf } from '@giaplai/core/contracts/summary';
 import { foldForSearch } from '@giaplai/core/text/fold';
-import type { Database } from '../database/connect';
-import { upsertRows } from './rows';
+import { upserting, type Write } from '../database/writes';
 import type { ListRow } from './tables';
 
 function searchTextOf(state: ContractState): string {
@@ -55,26 +54,14 @@ function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
   });
 }
 
-/** Takes a contract off every list but these readers'. Returns the ids of those who lost it. */
-export async function dropListRows(
-  trx: Database,
-  contractId: string,
-  readers: Person[],
-): Promise<string[]> {
-  const readerIds = readers.map(({ id }) => id);
-  const dropped = await trx
-    .deleteFrom('listRows')
-    .where('contractId', '=', contractId)
-    .where((where) => where.not(where('userId', '=', where.fn.any(where.val(readerIds)))))
-    .returning('userId')
-    .execute();
-  return dropped.map(({ userId }) => userId);
+export function listRowWrites(state: ContractState, readers: Person[]): Write[] {
+  return upserting('listRows', listRowsOf(state, readers));
 }
 
-export async function storeListRows(
-  trx: Database,
-  state: ContractState,
-  readers: Person[],
-): Promise<void> {
-  await upsertRows(trx, 'listRows', listRowsOf(state, readers));
+/** Takes a contract off every list but these readers'. Returns the `userId` of each who lost it. */
+export function droppingListRows(contractId: string, readers: Person[]): Write {
+  return (bind) => `
+    delete from list_rows
+    where contract_id = ${bind(contractId)} and user_id <> all(${bind(readers.map(({ id }) => id))})
+    returning user_id as "userId"`;
 }

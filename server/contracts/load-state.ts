@@ -6,12 +6,10 @@ import {
   type ContractState,
 } from '@giaplai/core/contracts/state';
 import { instantSchema } from '@giaplai/core/fields';
-import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/prepared';
-import type { Services } from '../services';
-import { sqlName } from './rows';
+import { sqlName } from '../database/writes';
 
 function fieldsOf({ shape }: z.ZodObject): string {
   return Object.entries(shape)
@@ -44,28 +42,19 @@ const people = `
   order by id`;
 
 // One statement sees one moment, so even a reader who takes no lock gets a consistent state.
-const stateQuery = `
+const findState = prepared<ContractState>(`
   select to_json(contract) as contract, ${asJsonList(people)} as people, ${collections.join(', ')}
-  from (select ${fieldsOf(contractSchema)} from contracts where id = $1) contract`;
+  from (select ${fieldsOf(contractSchema)} from contracts where id = $1) contract`);
 
-const findState = prepared<ContractState>(stateQuery);
-
-/** As stored: it checks no access, and applies nothing that has fallen due. */
+/**
+ * As stored: it checks no access, and applies nothing that has fallen due. The accounts at the
+ * addresses are among its people.
+ */
 export async function loadState(
-  { pool }: Pick<Services, 'pool'>,
-  contractId: string,
-): Promise<ContractState | null> {
-  const [state] = await findState(pool, [contractId, []]);
-  return state ?? null;
-}
-
-/** The same inside a transaction, with the accounts at these addresses among its people. */
-export async function loadStateIn(
-  trx: Database,
+  db: Database,
   contractId: string,
   addresses: string[] = [],
 ): Promise<ContractState | null> {
-  const query = CompiledQuery.raw(stateQuery, [contractId, addresses]);
-  const { rows } = await trx.executeQuery<ContractState>(query);
-  return rows[0] ?? null;
+  const [state] = await findState(db, [contractId, addresses]);
+  return state ?? null;
 }

@@ -1,11 +1,14 @@
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { sql } from 'kysely';
 import type { Database } from '../database/connect';
-import { loadStateIn } from './load-state';
+import { prepared } from '../database/prepared';
+import { loadState } from './load-state';
+
+const lockName = prepared('select pg_advisory_xact_lock(hashtextextended($1, 0))');
 
 /** Holds a name until the transaction ends. Unlike a row, it can be locked before it exists. */
 export async function takeTurn(trx: Database, name: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+  await lockName(trx, [name]);
 }
 
 /**
@@ -23,5 +26,5 @@ export async function lockContract(
       from unnest(${addresses.toSorted()}::text[]) address`.execute(trx);
   }
   await takeTurn(trx, contractId);
-  return loadStateIn(trx, contractId, addresses);
+  return loadState(trx, contractId, addresses);
 }

@@ -16,7 +16,7 @@ export async function readContract(
   user: Person,
   contractId: string,
 ): Promise<ContractState> {
-  const stored = await loadState(services, contractId);
+  const stored = await loadState(services.db, contractId);
   refuseUnless(stored && maySee(stored, user.id, services.clock.now()), 'not_found');
   await refuseLeaver(services.db, stored, user.id);
   const state = isBehind(services, stored.contract) ? await catchUp(services, contractId) : stored;

@@ -4,13 +4,14 @@ import { withNames } from '@giaplai/core/notices/wording';
 import type { Decision } from '@giaplai/core/rules/decide';
 import { wakeAnchorWorker } from '../anchors/wake';
 import type { Database } from '../database/connect';
+import { inserting, writeTogether } from '../database/writes';
 import { publish } from '../feed/publish';
-import { giveNotices } from '../notices/give-notices';
+import { giveNotices, noticesOf } from '../notices/give-notices';
 import { confirmTaxCodes } from '../organisations/confirm-tax-code';
 import type { Services } from '../services';
 import { queueDeliveries } from '../webhooks/queue';
-import { dropListRows, storeListRows } from './list-rows';
-import { storeState } from './store-state';
+import { droppingListRows, listRowWrites } from './list-rows';
+import { stateWrites } from './state-writes';
 
 /** Stores a decision on a locked contract, with everything that follows from it. */
 export async function storeDecision(
@@ -20,28 +21,31 @@ export async function storeDecision(
   { state, announcements }: Decision,
 ): Promise<void> {
   const { id: contractId, revision } = state.contract;
-  await storeState(trx, before, state);
+  const named = announcements.map((announcement) => withNames(state, announcement));
+  const history = named.map(({ recipients, ...entry }) => ({ ...entry, contractId }));
+  const notices = await noticesOf(services, trx, state, named);
+  const readers = state.people.filter(({ id }) => maySee(state, id, services.clock.now()));
+  const formerReaders = await writeTogether<{ userId: string }>(
+    trx,
+    droppingListRows(contractId, readers),
+    [
+      ...stateWrites(before, state),
+      ...inserting('history', history),
+      ...inserting('notices', notices),
+      ...listRowWrites(state, readers),
+    ],
+  );
 
   const pending = state.anchors.filter(({ status }) => status === 'pending');
   if (pending.some((anchor) => !before?.anchors.includes(anchor))) await wakeAnchorWorker(trx);
-
-  const named = announcements.map((announcement) => withNames(state, announcement));
-  if (named.length > 0) {
-    const entries = named.map(({ recipients, ...entry }) => ({ ...entry, contractId }));
-    await trx.insertInto('history').values(entries).execute();
-  }
-  const notified = await giveNotices(services, trx, state, named);
+  const notified = await giveNotices(trx, state, named, notices);
   await queueDeliveries(trx, state, announcements);
   await confirmTaxCodes(trx, before, state);
-
-  const readers = state.people.filter(({ id }) => maySee(state, id, services.clock.now()));
-  await storeListRows(trx, state, readers);
-  const formerReaders = await dropListRows(trx, contractId, readers);
 
   await publish(trx, [
     ...readers.map(({ id }) => ({ userId: id, topic: 'contract', contractId, revision }) as const),
     ...formerReaders.map(
-      (userId) => ({ userId, topic: 'contract', contractId, revision, lost: true }) as const,
+      ({ userId }) => ({ userId, topic: 'contract', contractId, revision, lost: true }) as const,
     ),
     ...notified.map((userId) => ({ userId, topic: 'notices', contractId }) as const),
   ]);

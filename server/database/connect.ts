@@ -1,7 +1,9 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { MINUTE, SECOND } from '../clock';
 import { SetupError } from '../setup-error';
+import { preparingPool } from './prepared';
 import type { Tables } from './tables';
 
 /** The database, or a transaction on it. */
@@ -26,7 +28,9 @@ export async function connectDatabase(
     connectionString,
     types: columnTypes(),
     max: 12,
-    connectionTimeoutMillis: 30_000,
+    connectionTimeoutMillis: 30 * SECOND,
+    // A new connection must read the catalogue and plan every hot query again.
+    idleTimeoutMillis: 3 * MINUTE,
   });
   // Without listeners, a connection that PostgreSQL drops would end the process.
   const report = (err: Error): void => log.warn({ err }, 'database connection lost');
@@ -37,7 +41,7 @@ export async function connectDatabase(
     throw new SetupError(`DATABASE_URL: cannot use PostgreSQL (${error.message || error.code}).`);
   });
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

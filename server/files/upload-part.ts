@@ -5,6 +5,7 @@ import type { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { limits, partCount } from '@giaplai/core/limits';
 import { instant } from '../clock';
 import { takeTurn } from '../contracts/locks';
+import type { Database } from '../database/connect';
 import { prepared } from '../database/prepared';
 import type { Call } from '../http/route';
 import { unusedFileLifeMs } from './keep-files';
@@ -29,38 +30,38 @@ const claimPart = prepared<{ stored: boolean }>(`
 const markStored = prepared(`
   update file_parts set stored = true where contract_id = $1 and file_id = $2 and part = $3`);
 
-function beginFile({ services, user, input }: Upload): Promise<void> {
-  const { contractId, fileId: id, parts } = input;
+const addFile = prepared(`
+  insert into files (contract_id, id, uploader_id, parts, expires_at) values ($1, $2, $3, $4, $5)
+  on conflict do nothing`);
+
+const findExcess = prepared(`
+  select from files where uploader_id = $1 and expires_at is not null having sum(parts) > $2`);
+
+async function beginFile({ services, user, input }: Upload, trx: Database): Promise<void> {
   const expiresAt = instant(services.clock, unusedFileLifeMs);
-  return services.db.transaction().execute(async (trx) => {
-    await takeTurn(trx, `uploads ${user.id}`);
-    await trx
-      .insertInto('files')
-      .values({ contractId, id, uploaderId: user.id, parts, expiresAt })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    const { unused } = await trx
-      .selectFrom('files')
-      .select(({ fn }) => fn.sum<number>('parts').as('unused'))
-      .where('uploaderId', '=', user.id)
-      .where('expiresAt', 'is not', null)
-      .executeTakeFirstOrThrow();
-    refuseUnless(unused <= partCount(limits.unusedUploadBytes), 'upload_quota_reached');
-  });
+  await takeTurn(trx, `uploads ${user.id}`);
+  await addFile(trx, [input.contractId, input.fileId, user.id, input.parts, expiresAt]);
+  const excess = await findExcess(trx, [user.id, partCount(limits.unusedUploadBytes)]);
+  refuseUnless(excess.length === 0, 'upload_quota_reached');
 }
 
 export async function uploadPart(upload: Upload): Promise<Record<string, never>> {
   const { services, user, input, bytes } = upload;
-  const { pool, files } = services;
+  const { db, pool, files } = services;
   const { contractId, fileId, part, parts } = input;
   const [standing] = await findStanding(pool, [contractId, user.id, fileId]);
   if (standing?.isSaved) refuseUnless(standing.isParty, 'not_found');
   else refuseIf(obstacleTo.draft(user));
   refuseUnless(part < parts && bytes.length > 0, 'invalid_input');
-  if (!standing?.isBegun) await beginFile(upload);
 
   const digest = hash('sha256', bytes, 'buffer');
-  const [claim] = await claimPart(pool, [contractId, fileId, part, digest, user.id, parts]);
+  const offer = [contractId, fileId, part, digest, user.id, parts];
+  // A file's first part shares its commit, which saves a small file one wait for the disk.
+  const [claim] = standing?.isBegun
+    ? await claimPart(pool, offer)
+    : await db
+        .transaction()
+        .execute((trx) => beginFile(upload, trx).then(() => claimPart(trx, offer)));
   refuseUnless(claim, 'id_taken');
   if (claim.stored) return {};
   await files.put(partKey(input), bytes);

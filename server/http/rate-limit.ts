@@ -2,6 +2,7 @@ import type { ErrorCode } from '@giaplai/core/errors/catalogue';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { sql } from 'kysely';
 import { instant, SECOND } from '../clock';
+import { prepared } from '../database/prepared';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
 
@@ -47,15 +48,13 @@ export async function spendAttempt(
   throw new Refusal(limit.code ?? 'rate_limited', { retryAfter });
 }
 
+const refund = prepared('update rate_limits set used = greatest(used - 1, 0) where id = $1');
+
 /** Takes back an attempt that turned out to be right. */
 export async function refundAttempt(
   services: Services,
   limit: RateLimit,
   who: string,
 ): Promise<void> {
-  await services.db
-    .updateTable('rateLimits')
-    .set({ used: sql`greatest(used - 1, 0)` })
-    .where('id', '=', idOf(services, limit, who))
-    .execute();
+  await refund(services.db, [idOf(services, limit, who)]);
 }

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/connect';
+import { prepared } from '../database/prepared';
 import type { Services } from '../services';
 
 /** Work off the request path. One that throws is retried with back-off, so it may run twice. */
@@ -36,20 +36,41 @@ export interface EnqueueOptions {
   urgent?: boolean;
 }
 
-/** Given a transaction, the job exists only if that commits. */
-export async function enqueue<Payload extends object>(
+const addJobs = prepared(`
+  select from json_array_elements($2) item, graphile_worker.add_job(
+    $1,
+    item,
+    run_at => clock_timestamp() + make_interval(secs => $3),
+    priority => $4,
+    job_key => $5,
+    job_key_mode => $6
+  )`);
+
+type NamedJob<Payload> = Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>;
+
+/** Given a transaction, the jobs exist only if that commits. */
+export async function enqueueEach<Payload extends object>(
   db: Database,
-  job: Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>,
-  payload: NoInfer<Payload>,
+  job: NamedJob<Payload>,
+  payloads: NoInfer<Payload>[],
   { delayMs = 0, key, keepTime, urgent }: EnqueueOptions = {},
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      run_at => clock_timestamp() + make_interval(secs => ${delayMs / 1000}),
-      priority => ${urgent ? -1 : 0},
-      job_key => ${key === undefined ? null : `${job.name}:${key}`},
-      job_key_mode => ${keepTime ? 'preserve_run_at' : 'replace'}
-    )`.execute(db);
+  if (payloads.length === 0) return;
+  await addJobs(db, [
+    job.name,
+    JSON.stringify(payloads),
+    delayMs / 1000,
+    urgent ? -1 : 0,
+    key === undefined ? null : `${job.name}:${key}`,
+    keepTime ? 'preserve_run_at' : 'replace',
+  ]);
+}
+
+export function enqueue<Payload extends object>(
+  db: Database,
+  job: NamedJob<Payload>,
+  payload: NoInfer<Payload>,
+  options?: EnqueueOptions,
+): Promise<void> {
+  return enqueueEach(db, job, [payload], options);
 }

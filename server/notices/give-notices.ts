@@ -2,14 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { HappeningKind, NamedHappening, Recipient } from '@giaplai/core/contracts/happenings';
 import { partyAt, personOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import type { MailStatus } from '@giaplai/core/notices/notice';
+import type { Insertable } from 'kysely';
 import { HOUR, instant } from '../clock';
 import type { Database } from '../database/connect';
-import { enqueue } from '../jobs/job';
+import { enqueueEach } from '../jobs/job';
 import type { Services } from '../services';
 import { mailNoticeJob } from './mail-notice';
+import type { NoticeTables } from './tables';
 
 type NamedAnnouncement = NamedHappening & { recipients: Recipient[] };
+type NewNotice = Insertable<NoticeTables['notices']>;
 
 /** An address that nobody has proved may be mistyped: it hears only of its own invitation. */
 const toldToInvitees = new Set<HappeningKind>([
@@ -44,7 +46,7 @@ async function handOver(
   trx: Database,
   state: ContractState,
   { detail: { email = '' }, at }: NamedHappening,
-): Promise<Recipient[]> {
+): Promise<string | null> {
   const userId = partyAt(state, email)?.userId ?? null;
   await trx
     .updateTable('notices')
@@ -53,49 +55,52 @@ async function handOver(
       where.and({ contractId: state.contract.id, recipientEmail: email, userId: null }),
     )
     .execute();
-  return [{ email, userId }];
+  return userId;
 }
 
-async function giveNotice(
-  services: Services,
-  trx: Database,
-  state: ContractState,
-  { recipients, ...happening }: NamedAnnouncement,
-): Promise<Recipient[]> {
-  const { id: contractId, title: contractTitle } = state.contract;
-  const told = recipients.filter((recipient) => isTold(state, happening.kind, recipient));
-  if (told.length === 0) return [];
-  const spared =
-    happening.kind === 'commented' ? await mailedOfCommentsLately(services, trx, contractId) : [];
-
-  const notices = told.map(({ email, userId }) => ({
-    ...happening,
-    id: randomUUID(),
-    contractId,
-    contractTitle,
-    recipientEmail: email,
-    userId,
-    availableAt: userId && happening.at,
-    mailStatus: (spared.includes(email) ? 'grouped' : 'queued') as MailStatus,
-  }));
-  await trx.insertInto('notices').values(notices).execute();
-  for (const { id, mailStatus } of notices)
-    if (mailStatus === 'queued') await enqueue(trx, mailNoticeJob, { noticeId: id });
-  return told;
-}
-
-/** Makes the inbox items and queues their mail. Returns the users whose inboxes changed. */
-export async function giveNotices(
+/** The inbox items that announcements call for, yet to be stored. */
+export async function noticesOf(
   services: Services,
   trx: Database,
   state: ContractState,
   announcements: NamedAnnouncement[],
-): Promise<string[]> {
-  const told: Recipient[] = [];
-  for (const announcement of announcements) {
-    if (announcement.kind === 'party_joined')
-      told.push(...(await handOver(trx, state, announcement)));
-    told.push(...(await giveNotice(services, trx, state, announcement)));
+): Promise<NewNotice[]> {
+  const { id: contractId, title: contractTitle } = state.contract;
+  const notices: NewNotice[] = [];
+  for (const { recipients, ...happening } of announcements) {
+    const spared =
+      happening.kind === 'commented' ? await mailedOfCommentsLately(services, trx, contractId) : [];
+    for (const { email, userId } of recipients.filter((to) => isTold(state, happening.kind, to))) {
+      notices.push({
+        ...happening,
+        id: randomUUID(),
+        contractId,
+        contractTitle,
+        recipientEmail: email,
+        userId,
+        availableAt: userId && happening.at,
+        mailStatus: spared.includes(email) ? 'grouped' : 'queued',
+      });
+    }
   }
-  return [...new Set(told.flatMap(({ userId }) => userId ?? []))];
+  return notices;
+}
+
+/** Queues the mail of stored notices. Returns the users whose inboxes changed. */
+export async function giveNotices(
+  trx: Database,
+  state: ContractState,
+  happenings: NamedHappening[],
+  notices: NewNotice[],
+): Promise<string[]> {
+  const mailed = notices.filter(({ mailStatus }) => mailStatus === 'queued');
+  await enqueueEach(
+    trx,
+    mailNoticeJob,
+    mailed.map(({ id }) => ({ noticeId: id })),
+  );
+  const told = notices.map(({ userId }) => userId);
+  for (const happening of happenings)
+    if (happening.kind === 'party_joined') told.push(await handOver(trx, state, happening));
+  return [...new Set(told.flatMap((userId) => userId ?? []))];
 }

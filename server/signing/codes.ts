@@ -5,6 +5,7 @@ import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { signingCodeRules } from '@giaplai/core/signing/endpoints';
 import { HOUR, instant, MINUTE, SECOND } from '../clock';
 import type { Database } from '../database/connect';
+import { prepared } from '../database/prepared';
 import type { RateLimit } from '../http/rate-limit';
 import { defineSchedule } from '../jobs/job';
 import { keyedHash } from '../secrets';
@@ -52,6 +53,18 @@ export async function storeCode(
   return expiresAt;
 }
 
+// Locks the user's row, so that parallel guesses are judged one after another.
+const lockAttempts = prepared<{ wrongCodes: number; lockedUntil: string | null }>(`
+  insert into signing_attempts (user_id, wrong_codes) values ($1, 0)
+  on conflict (user_id) do update set user_id = $1
+  returning wrong_codes as "wrongCodes", locked_until as "lockedUntil"`);
+
+const findCode = prepared<{ codeHash: Buffer }>(`
+  select code_hash as "codeHash" from signing_codes
+  where user_id = $1 and statement_hash = $2 and expires_at > $3`);
+
+const deleteCode = prepared('delete from signing_codes where user_id = $1 and statement_hash = $2');
+
 /**
  * Uses up a right code. The refusal of a wrong one is returned and not thrown, because the
  * transaction must commit for it to count.
@@ -62,27 +75,15 @@ export async function spendCode(
   typed: SigningCode,
 ): Promise<Refusal | null> {
   const { userId, statementHash, codeHash } = hashed(secret, typed);
-  // Locks the user's row, so that parallel guesses are judged one after another.
-  const { wrongCodes, lockedUntil } = await trx
-    .insertInto('signingAttempts')
-    .values({ userId, wrongCodes: 0 })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [{ wrongCodes = 0, lockedUntil } = {}] = await lockAttempts(trx, [userId]);
   refuseIfLocked(lockEndingAt(clock, lockedUntil));
 
-  const sent = await trx
-    .selectFrom('signingCodes')
-    .select('codeHash')
-    .where((where) => where.and({ userId, statementHash }))
-    .where('expiresAt', '>', instant(clock))
-    .executeTakeFirst();
+  const [sent] = await findCode(trx, [userId, statementHash, instant(clock)]);
   refuseUnless(sent, 'signing_code_expired');
 
   const attempts = trx.updateTable('signingAttempts').where('userId', '=', userId);
-  const codes = trx.deleteFrom('signingCodes').where('userId', '=', userId);
   if (timingSafeEqual(sent.codeHash, codeHash)) {
-    await codes.where('statementHash', '=', statementHash).execute();
+    await deleteCode(trx, [userId, statementHash]);
     if (wrongCodes > 0) await attempts.set({ wrongCodes: 0 }).execute();
     return null;
   }
@@ -94,6 +95,6 @@ export async function spendCode(
   }
   const lockMs = signingCodeRules.lockMinutes * MINUTE;
   await attempts.set({ wrongCodes: 0, lockedUntil: instant(clock, lockMs) }).execute();
-  await codes.execute();
+  await trx.deleteFrom('signingCodes').where('userId', '=', userId).execute();
   return new Refusal('signing_locked', { secondsLeft: lockMs / SECOND });
 }
