@@ -1,9 +1,11 @@
 import { signingEndpoints } from '@giaplai/core/signing/endpoints';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { agreeContract, reviseContract, signAll } from '../../dev/sample/steps';
 import { openApp, press, setOnline } from './support/app';
 import { MemoryApi } from './support/memory-api';
+import { phone } from './support/phone';
 import { askForCode, draw, enterCode, expectHeading, expectText } from './support/signing';
+import { engineTasks } from './support/web-views';
 
 let api, an, binh, state;
 beforeEach(async () => {
@@ -14,7 +16,7 @@ beforeEach(async () => {
   await openApp(api, an, `/contracts/${state.contract.id}/sign`);
 });
 
-test('signing needs consent, a real drawing and a whole code', async () => {
+test('signing needs consent, a real drawing and a whole code, and ends in the PDF', async () => {
   await expectText(state.versions[0].sha256);
   await press('Sign electronically');
   await expectText('Tick the consent box before you sign.');
@@ -38,6 +40,11 @@ test('signing needs consent, a real drawing and a whole code', async () => {
   await expectHeading('You have signed');
   await expectText('In force');
   await expectText('Pending');
+
+  engineTasks.assembleSignedPdf = ({ signers }) => Uint8Array.of(signers.length);
+  await press('Signed contract (PDF)');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  expect([...phone.shared[0].bytes]).toEqual([2]);
 });
 
 test('the third wrong code shows the lock and its countdown', async () => {

@@ -2,19 +2,17 @@ import { exportPackage } from '@giaplai/client/evidence/export-package';
 import { conversionBy } from '@giaplai/client/evidence/report/conversion';
 import { proofReport } from '@giaplai/client/evidence/report/proof-report';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
-import { loadSignedPdfSource } from '@giaplai/client/pdf/signed-pdf-source';
-import { currentVersion } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { Refusal } from '@giaplai/core/errors/refusal';
 import type { Verification } from '@giaplai/core/verification/verify';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useDevice } from '@/contexts/SessionContext';
 import { evidenceTools } from '@/documents/engine/evidence-tools';
-import { mediaTypes } from '@/documents/media-types';
 import { saveFile } from '@/platform/files';
 import { printReport } from './print-report';
+import { hasSignedPdf, saveSignedPdf } from './save-signed-pdf';
 import { ShareSheet, type ShareChoice } from './ShareSheet';
 
 interface ShareContractProps {
@@ -32,20 +30,13 @@ export function ShareContract({
   const { t } = useTranslation();
   const { language } = usePreferences();
   const device = useDevice();
-  const { id, title, concludedAt } = state.contract;
+  const { id, concludedAt } = state.contract;
 
   const signedPdf: ShareChoice = {
     icon: 'document-text-outline',
     label: t('exporting.signedPdf'),
     detail: t('exporting.signedPdfHint'),
-    async share(onProgress) {
-      const source = await loadSignedPdfSource(device, state, {
-        onProgress: (fraction) => onProgress(0.9 * fraction),
-      });
-      refuseUnless(source, 'not_found');
-      const bytes = await evidenceTools.assembleSignedPdf(source);
-      await saveFile({ name: `${title}.pdf`, mediaType: mediaTypes.pdf, bytes });
-    },
+    share: (onProgress) => saveSignedPdf(device, state, onProgress),
   };
   const proof: ShareChoice = {
     icon: 'cube-outline',
@@ -71,8 +62,11 @@ export function ShareContract({
     },
   };
 
-  const hasPdf = !!currentVersion(state).statement.basePdfSha256;
-  const choices = concludedAt ? [...(hasPdf ? [signedPdf] : []), proof, evidence] : [proof];
+  const choices = [
+    ...(hasSignedPdf(state) ? [signedPdf] : []),
+    proof,
+    ...(concludedAt ? [evidence] : []),
+  ];
   return (
     <ShareSheet title={t('exporting.share')} note={t('exporting.unsealed')} choices={choices}>
       {children}

@@ -18,8 +18,10 @@ import { ProofRow } from '@/screens/contract/ProofRow';
 import { SignatureRows } from '@/screens/contract/SignatureRows';
 import { yetToSign } from '@/screens/events/event-facts';
 import { EventStatus } from '@/screens/events/EventRow';
+import { hasSignedPdf } from '@/screens/export/save-signed-pdf';
 import { eventDraftsSlice } from '@/store/event-drafts';
 import { useAppDispatch } from '@/store/hooks';
+import { SignedPdfButton } from './SignedPdfButton';
 import { SignFrame } from './SignFrame';
 
 export function SignResult({
@@ -51,7 +53,12 @@ export function SignResult({
       contract={contract}
       subtitle={event && contract.title}
       width="narrow"
-      footer={<Button label={t('common.done')} onPress={leave} />}
+      footer={
+        <>
+          {!event && hasSignedPdf(state) && <SignedPdfButton state={state} />}
+          <Button label={t('common.done')} onPress={leave} />
+        </>
+      }
     >
       <Verdict
         tone="success"
