@@ -1,5 +1,5 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import * as asn1 from 'asn1js';
 import * as pki from 'pkijs';
 import { refuseUnless } from '../errors/refusal';
@@ -47,10 +47,8 @@ const handled = new Set([
 /** These narrow what a CA may issue. They are not evaluated, so they must not be passed over. */
 const constraints = new Set([pki.id_NameConstraints, pki.id_PolicyConstraints]);
 
-function parse(bytes: Uint8Array): Certificate {
-  // A saved file may end in a line break.
-  const der = bytes.subarray(0, spanOf(bytes).end);
-  const fields = pki.Certificate.fromBER(new Uint8Array(der));
+function parse(der: Uint8Array<ArrayBuffer>, fingerprint: string): Certificate {
+  const fields = pki.Certificate.fromBER(der);
   const { extensions = [] } = fields;
   // Not `parsedValue`, which gives a malformed extension its default values.
   const extension = (id: string): { schema?: asn1.AsnType } => {
@@ -69,9 +67,9 @@ function parse(bytes: Uint8Array): Certificate {
     .map(({ accessLocation }) => accessLocation);
   return {
     der,
-    sha256: bytesToHex(sha256(der)),
+    sha256: fingerprint,
     fields,
-    serial: bytesToHex(fields.serialNumber.valueBlock.valueHexView),
+    serial: hex.encode(fields.serialNumber.valueBlock.valueHexView),
     subject: comparableName(fields.subject),
     issuer: comparableName(fields.issuer),
     notBefore: fields.notBefore.value,
@@ -95,10 +93,24 @@ function parse(bytes: Uint8Array): Certificate {
   };
 }
 
+const MOST_REMEMBERED = 100;
+const parsed = new Map<string, Certificate>();
+
+/** Parsing is slow, and each signature, timestamp and OCSP answer repeats the same authorities. */
+function parseOnce(bytes: Uint8Array): Certificate {
+  // A saved file may end in a line break.
+  const der = new Uint8Array(bytes.subarray(0, spanOf(bytes).end));
+  const fingerprint = hex.encode(sha256(der));
+  const certificate = parsed.get(fingerprint) ?? parse(der, fingerprint);
+  if (parsed.size >= MOST_REMEMBERED) parsed.clear();
+  parsed.set(fingerprint, certificate);
+  return certificate;
+}
+
 /** Leaves out whatever is not a certificate. */
 export function readCertificates(ders: Uint8Array[]): Certificate[] {
   return ders
-    .flatMap((der) => ifReadable(() => parse(der)) ?? [])
+    .flatMap((der) => ifReadable(() => parseOnce(der)) ?? [])
     .filter(({ notBefore, notAfter }) => !Number.isNaN(notAfter.getTime() - notBefore.getTime()));
 }
 
