@@ -10,17 +10,10 @@ import { pageTexts } from '@giaplai/client/pdf/page-texts';
 import type { DocumentResources } from '@giaplai/client/pdf/resources';
 import { assembleSignedPdf, type SignedPdfSource } from '@giaplai/client/pdf/signed-pdf';
 import { prepareNextUpdate } from '@giaplai/client/pdf/signing/next-update';
-import { Refusal } from '@giaplai/core/errors/refusal';
-import { assetUrl } from '../dom/asset-url';
-import { preparePdfjs } from '../dom/assets';
+import { loadAsset, preparePdfjs } from '../dom/assets';
+import { readQrCodes } from '../dom/read-qr-codes';
 
-async function loadFont(name: string): Promise<Uint8Array> {
-  // Unlike `fetch`, this also reads the file: addresses of a phone build.
-  const { fetchData } = (await preparePdfjs()).library;
-  return fetchData(assetUrl(`fonts/${name}.ttf`), 'bytes').catch(() =>
-    Promise.reject(new Refusal('unreachable')),
-  );
-}
+const loadFont = (name: string): Promise<Uint8Array> => loadAsset(`fonts/${name}.ttf`);
 
 async function resourcesFor(appUrl: string): Promise<DocumentResources> {
   return { appUrl, loadFont, pdfjs: (await preparePdfjs()).options };
@@ -44,4 +37,5 @@ export const tasks = {
   typesetReport: (report: Report) => typesetReport(report, { loadFont }),
   zip,
   unzip,
+  readQrCodes,
 } satisfies Record<string, (...args: never[]) => unknown>;

@@ -1,5 +1,4 @@
 import { lookUpCodeIn } from '@giaplai/core/anchors/look-up';
-import { CameraView } from 'expo-camera';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { haptics } from '@/platform/haptics';
 import { serverUrl } from '@/platform/server-url';
 import { radius } from '@/theme';
 import { prepareScanner } from './prepare-scanner';
+import { ScanLens } from './ScanLens';
 
 export function Scanner(): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +28,10 @@ export function Scanner(): ReactNode {
     );
   }, []);
 
-  function read({ data }: { data: string }): void {
+  function read(text: string): void {
     if (isRead.current) return;
     try {
-      const code = lookUpCodeIn(data, serverUrl());
+      const code = lookUpCodeIn(text, serverUrl());
       isRead.current = true;
       haptics.tap();
       router.replace(`/check/${code}`);
@@ -44,15 +44,7 @@ export function Scanner(): ReactNode {
   return (
     <>
       <View style={[styles.window, { backgroundColor: palette.card }]}>
-        {stage === 'scanning' && (
-          <CameraView
-            facing="back"
-            barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-            onBarcodeScanned={read}
-            onMountError={() => setStage('failed')}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {stage === 'scanning' && <ScanLens onCode={read} onFailure={() => setStage('failed')} />}
       </View>
       <Text tone="secondary" centered>
         {t('verify.aim')}

@@ -1,2 +1,2 @@
-/** A phone's own scanner needs nothing. */
+/** A phone carries its decoder with it. */
 export async function prepareScanner(): Promise<void> {}

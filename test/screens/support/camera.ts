@@ -1,7 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { useEffect, useImperativeHandle } from 'react';
 
-export const camera = { permission: { granted: true, canAskAgain: true } };
+export const camera = {
+  permission: { granted: true, canAskAgain: true },
+  /** What the lens sees, as a JPEG in base64. */
+  scene: '',
+};
 
 /** A picture here is a file that holds its own size, such as "3000x4000". */
 function savePicture(size: string) {
@@ -16,7 +20,9 @@ const ask = async () => camera.permission;
 export const expoCamera = {
   useCameraPermissions: () => [camera.permission, ask, ask],
   CameraView({ ref, onCameraReady }) {
-    useImperativeHandle(ref, () => ({ takePictureAsync: async () => savePicture('3000x4000') }));
+    useImperativeHandle(ref, () => ({
+      takePictureAsync: async () => ({ ...savePicture('3000x4000'), base64: camera.scene }),
+    }));
     useEffect(() => onCameraReady?.(), []);
     return null;
   },

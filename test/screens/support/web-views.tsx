@@ -14,6 +14,7 @@ export const engineTasks = {
   importFile: jest.fn(),
   pageTexts: jest.fn((bytes) => new TextDecoder().decode(bytes).split('\f')),
   exportDocx: jest.fn(),
+  readQrCodes: jest.fn(() => []),
 };
 
 export function EngineDom(source) {
