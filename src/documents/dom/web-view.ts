@@ -17,6 +17,8 @@ export const webView: DOMProps = {
   scrollEnabled: false,
   contentInsetAdjustmentBehavior: 'never',
   dataDetectorTypes: ['none'],
+  // Safe Browsing would check addresses with Apple's provider.
+  fraudulentWebsiteWarningEnabled: false,
 };
 
 export function useLook(): Look {

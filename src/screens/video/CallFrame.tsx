@@ -11,6 +11,7 @@ export function CallFrame({ url, title }: { url: string; title: string }): React
       allowsInlineMediaPlayback
       mediaPlaybackRequiresUserAction={false}
       mediaCapturePermissionGrantType="grantIfSameHostElseDeny"
+      fraudulentWebsiteWarningEnabled={false}
       scrollEnabled={false}
       style={{ backgroundColor: brand.ink }}
     />
