@@ -1,6 +1,6 @@
 import { cp, readFile } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
-import { dirname, join, relative, sep } from 'node:path';
+import { basename, dirname, join, relative, sep } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { projectRoot } from '../expo';
 
@@ -34,14 +34,15 @@ function installedPackages(outfile: string): Plugin {
   };
 }
 
-/** Node holds a program's whole source map in memory. An empty map keeps a file out of it. */
-const unmappedLibraries: Plugin = {
-  name: 'unmapped-libraries',
+/** Node holds a program's whole source map in memory, so a library's file maps only to its name. */
+const coarselyMappedLibraries: Plugin = {
+  name: 'coarsely-mapped-libraries',
   setup(bundler) {
-    const emptyMap = btoa(JSON.stringify({ version: 3, sources: [''], mappings: 'A' }));
-    bundler.onLoad({ filter: inLibrary }, async ({ path }) => ({
-      contents: `${await readFile(path)}\n//# sourceMappingURL=data:application/json;base64,${emptyMap}`,
-    }));
+    bundler.onLoad({ filter: inLibrary }, async ({ path }) => {
+      const map = JSON.stringify({ version: 3, sources: [basename(path)], mappings: 'AAAA' });
+      const url = `data:application/json;base64,${btoa(map)}`;
+      return { contents: `${await readFile(path)}\n//# sourceMappingURL=${url}` };
+    });
   },
 };
 
@@ -61,7 +62,7 @@ export async function buildServer(outdir: string): Promise<void> {
       // The files that Node itself would choose.
       conditions: [],
       mainFields: ['main'],
-      plugins: [installedPackages(outfile), unmappedLibraries],
+      plugins: [installedPackages(outfile), coarselyMappedLibraries],
     });
   }
   for (const folder of folders)

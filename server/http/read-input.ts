@@ -1,16 +1,29 @@
+import { finished } from 'node:stream/promises';
 import type { Endpoint } from '@giaplai/core/api/endpoint';
 import { hasJsonBody } from '@giaplai/core/api/transport';
 import { parseOrRefuse, Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { envelopeOverheadBytes, limits } from '@giaplai/core/limits';
+import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { OpenCall, Route } from './route';
 
 const JSON_BYTES = 1024 * 1024;
-const PART_BYTES = limits.partBytes + envelopeOverheadBytes;
+export const PART_BYTES = limits.partBytes + envelopeOverheadBytes;
 const NO_BYTES = new Uint8Array();
 
-async function readBody(context: Context, maxSize: number): Promise<Uint8Array> {
+/** Lets go of each chunk at once, where `arrayBuffer()` holds them all and copies them twice. */
+async function fill(body: Uint8Array, { incoming }: HttpBindings): Promise<Uint8Array> {
+  let filled = 0;
+  await finished(incoming.on('data', (chunk: Buffer) => (filled += chunk.copy(body, filled))));
+  return body.subarray(0, filled);
+}
+
+async function readBody(
+  context: Context,
+  maxSize: number,
+  space?: Uint8Array,
+): Promise<Uint8Array> {
   const cutOff = (): never => {
     // The rest of the body is left unread, so the connection cannot be used again.
     context.header('Connection', 'close');
@@ -19,6 +32,7 @@ async function readBody(context: Context, maxSize: number): Promise<Uint8Array> 
   const length = context.req.header('content-length');
   if (length) refuseUnless(Number(length) <= maxSize, 'request_too_large');
   else await bodyLimit({ maxSize, onError: cutOff })(context, async () => undefined);
+  if (length && space) return fill(space, context.env);
   return new Uint8Array(await context.req.arrayBuffer());
 }
 
@@ -49,6 +63,7 @@ function validate(endpoint: Endpoint, fields: object): OpenCall['input'] {
 export async function readInput(
   context: Context,
   { endpoint, maxBodyBytes }: Route,
+  space?: Uint8Array,
 ): Promise<Pick<OpenCall, 'input' | 'bytes'>> {
   if (hasJsonBody(endpoint)) {
     const body = parseJson(await readBody(context, maxBodyBytes ?? JSON_BYTES));
@@ -57,6 +72,8 @@ export async function readInput(
   }
   const input = validate(endpoint, { ...context.req.query(), ...context.req.param() });
   const bytes =
-    endpoint.binary === 'request' ? await readBody(context, maxBodyBytes ?? PART_BYTES) : NO_BYTES;
+    endpoint.binary === 'request'
+      ? await readBody(context, maxBodyBytes ?? PART_BYTES, space)
+      : NO_BYTES;
   return { input, bytes };
 }

@@ -37,8 +37,15 @@ export class JsonText {
 export interface Route {
   endpoint: Endpoint;
   maxBodyBytes?: number;
-  /** The input is read on demand, so that a stranger is refused before their body is taken in. */
-  answer(services: Services, token: string, read: () => Promise<OpenCall>): Promise<unknown>;
+  /**
+   * The input is read on demand, so that a stranger is refused before their body is taken in.
+   * Raw bytes can be read into a space that holds the largest body.
+   */
+  answer(
+    services: Services,
+    token: string,
+    read: (space?: Uint8Array) => Promise<OpenCall>,
+  ): Promise<unknown>;
 }
 
 export interface RouteOptions<C, Output> {

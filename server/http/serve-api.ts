@@ -59,8 +59,8 @@ export function serveApi(
     const started = performance.now();
     const token = /^Bearer +(\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1] ?? '';
     let ending: Ending | undefined;
-    const read = async (): Promise<OpenCall> => ({
-      ...(await readInput(context, route)),
+    const read = async (space?: Uint8Array): Promise<OpenCall> => ({
+      ...(await readInput(context, route, space)),
       services,
       token,
       language: languageOf(context),
