@@ -21,6 +21,7 @@ function addCrashlytics({ ios, android, plugins }) {
   plugins.push(
     ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
+    './plugins/crash-reports-only.cjs',
     [
       'expo-build-properties',
       { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },

@@ -21,7 +21,7 @@ const STORAGE_KEY = 'giaplai.preferences';
 const choicesSchema = z.object({
   language: languageSchema.optional(),
   theme: z.enum(['system', 'light', 'dark']).optional(),
-  crashReportsAgreedAt: z.string().optional(),
+  crashReportConsents: z.record(z.string(), z.string().optional()).optional(),
 });
 type Choices = z.infer<typeof choicesSchema>;
 
@@ -30,7 +30,8 @@ export interface Preferences {
   theme: Scheme | 'system';
   /** The theme in effect. */
   scheme: Scheme;
-  crashReportsAgreedAt?: string;
+  /** When each user of this phone agreed, by their id. */
+  crashReportConsents?: Choices['crashReportConsents'];
   choose(choices: Choices): void;
 }
 
@@ -47,7 +48,7 @@ async function storedChoices(): Promise<Choices> {
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
   const [choices, setChoices] = useState<Choices | null>(null);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { language = deviceLanguage(), theme = 'system', crashReportsAgreedAt } = choices ?? {};
+  const { language = deviceLanguage(), theme = 'system', crashReportConsents } = choices ?? {};
   const scheme = theme === 'system' ? systemScheme : theme;
 
   const choose = useCallback((chosen: Choices) => {
@@ -64,8 +65,8 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   useEffect(() => appearance.apply({ language, theme, scheme }), [language, theme, scheme]);
 
   const preferences = useMemo(
-    () => ({ language, theme, scheme, crashReportsAgreedAt, choose }),
-    [language, theme, scheme, crashReportsAgreedAt, choose],
+    () => ({ language, theme, scheme, crashReportConsents, choose }),
+    [language, theme, scheme, crashReportConsents, choose],
   );
   return choices && <PreferencesContext value={preferences}>{children}</PreferencesContext>;
 }

@@ -17,7 +17,7 @@ export const lock = {
   usePassword: { vi: 'Đăng nhập lại bằng mật khẩu', en: 'Sign in again with a password' },
   crashReports: { vi: 'Gửi báo cáo sự cố', en: 'Send crash reports' },
   crashReportsHint: {
-    vi: 'Gửi cho Google (Firebase Crashlytics, ở nước ngoài) vị trí lỗi trong mã, kiểu máy và một mã cài đặt ngẫu nhiên. Không gửi hợp đồng, họ tên hay email. Áp dụng từ lần mở ứng dụng sau.',
-    en: 'Tells Google (Firebase Crashlytics, outside Vietnam) where the code failed, the device’s model and a random installation number. No contract, name or e-mail is sent. Applies from the next start.',
+    vi: 'Gửi cho Google (Firebase Crashlytics, ở nước ngoài) vị trí lỗi trong mã, kiểu máy và một mã cài đặt ngẫu nhiên. Không gửi hợp đồng, họ tên hay email. Chỉ áp dụng khi bạn đang đăng nhập.',
+    en: 'Tells Google (Firebase Crashlytics, outside Vietnam) where the code failed, the device’s model and a random installation number. No contract, name or e-mail is sent. Applies only while you are signed in.',
   },
 } satisfies Words;

@@ -5,6 +5,7 @@ import { usePreferences } from '@/contexts/PreferencesContext';
 import { SessionStore, useAccess } from '@/contexts/SessionContext';
 import { usePalette } from '@/hooks/use-palette';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { useCrashConsent } from '@/session/use-crash-consent';
 import { deferred } from './deferred';
 import { RouteGuard } from './RouteGuard';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -18,6 +19,7 @@ export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
   const base = dark ? DarkTheme : DefaultTheme;
   const colors = { ...base.colors, background, card: tabBar, primary: text, text, border };
+  useCrashConsent();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <ThemeProvider value={{ ...base, colors }}>

@@ -64,13 +64,13 @@ export const privacyNotice: Article = [
   {
     vi: [
       'Báo cáo sự cố',
-      'Báo cáo sự cố luôn tắt cho đến khi bạn bật trong Cài đặt trên điện thoại; lựa chọn này áp dụng cho mọi người dùng máy đó. Khi bật, Google (Firebase Crashlytics, ở nước ngoài) nhận vị trí lỗi trong mã, kiểu và tình trạng máy, thời điểm mở ứng dụng và một mã cài đặt ngẫu nhiên, không kèm hợp đồng, họ tên hay email. Trình duyệt không gửi báo cáo nào.',
-      'Trên Android, bộ quét mã QR là thành phần ML Kit của Google. Thành phần này xử lý hình ảnh ngay trên máy nhưng có thể gửi số liệu hoạt động của nó cho Google.',
+      'Báo cáo sự cố luôn tắt cho đến khi bạn bật trong Cài đặt trên điện thoại, và chỉ bật khi chính bạn đang đăng nhập trên máy đó. Khi bật, Google (Firebase Crashlytics, ở nước ngoài) nhận vị trí lỗi trong mã, kiểu và tình trạng máy, thời điểm xảy ra lỗi và một mã cài đặt ngẫu nhiên, không kèm hợp đồng, họ tên hay email. Trình duyệt không gửi báo cáo nào.',
+      'Ngoài các báo cáo này, ứng dụng chỉ kết nối với đơn vị vận hành và không gửi số liệu sử dụng cho ai. Mã QR được đọc ngay trên máy; hình dùng để quét bị xóa ngay.',
     ],
     en: [
       'Crash reports',
-      'They are off until you turn them on in Settings on a phone, for everyone who uses that phone. Google (Firebase Crashlytics, outside Vietnam) then receives where the code failed, the device’s model and state, when the app was opened and a random installation number, with no contract, name or e-mail. A browser sends none.',
-      'On Android the QR scanner is Google’s ML Kit. It reads pictures on the device, but may send Google figures about its own use.',
+      'They are off until you turn them on in Settings on a phone, and are on only while you are signed in there. Google (Firebase Crashlytics, outside Vietnam) then receives where the code failed, the device’s model and state, the time of the crash and a random installation number, with no contract, name or e-mail. A browser sends none.',
+      'Apart from these reports, the app connects only to the operator, and sends nobody figures about its use. QR codes are read on the device, and the pictures taken for that are deleted at once.',
     ],
   },
   {

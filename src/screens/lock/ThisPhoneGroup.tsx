@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { Column } from '@/components/Stack';
 import { Switch } from '@/components/Switch';
 import { usePreferences } from '@/contexts/PreferencesContext';
+import { useSession } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/use-action';
 import { crashReports } from '@/platform/crash-reports';
 import { space } from '@/theme';
@@ -16,7 +17,8 @@ import { LockContext } from './lock-context';
 export function ThisPhoneGroup(): ReactNode {
   const { t } = useTranslation();
   const lock = use(LockContext);
-  const { crashReportsAgreedAt, choose } = usePreferences();
+  const { user } = useSession();
+  const { crashReportConsents, choose } = usePreferences();
   const [lacksPasscode, setLacksPasscode] = useState(false);
 
   const locking = useAction(async (on: boolean) => {
@@ -24,10 +26,10 @@ export function ThisPhoneGroup(): ReactNode {
     setLacksPasscode(lacks);
     if (!on || (!lacks && (await askForOwner()))) await lock?.turn(on);
   });
-  const reporting = useAction(async (agreed: boolean) => {
-    await crashReports.setAgreed(agreed);
-    choose({ crashReportsAgreedAt: agreed ? new Date().toISOString() : undefined });
-  });
+  const agreeToReports = (agreed: boolean): void => {
+    const agreedAt = agreed ? new Date().toISOString() : undefined;
+    choose({ crashReportConsents: { ...crashReportConsents, [user.id]: agreedAt } });
+  };
 
   return (
     <ListGroup title={t('lock.thisPhone')}>
@@ -46,10 +48,9 @@ export function ThisPhoneGroup(): ReactNode {
           <Switch
             label={t('lock.crashReports')}
             hint={t('lock.crashReportsHint')}
-            value={!!crashReportsAgreedAt}
-            onChange={reporting.run}
+            value={!!crashReportConsents?.[user.id]}
+            onChange={agreeToReports}
           />
-          <ActionError action={reporting} />
         </Column>
       )}
     </ListGroup>
