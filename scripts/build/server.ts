@@ -1,6 +1,6 @@
-import { cp, readFile } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
-import { basename, dirname, join, relative, sep } from 'node:path';
+import { dirname, join, relative, sep } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { projectRoot } from '../expo';
 
@@ -10,7 +10,7 @@ const folders = ['video/page'];
 
 /** Libraries of hundreds of modules each, which cost tens of megabytes to load one by one. */
 const bundled = /^(@giaplai|viem|kysely|zod)(\/|$)/;
-const inLibrary = /[\\/]node_modules[\\/].+\.m?js$/;
+const inLibrary = /[\\/]node_modules[\\/]/;
 
 /**
  * Leaves other packages in node_modules. They are imported by path, because npm keeps some inside
@@ -34,18 +34,6 @@ function installedPackages(outfile: string): Plugin {
   };
 }
 
-/** Node holds a program's whole source map in memory, so a library's file maps only to its name. */
-const coarselyMappedLibraries: Plugin = {
-  name: 'coarsely-mapped-libraries',
-  setup(bundler) {
-    bundler.onLoad({ filter: inLibrary }, async ({ path }) => {
-      const map = JSON.stringify({ version: 3, sources: [basename(path)], mappings: 'AAAA' });
-      const url = `data:application/json;base64,${btoa(map)}`;
-      return { contents: `${await readFile(path)}\n//# sourceMappingURL=${url}` };
-    });
-  },
-};
-
 export async function buildServer(outdir: string): Promise<void> {
   const source = join(projectRoot, 'server');
   for (const program of programs) {
@@ -58,11 +46,10 @@ export async function buildServer(outdir: string): Promise<void> {
       target: 'node20',
       format: 'esm',
       sourcemap: true,
-      sourcesContent: false,
       // The files that Node itself would choose.
       conditions: [],
       mainFields: ['main'],
-      plugins: [installedPackages(outfile), coarselyMappedLibraries],
+      plugins: [installedPackages(outfile)],
     });
   }
   for (const folder of folders)
