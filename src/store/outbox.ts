@@ -7,7 +7,7 @@ import {
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { randomId } from '@giaplai/core/crypto/ids';
-import { isRefusal, parseOrRefuse } from '@giaplai/core/errors/refusal';
+import { mayPassLater, parseOrRefuse } from '@giaplai/core/errors/refusal';
 import { useEffect, useState } from 'react';
 import { useDevice } from '@/contexts/SessionContext';
 import { useOnline } from '@/hooks/use-online';
@@ -20,9 +20,6 @@ import type { AppThunk } from './store';
 
 const RETRY_MS = 5000;
 const { queued, dropped, marked } = outboxSlice.actions;
-
-export const mayPassLater = (error: unknown): boolean =>
-  isRefusal(error) && (error.status >= 500 || error.status === 401 || error.status === 429);
 
 /** Throws a `Refusal` if the text is empty or too long. */
 export const queueComment =

@@ -1,11 +1,11 @@
 import { draftRefOf, saveDraft } from '@giaplai/client/contracts/drafts';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { mayPassLater } from '@giaplai/core/errors/refusal';
 import { useEffect } from 'react';
 import { useOnline } from '@/hooks/use-online';
 import { contentOf, isUnchanged, type Work } from '@/screens/compose/work';
 import { cachedContract, rememberContract } from './contracts';
 import { useAppDispatch } from './hooks';
-import { mayPassLater } from './outbox';
 import type { AppThunk } from './store';
 import { unsentSlice } from './unsent-slice';
 
