@@ -20,7 +20,7 @@ import { trustIn } from './trust';
 export const versionManifestSchema = z.object({
   body: storedFileSchema,
   images: z.array(storedFileSchema).max(limits.images, failsAs('too_many_images')),
-  attachments: z.array(storedFileSchema),
+  attachments: z.array(storedFileSchema).max(limits.attachments, failsAs('too_many_attachments')),
   basePdf: storedFileSchema.nullable(),
 });
 

@@ -1,3 +1,4 @@
+import { sha256Hex } from '@giaplai/core/crypto/hex';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { partCount } from '@giaplai/core/limits';
@@ -34,6 +35,6 @@ export async function downloadFile(
   };
   await transferParts(() => [...missing], fetchPart);
   const bytes = concatBytes(...opened);
-  refuseUnless(hex.encode(await crypto.sha256(bytes)) === file.sha256, 'content_altered');
+  refuseUnless((await sha256Hex(crypto, bytes)) === file.sha256, 'content_altered');
   return bytes;
 }

@@ -1,8 +1,8 @@
 import { PDFHexString, PDFName, type PDFRef } from '@cantoo/pdf-lib';
 import type { ValidationData } from '@giaplai/core/certificates/validation-data';
 import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import pMap from 'p-map';
 import type { DocumentResources } from './resources';
 import { endingOf, writeRevision } from './revision';
@@ -28,14 +28,13 @@ export interface SignedPdfSource {
 async function withPadesSignatures(
   source: SignedPdfSource,
 ): Promise<{ pdf: Uint8Array; signers: PdfSigner[] }> {
-  const hasher = { sha256: async (bytes: Uint8Array) => sha256(bytes) };
   let pdf = source.basePdf;
   const signers: PdfSigner[] = [];
   for (const signer of source.signers) {
     const { signerIndex, pades } = signer;
     const unsigned = pdf;
     try {
-      if (pades) pdf = await addCheckedSignature(hasher, pdf, { ...pades, signerIndex });
+      if (pades) pdf = await addCheckedSignature(pdf, { ...pades, signerIndex });
     } catch (error) {
       if (!isRefusal(error, 'pdf_update_invalid', 'pdf_signature_too_large')) throw error;
     }
@@ -51,7 +50,7 @@ function addSecurityStore(
   if (!all.length) return [];
   const streams = (kind: keyof ValidationData): PDFRef[] => {
     const distinct = new Map(
-      all.flatMap((data) => data[kind]).map((file) => [bytesToHex(file), file]),
+      all.flatMap((data) => data[kind]).map((file) => [hex.encode(file), file]),
     );
     return [...distinct.values()].map((file) => context.register(context.stream(file)));
   };

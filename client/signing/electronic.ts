@@ -2,6 +2,7 @@ import { signingConsent } from '@giaplai/core/contracts/acts';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { canonicalBytes } from '@giaplai/core/crypto/canonical';
+import { randomHex } from '@giaplai/core/crypto/hex';
 import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { drawingSchema, saltedDrawingSchema, type Drawing } from '@giaplai/core/signing/drawing';
@@ -26,7 +27,7 @@ export async function signElectronically(
   const bytes = canonicalBytes(
     parseOrRefuse(saltedDrawingSchema, {
       ...drawing,
-      salt: hex.encode(device.crypto.randomBytes(32)),
+      salt: randomHex(device.crypto),
     }),
   );
   const stored = await uploadFile(

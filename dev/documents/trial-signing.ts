@@ -3,7 +3,6 @@ import type { BasePdfSource, LoadedBody } from '@giaplai/client/device';
 import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
 import { assembleSignedPdf, type PdfSigner } from '@giaplai/client/pdf/signed-pdf';
 import { addCheckedSignature, preparePadesUpdate } from '@giaplai/client/pdf/signing/pades';
-import { webPrimitives } from '@giaplai/client/web-primitives';
 import { encodeBody } from '@giaplai/core/body/encoding';
 import { dateInVietnam } from '@giaplai/core/calendar';
 import { versionStatementSchema } from '@giaplai/core/contracts/statements';
@@ -58,7 +57,7 @@ export async function signInTurn(
       continue;
     }
     const { serial, der, signDigest } = await throwAwayCertificate(fullName);
-    const prepared = await preparePadesUpdate(webPrimitives(crypto), pdf, signerIndex, new Date());
+    const prepared = await preparePadesUpdate(pdf, signerIndex, new Date());
     const pades = {
       ...prepared,
       cms: signDigest(prepared.digest),
@@ -66,7 +65,7 @@ export async function signInTurn(
       ocspResponses: [],
       crls: [],
     };
-    pdf = await addCheckedSignature(webPrimitives(crypto), pdf, { ...pades, signerIndex });
+    pdf = await addCheckedSignature(pdf, { ...pades, signerIndex });
     signers.push({
       ...record,
       certificate: { subject: fullName, issuer: fullName, serial },

@@ -1,4 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
 import {
   addCheckedSignature,
   preparePadesUpdate,
@@ -20,9 +19,7 @@ export async function prepareNextUpdate({
   earlier,
   signerIndex,
 }: PdfTurn): Promise<PadesUpdate> {
-  // A phone's web view may have no WebCrypto.
-  const hasher = { sha256: async (bytes: Uint8Array) => sha256(bytes) };
   let pdf = basePdf;
-  for (const signature of earlier) pdf = await addCheckedSignature(hasher, pdf, signature);
-  return preparePadesUpdate(hasher, pdf, signerIndex, new Date());
+  for (const signature of earlier) pdf = await addCheckedSignature(pdf, signature);
+  return preparePadesUpdate(pdf, signerIndex, new Date());
 }

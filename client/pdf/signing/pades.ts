@@ -7,10 +7,11 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import { maxPadesCmsBytes } from '@giaplai/core/certificates/pades';
-import type { Primitives } from '@giaplai/core/crypto/primitives';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { equalBytes } from '@noble/curves/utils.js';
-import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import { lastPositionOf, textAt } from '../bytes';
 import { endingOf, writeRevision } from '../revision';
 import { addWidget, box, openSigningForm, printFlag } from './form';
@@ -27,8 +28,6 @@ export interface PadesSignature extends PadesUpdate {
   signerIndex: number;
   cms: Uint8Array;
 }
-
-type Hasher = Pick<Primitives, 'sha256'>;
 
 const lockedFlag = 128;
 /** As wide as any real offset, so that filling in the byte ranges moves nothing. */
@@ -62,8 +61,14 @@ function signatureIn(update: Uint8Array): {
   return { time, rangesAt, start, end: start + 2 * maxPadesCmsBytes + '<>'.length };
 }
 
+/** A phone's web view has no WebCrypto while its page comes from a development server. */
+async function digestOf(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  return crypto.subtle
+    ? new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))
+    : sha256(bytes);
+}
+
 async function writeUpdate(
-  crypto: Hasher,
   pdf: Uint8Array,
   signerIndex: number,
   time: PDFString,
@@ -104,39 +109,32 @@ async function writeUpdate(
   const ranges = `/ByteRange [0 ${pdf.length + start} ${pdf.length + end} ${update.length - end}`;
   update.set(utf8ToBytes(ranges.padEnd(textAt(update, rangesAt, 120).indexOf(']'))), rangesAt);
   const covered = concatBytes(pdf, update.subarray(0, start), update.subarray(end));
-  return { update, digest: bytesToHex(await crypto.sha256(covered)) };
+  return { update, digest: hex.encode(await digestOf(covered)) };
 }
 
 /** `pdf` is the base PDF with the earlier certificate signatures, from `addCheckedSignature`. */
 export function preparePadesUpdate(
-  crypto: Hasher,
   pdf: Uint8Array,
   signerIndex: number,
   now: Date,
 ): Promise<PadesUpdate> {
-  return writeUpdate(crypto, pdf, signerIndex, PDFString.fromDate(now));
+  return writeUpdate(pdf, signerIndex, PDFString.fromDate(now));
 }
 
 /** For an update that this device prepared itself. */
 export function addSignature(pdf: Uint8Array, update: Uint8Array, cms: Uint8Array): Uint8Array {
   refuseUnless(cms.length <= maxPadesCmsBytes, 'pdf_signature_too_large');
   const signed = concatBytes(pdf, update);
-  signed.set(utf8ToBytes(bytesToHex(cms)), pdf.length + signatureIn(update).start + 1);
+  signed.set(utf8ToBytes(hex.encode(cms)), pdf.length + signatureIn(update).start + 1);
   return signed;
 }
 
 /** Accepts another signer's update only if this device would have written the very same bytes. */
 export async function addCheckedSignature(
-  crypto: Hasher,
   pdf: Uint8Array,
   { signerIndex, update, digest, cms }: PadesSignature,
 ): Promise<Uint8Array> {
-  const expected = await writeUpdate(
-    crypto,
-    pdf,
-    signerIndex,
-    PDFString.of(signatureIn(update).time),
-  );
+  const expected = await writeUpdate(pdf, signerIndex, PDFString.of(signatureIn(update).time));
   refuseUnless(
     equalBytes(update, expected.update) && digest === expected.digest,
     'pdf_update_invalid',

@@ -9,7 +9,6 @@ import { withPdf } from '@giaplai/client/pdf/open-pdf';
 import { pageTexts } from '@giaplai/client/pdf/page-texts';
 import { assembleSignedPdf } from '@giaplai/client/pdf/signed-pdf';
 import { addCheckedSignature } from '@giaplai/client/pdf/signing/pades';
-import { webPrimitives } from '@giaplai/client/web-primitives';
 import { article, bodyOf, cell, clause, footnote, image, table } from '@giaplai/core/body/builders';
 import type { Block } from '@giaplai/core/body/schema';
 import { describe, expect, test, vi } from 'vitest';
@@ -234,11 +233,16 @@ describe('signing', async () => {
     ['is not what its digest covers', { digest: '0'.repeat(64) }],
     ['is no update at all', { update: png }],
   ])('the next device refuses an update that %s', async (_, fault) => {
-    await expect(
-      addCheckedSignature(webPrimitives(crypto), basePdf, { ...first, ...fault }),
-    ).rejects.toMatchObject({
+    await expect(addCheckedSignature(basePdf, { ...first, ...fault })).rejects.toMatchObject({
       code: 'pdf_update_invalid',
     });
+  });
+
+  test('a web view without WebCrypto accepts the same update', async () => {
+    const expected = await addCheckedSignature(basePdf, first);
+    vi.stubGlobal('crypto', {});
+    const signed = await addCheckedSignature(basePdf, first).finally(vi.unstubAllGlobals);
+    expect(Buffer.compare(signed, expected)).toBe(0);
   });
 
   test('the signed PDF begins with the original and ends with the validation data', async () => {

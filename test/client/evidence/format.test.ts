@@ -4,7 +4,6 @@ import { formMarker } from '@giaplai/client/pdf/signing/form';
 import { preparePadesUpdate } from '@giaplai/client/pdf/signing/pades';
 import { expect, test } from 'vitest';
 import { nodeResources } from '../../../dev/documents/resources';
-import { nodePrimitives } from '../../../dev/node-primitives';
 
 const field = (index) =>
   `<< /FT /Tx /T (signer-${index}) /P 3 0 R /Rect [${index * 220} 100 ${index * 220 + 216} 218] >>`;
@@ -24,7 +23,7 @@ const basePdf = new TextEncoder().encode(
 test('the updates of a signed PDF keep the bytes that giaplai-evidence-1 has', async () => {
   const signedAt = '2027-02-28T17:30:00.000Z';
   const der = Uint8Array.of(0x30, 0);
-  const update = await preparePadesUpdate(nodePrimitives, basePdf, 0, new Date(signedAt));
+  const update = await preparePadesUpdate(basePdf, 0, new Date(signedAt));
   const signers = [
     {
       signerIndex: 0,
