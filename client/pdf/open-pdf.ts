@@ -2,9 +2,19 @@ import { Refusal } from '@giaplai/core/errors/refusal';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { PdfjsOptions } from './resources';
 
+const nativePush = Array.prototype.push;
+
+/**
+ * On Node 20 and older web views, pdf.js and its worker each replace `push` for the whole program
+ * with a far slower one, which differs only in an error for arrays whose length is locked.
+ */
+function restorePush(): void {
+  if (Array.prototype.push !== nativePush) Array.prototype.push = nativePush;
+}
+
 /** The only import of pdf.js, so that the bundler keeps it in one chunk that loads on demand. */
 export function loadPdfjs(): Promise<typeof import('pdfjs-dist')> {
-  return import('pdfjs-dist/legacy/build/pdf.mjs');
+  return import('pdfjs-dist/legacy/build/pdf.mjs').finally(restorePush);
 }
 
 /** The caller destroys the document. */
@@ -21,7 +31,7 @@ export async function openPdf(
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
-    return await task.promise;
+    return await task.promise.finally(restorePush);
   } catch (error) {
     await task.destroy();
     const name = error instanceof Error ? error.name : '';

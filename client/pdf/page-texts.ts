@@ -55,7 +55,7 @@ export async function printedText(page: PDFPageProxy): Promise<string> {
 }
 
 /** What a page says, then what was typed or stamped on it. Pages count from 1. */
-export async function textOfPage(pdf: PDFDocumentProxy, number: number): Promise<string> {
+async function textOfPage(pdf: PDFDocumentProxy, number: number): Promise<string> {
   const page = await pdf.getPage(number);
   const annotations: Annotation[] = await page.getAnnotations();
   const parts = [

@@ -9,7 +9,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { lastPositionOf, textAt } from './bytes';
 
 /** How a file ends, which is all that an incremental update needs to know of its bytes. */
-export interface Ending {
+interface Ending {
   size: number;
   xrefOffset: number;
   hasXrefStream: boolean;

@@ -20,7 +20,7 @@ import { headerFill, indentStep, textWidth } from '../page';
 import { pictureFile, type Images } from '../pictures';
 import type { WordLists } from './lists';
 
-export interface Writing {
+interface Writing {
   images: Images;
   places: WordLists['places'];
   footnoteCount: number;

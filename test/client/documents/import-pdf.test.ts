@@ -1,3 +1,4 @@
+import { runInNewContext } from 'node:vm';
 import { PDFName } from '@cantoo/pdf-lib';
 import { importFile } from '@giaplai/client/import/import-file';
 import { limits } from '@giaplai/core/limits';
@@ -67,4 +68,10 @@ test.each([
   ['a portfolio', () => withCatalogEntry('Collection', { View: 'D' }), 'pdf_needs_acrobat'],
 ])('%s is refused with its reason', async (_, make, code) => {
   await expect(importBytes(await make())).rejects.toMatchObject({ code });
+});
+
+test('reading a PDF leaves arrays with the engine’s own push', async () => {
+  await importFile({ bytes: await pdfOf(['Price 100']) });
+  // pdf.js also replaces this realm's `toString`, to have its stand-ins pass for native.
+  expect(runInNewContext('Function.prototype.toString').call([].push)).toContain('[native code]');
 });
