@@ -2,8 +2,7 @@ import { equalBytes } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { hex } from '@scure/base';
-import { AES, CipherParams, CTR, Hex, NoPadding, WordArray } from 'crypto-es';
+import { AES, CipherParams, CTR, NoPadding, WordArray } from 'crypto-es';
 
 const TAG_BYTES = 32;
 
@@ -18,6 +17,13 @@ const settingsOf = (material: Uint8Array): Parameters<typeof AES.encrypt>[2] => 
   padding: NoPadding,
 });
 
+/** crypto-es gives bytes back only as text, which takes it four times as long as the cipher. */
+function bytesOf({ words, sigBytes }: WordArray): Uint8Array {
+  const view = new DataView(new ArrayBuffer(4 * words.length));
+  words.forEach((word, at) => view.setInt32(4 * at, word));
+  return new Uint8Array(view.buffer.slice(0, sigBytes));
+}
+
 // The context is hashed to a fixed length, so that it cannot run into the ciphertext.
 const tagOf = (material: Uint8Array, context: Uint8Array, ciphertext: Uint8Array): Uint8Array =>
   hmac.create(sha256, material.slice(44)).update(sha256(context)).update(ciphertext).digest();
@@ -28,7 +34,7 @@ export function encrypt(
   plaintext: Uint8Array,
 ): Uint8Array {
   const result = AES.encrypt(WordArray.create(plaintext), keyOf(material), settingsOf(material));
-  const ciphertext = hex.decode(Hex.stringify(result.ciphertext as WordArray));
+  const ciphertext = bytesOf(result.ciphertext as WordArray);
   return concatBytes(ciphertext, tagOf(material, context, ciphertext));
 }
 
@@ -38,5 +44,5 @@ export function decrypt(material: Uint8Array, context: Uint8Array, sealed: Uint8
     throw new Error('The tag does not match');
   }
   const input = new CipherParams({ ciphertext: WordArray.create(ciphertext) });
-  return hex.decode(Hex.stringify(AES.decrypt(input, keyOf(material), settingsOf(material))));
+  return bytesOf(AES.decrypt(input, keyOf(material), settingsOf(material)));
 }

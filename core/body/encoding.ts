@@ -34,7 +34,10 @@ function parseJson(bytes: Uint8Array): unknown {
 /** Accepts only what `encodeBody` writes, so that nothing signed is hidden from the reader. */
 export function decodeBody(bytes: Uint8Array): BodyDocument {
   refuseUnless(bytes.length <= limits.writtenBodyBytes, 'body_too_large');
-  const body = bodySchema.safeParse(parseJson(bytes));
-  refuseUnless(body.success && equalBytes(canonicalBytes(body.data), bytes), 'body_invalid');
-  return body.data.document;
+  const json = parseJson(bytes);
+  // This stops at the first fault, whereas parsing would describe each of a million.
+  refuseUnless(z.validate(bodySchema, json), 'body_invalid');
+  const body = bodySchema.parse(json);
+  refuseUnless(equalBytes(canonicalBytes(body), bytes), 'body_invalid');
+  return body.document;
 }

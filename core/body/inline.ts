@@ -11,10 +11,14 @@ export const markTypes = [
 export type MarkType = (typeof markTypes)[number];
 
 /** Controls and direction overrides could make a text read differently from what it says. */
+const hidden = '\\p{Cc}\\p{Cs}\\u00ad\\u200b\\u202a-\\u202e\\u2066-\\u2069\\ufeff\\ufffe\\uffff';
+const dropped = new RegExp(`(?!\\t)[${hidden}]`, 'gu');
+const kept = new RegExp(`[\\t\\r\\n]|[^${hidden}]`, 'u');
+
 export function tidyText(text: string): string {
   return text
     .replace(/[\r\n\u2028\u2029]+/g, ' ')
-    .replace(/(?!\t)[\p{Cc}\p{Cs}\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufeff\ufffe\uffff]/gu, '')
+    .replace(dropped, '')
     .normalize('NFC');
 }
 
@@ -30,7 +34,7 @@ const textSchema = z.object({
     )
     .default([]),
 });
-export type TextNode = z.output<typeof textSchema>;
+type TextNode = z.output<typeof textSchema>;
 
 const inlineSchema = z.discriminatedUnion('type', [
   textSchema,
@@ -48,7 +52,7 @@ export const marksOf = (node: TextNode): MarkType[] => node.marks.map(({ type })
 function joinRuns(nodes: Inline[]): Inline[] {
   const joined: Inline[] = [];
   for (const node of nodes) {
-    if (node.type === 'text' && !tidyText(node.text)) continue;
+    if (node.type === 'text' && !kept.test(node.text)) continue;
     const last = joined.at(-1);
     if (node.type === 'text' && last?.type === 'text' && `${marksOf(node)}` === `${marksOf(last)}`)
       last.text += node.text;

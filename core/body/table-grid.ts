@@ -7,7 +7,7 @@ interface Spanning {
   attrs: { colspan: number; rowspan: number };
 }
 
-export interface PlacedCell<Cell> {
+interface PlacedCell<Cell> {
   cell: Cell;
   column: number;
   /** Cut off at the table's last row. */
