@@ -1,4 +1,4 @@
-import type { Content, CustomTableLayout } from 'pdfmake/interfaces';
+import type { Content, ContentText, CustomTableLayout } from 'pdfmake/interfaces';
 import { pageFooter } from '../../export/layout/footer';
 import { createTypesetter, type Typesetter } from '../../export/layout/typesetter';
 import { textWidth } from '../../export/page';
@@ -22,9 +22,7 @@ const ruled: CustomTableLayout = {
 function layOut(block: Block, { runs }: Typesetter): Content {
   if ('heading' in block)
     return {
-      text: runs(block.heading),
-      bold: !block.isMinor,
-      italics: block.isMinor,
+      text: runs(block.heading, { bold: !block.isMinor, italics: block.isMinor }),
       headlineLevel: 2,
       margin: [0, 6, 0, 4],
     };
@@ -42,7 +40,7 @@ function layOut(block: Block, { runs }: Typesetter): Content {
     };
   }
   const body = [
-    block.columns.map(([text]) => ({ text, bold: true, fillColor: '#eeeff1' })),
+    block.columns.map(([text]) => ({ text: runs(text, { bold: true }), fillColor: '#eeeff1' })),
     ...block.rows.map((row) => row.map((cell) => ({ text: runs(cell) }))),
   ];
   const widths = block.columns.map(([, share]) => widthOf(share));
@@ -62,19 +60,19 @@ export function typesetReport(
   const { runs } = typesetter;
   const mark: Content = {
     stack: [
-      { text: markTitle, bold: true, alignment: 'center', marginBottom: 4 },
+      { text: runs(markTitle, { bold: true }), alignment: 'center', marginBottom: 4 },
       ...markLines.map((line) => ({ text: runs(line) })),
     ],
     margin: 8,
   };
   const numbered = sections.flatMap(({ title, blocks }, index): Content[] => [
     {
-      text: `${index + 1}. ${title}`,
+      // Our own words make one run, and the contents list can restyle only a text that is one.
+      ...(runs(`${index + 1}. ${title}`, { bold: true })[0] as ContentText),
       tocItem: true,
       tocMargin: [0, 3, 0, 0],
       tocStyle: { fontSize: 12, bold: false },
       headlineLevel: 1,
-      bold: true,
       fontSize: 13,
       margin: [0, index ? 14 : 0, 0, 6],
       pageBreak: index ? undefined : 'before',
@@ -90,12 +88,20 @@ export function typesetReport(
     pageBreakBefore: ({ headlineLevel, startPosition }) =>
       !!headlineLevel && startPosition.verticalRatio > 0.88,
     content: [
-      { text: title.toUpperCase(), bold: true, fontSize: 18, alignment: 'center', marginTop: 40 },
+      {
+        text: runs(title.toUpperCase(), { bold: true }),
+        fontSize: 18,
+        alignment: 'center',
+        marginTop: 40,
+      },
       { text: runs(subtitle), fontSize: 14, alignment: 'center', margin: [0, 6, 0, 28] },
       { table: { widths: [widthOf(1)], body: [[mark]] }, marginBottom: 28 },
       {
         toc: {
-          title: { text: { vi: 'MỤC LỤC', en: 'CONTENTS' }[language], bold: true, fontSize: 13 },
+          title: {
+            text: runs({ vi: 'MỤC LỤC', en: 'CONTENTS' }[language], { bold: true }),
+            fontSize: 13,
+          },
         },
       },
       ...numbered,

@@ -23,15 +23,15 @@ export function layOutBody(
   const labels = labelsOf(document);
   let footnoteCount = 0;
 
-  const inline = (node: Inline): ContentText[] => {
-    if (node.type === 'hardBreak') return runs('\n');
-    if (node.type === 'footnote') return runs(`[${++footnoteCount}]`, { sup: true });
+  const inline = (node: Inline, bold: boolean): ContentText[] => {
+    if (node.type === 'hardBreak') return runs('\n', { bold });
+    if (node.type === 'footnote') return runs(`[${++footnoteCount}]`, { bold, sup: true });
     const marks = marksOf(node);
     const decoration = marks.flatMap((mark): Decoration[] =>
       mark === 'underline' ? [mark] : mark === 'strike' ? ['lineThrough'] : [],
     );
     return runs(node.text, {
-      bold: marks.includes('bold') || undefined,
+      bold: bold || marks.includes('bold'),
       italics: marks.includes('italic'),
       sup: marks.includes('superscript'),
       sub: marks.includes('subscript'),
@@ -39,7 +39,7 @@ export function layOutBody(
     });
   };
 
-  const leaf = (block: LeafBlock, room: number): Content => {
+  const leaf = (block: LeafBlock, room: number, isHeader = false): Content => {
     const alignment = block.attrs.textAlign ?? 'left';
     if (block.type === 'image') {
       const { sha256, width, height } = block.attrs;
@@ -53,10 +53,14 @@ export function layOutBody(
       };
     }
     const label = labels.get(block.attrs.id);
-    const text = [...runs(label ? `${label} ` : ''), ...block.content.flatMap(inline)];
+    const bold = isHeader || block.type === 'heading';
+    const text = [
+      ...runs(label ? `${label} ` : '', { bold }),
+      ...block.content.flatMap((node) => inline(node, bold)),
+    ];
     const gap = room < textWidth ? paragraphGap / 3 : paragraphGap;
     return {
-      text: text.length ? text : ' ',
+      text: text.length ? text : runs(' ', { bold }),
       alignment,
       margin: [
         Math.min(block.attrs.indent * indentStep, room / 2),
@@ -65,7 +69,6 @@ export function layOutBody(
         gap,
       ],
       ...(block.type === 'heading' && {
-        bold: true,
         fontSize: block.attrs.level === 1 ? titleSize : fontSize,
       }),
     };

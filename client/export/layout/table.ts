@@ -5,7 +5,7 @@ import { headerFill, paragraphGap, textWidth } from '../page';
 
 export function layOutTable(
   block: TableBlock,
-  layOutLeaf: (block: LeafBlock, room: number) => Content,
+  layOutLeaf: (block: LeafBlock, room: number, isHeader: boolean) => Content,
 ): Content {
   const { columns, rows } = tableGrid(block.content);
   const line = block.attrs.borderless ? 0 : 0.5;
@@ -20,11 +20,12 @@ export function layOutTable(
       const room = inside(
         widths.slice(column, column + colspan).reduce((sum, width) => sum + width),
       );
+      const isHeader = cell.type === 'tableHeader';
       row[column] = {
-        stack: cell.content.map((inner) => layOutLeaf(inner, room)),
+        stack: cell.content.map((inner) => layOutLeaf(inner, room, isHeader)),
         colSpan: colspan,
         rowSpan: rowspan,
-        ...(cell.type === 'tableHeader' && { bold: true, fillColor: `#${headerFill}` }),
+        ...(isHeader && { fillColor: `#${headerFill}` }),
       };
     }
     return row;

@@ -5,6 +5,7 @@ import type { FontName } from '../../pdf/font-files';
 import type { DocumentResources } from '../../pdf/resources';
 import { fontSize, margins, page } from '../page';
 import { splitByFont } from './glyphs';
+import { createRunStyles } from './run-styles';
 
 declare module 'pdfmake' {
   export function registerUrlProtocol(
@@ -60,17 +61,19 @@ async function typeset(
 
 /** Lays out one PDF. All of its text passes through `runs`, which finds the fonts that it needs. */
 export interface Typesetter {
+  /** Bold and italics are quicker when given here than when inherited. */
   runs(text: string, style?: Style): ContentText[];
   render(definition: TDocumentDefinitions): Promise<Uint8Array>;
 }
 
 export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont'>): Typesetter {
   const needed = new Set<FontName>(['regular', 'bold', 'italic', 'bold-italic']);
+  const styleOf = createRunStyles();
   return {
     runs(text, style) {
       return splitByFont(text).map(({ text: run, font }) => {
         needed.add(font);
-        return { ...style, text: font === 'regular' ? breakable(run) : run, font };
+        return { ...styleOf(run, style), text: font === 'regular' ? breakable(run) : run, font };
       });
     },
 

@@ -10,7 +10,7 @@ import { bind } from './bind';
 import { hostsFor, type Host, type HostMaker } from './hosts';
 import { layOutSheets, type Sheets } from './sheets';
 
-export interface Made {
+interface Made {
   bytes: Uint8Array;
   sheets: Sheets;
   makeHost: HostMaker;

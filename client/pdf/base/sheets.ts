@@ -48,7 +48,7 @@ export async function layOutSheets(
 ): Promise<Sheets> {
   const typesetter = createTypesetter(resources);
   const body = source.body.format === 'written' ? layOutBody(source.body, typesetter) : null;
-  const notice = isCover ? attachmentNotice(originalName) : [];
+  const notice = isCover ? attachmentNotice(originalName, typesetter) : [];
   const stack = signaturePage(source.statement, notice, resources.appUrl, typesetter);
   const bytes = await typesetter.render({
     ...body,

@@ -14,7 +14,7 @@ const muted = '#555555';
 function signerColumn(signer: Capacity, index: number, { runs }: Typesetter): [Content, Content] {
   const { side, organisation, taxCode, name, jobTitle, authority, email } = signer;
   const line = (text: string | null | false, fontSize: number, bold = false): Content[] =>
-    text ? [{ text: runs(text), fontSize, bold }] : [];
+    text ? [{ text: runs(text, { bold }), fontSize }] : [];
   const height = box.recordHeight + box.stripHeight;
   const frame = `<rect x="0.5" y="0.5" width="${box.width - 1}" height="${height - 1}" rx="4" fill="none" stroke="#999999" stroke-width="0.5"/>`;
   return [
@@ -97,7 +97,11 @@ export function signaturePage(
   return [
     {
       stack: [
-        { text: 'TRANG KÝ / SIGNATURE PAGE', bold: true, fontSize: 15, marginBottom: 4 },
+        {
+          text: typesetter.runs('TRANG KÝ / SIGNATURE PAGE', { bold: true }),
+          fontSize: 15,
+          marginBottom: 4,
+        },
         { text: typesetter.runs(terms.title) },
         {
           text: typesetter.runs(reference.filter(Boolean).join('  ·  ')),
@@ -113,12 +117,11 @@ export function signaturePage(
   ];
 }
 
-export function attachmentNotice(fileName: string): Content[] {
+export function attachmentNotice(fileName: string, { runs }: Typesetter): Content[] {
   const vi = `Nội dung hợp đồng là tệp ${fileName}, được đính kèm nguyên vẹn trong tệp PDF này vì việc thêm trang có thể làm hỏng chữ ký, biểu mẫu hoặc cấu trúc của tệp gốc. Hãy mở mục Tệp đính kèm của trình đọc PDF. Các trang đứng trước trang này, nếu có, là bản sao để tiện đọc.`;
   const en = `The contract is the file ${fileName}, attached unchanged to this PDF because adding a page could harm its signatures, forms or structure. Open it from the Attachments panel of your PDF reader. Any pages before this one are a reading copy.`;
   return [vi, en].map((text) => ({
-    text,
-    italics: text === en,
+    text: runs(text, { italics: text === en }),
     fontSize: 10,
     alignment: 'justify',
     marginTop: 8,

@@ -1,4 +1,5 @@
 import { splitByFont } from '@giaplai/client/export/layout/glyphs';
+import { createRunStyles } from '@giaplai/client/export/layout/run-styles';
 import { fontFiles } from '@giaplai/client/pdf/font-files';
 import { create } from 'fontkit';
 import { expect, test } from 'vitest';
@@ -21,3 +22,19 @@ test.each(Object.keys(fontFiles))('the %s font is given only what it can draw', 
   expect(given.length).toBeGreaterThan(1000);
   expect(given.filter((sign) => sign !== '\n' && !drawn.has(sign.charCodeAt(0)))).toEqual([]);
 });
+
+test.each(['bold', 'italic', 'bold-italic'])(
+  'the %s font’s mark tables are left out only where they would move nothing',
+  async (name) => {
+    const font = create(await nodeResources().loadFont(name));
+    const signs = Array.from({ length: 0x2700 }, (_, code) => String.fromCharCode(code));
+    const words = splitByFont(signs.join(''))
+      .flatMap((run) => (run.font === 'regular' ? [...run.text] : []))
+      .map((sign) => `a${sign}V`);
+    const placing = (word: string, features?: string[]) =>
+      JSON.stringify(font.layout(word, features).positions);
+    const featuresOf = (word: string) => createRunStyles()(word, { bold: true }).fontFeatures;
+    expect(words.filter(featuresOf).length).toBeGreaterThan(1000);
+    expect(words.filter((word) => placing(word, featuresOf(word)) !== placing(word))).toEqual([]);
+  },
+);
