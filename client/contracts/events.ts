@@ -14,6 +14,7 @@ import { canonicalHash, isSameJson } from '@giaplai/core/crypto/canonical';
 import { randomHex } from '@giaplai/core/crypto/hex';
 import { randomId } from '@giaplai/core/crypto/ids';
 import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
+import { limits } from '@giaplai/core/limits';
 import { z } from 'zod';
 import type { Device } from '../device';
 import { storedFileSchema, type StoredFile } from '../files/stored-file';
@@ -23,7 +24,7 @@ import { trustIn } from './trust';
 
 export const eventManifestSchema = z.object({
   body: eventBodySchema,
-  attachments: z.array(storedFileSchema),
+  attachments: z.array(storedFileSchema).max(limits.attachments),
 });
 
 export interface EventForm {

@@ -3,7 +3,6 @@ import { paths, type Members } from '@giaplai/core/evidence/layout';
 import type { Sums } from '@giaplai/core/evidence/manifest';
 import type { PackageReader } from '@giaplai/core/evidence/package-reader';
 import type { PackedRecord } from '@giaplai/core/evidence/record-members';
-import { limits } from '@giaplai/core/limits';
 import { checkFiles } from '@giaplai/core/verification/files';
 import { signedPdfSourceIn } from './packed-signed-pdf';
 import type { EvidenceTools } from './tools';
@@ -37,8 +36,7 @@ export async function checkSignedPdf(
     ['base_pdf', 'drawing', 'certificate_evidence'].includes(role),
   );
   const isIntact = alteredUpdates.length + checkFiles(ingredients, files).length === 0;
-  if (!source || !isIntact || source.signers.length > limits.parties)
-    return reader.note(paths.signedPdf, 'file_not_remade');
+  if (!source || !isIntact) return reader.note(paths.signedPdf, 'file_not_remade');
   try {
     reader.expect([[paths.signedPdf, await tools.assembleSignedPdf(source)]]);
   } catch (error) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { hashSchema } from '../fields';
+import { limits } from '../limits';
 import { signaturesOn, statementOf, subjectIdOf } from './lookups';
 import type { ChainAnchor } from './records/anchor';
 import { signatureSchema } from './records/signature';
@@ -10,15 +11,17 @@ import { statementSchema } from './statements';
 export const anchorRecordSchema = z.object({
   format: z.literal('giaplai-record-1'),
   statement: statementSchema,
-  signatures: z.array(
-    signatureSchema.pick({
-      signer: true,
-      signing: true,
-      act: true,
-      certificate: true,
-      signedAt: true,
-    }),
-  ),
+  signatures: z
+    .array(
+      signatureSchema.pick({
+        signer: true,
+        signing: true,
+        act: true,
+        certificate: true,
+        signedAt: true,
+      }),
+    )
+    .max(limits.parties),
   previousHash: hashSchema.nullable(),
   salt: hashSchema,
 });

@@ -85,7 +85,9 @@ export const commandInputs = {
   actForOrganisation: declarationSchema,
   moveOwnership: z.object({ partyId: idSchema }),
   shareKeys: z.object({ pins: pinsSchema, keys: keysSchema }),
-  createLink: inviteLinkSchema.pick({ email: true, signingKey: true, keys: true, act: true }),
+  createLink: inviteLinkSchema
+    .pick({ email: true, signingKey: true, act: true })
+    .extend({ keys: inviteLinkSchema.shape.keys.max(keysPerRequest) }),
   redeemLink: z.object({ act: attestationSchema, keys: keysSchema }),
   declineEvent: z.object({ eventId: idSchema }),
   withdrawEvent: z.object({ eventId: idSchema }),

@@ -1,5 +1,5 @@
 import { equalBytes } from '@noble/curves/utils.js';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ifReadable } from '../certificates/der';
 import type { Finding } from '../verification/findings';
 import { packageLimits, type Member, type Members } from './layout';
@@ -34,7 +34,11 @@ export class PackageReader {
   }
 
   json<Value>(path: string, schema: z.ZodType<Value>): Value | null {
-    return this.parsed(path, (bytes) => schema.parse(JSON.parse(new TextDecoder().decode(bytes))));
+    return this.parsed(path, (bytes) => {
+      const value: unknown = JSON.parse(new TextDecoder().decode(bytes));
+      // `validate` stops at the first fault. `parse` would describe each of a million.
+      return z.validate(schema, value) ? schema.parse(value) : null;
+    });
   }
 
   expect(wanted: Member[]): void {

@@ -11,7 +11,7 @@ export const inclusionSchema = z.object({
   root: hashSchema,
   leafIndex: z.int(),
   treeSize: z.int(),
-  path: z.array(hashSchema),
+  path: z.array(hashSchema).max(64),
 });
 export type Inclusion = z.output<typeof inclusionSchema>;
 

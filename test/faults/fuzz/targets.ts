@@ -35,7 +35,7 @@ const zip = new Uint8Array(await readFile(set.path('evidence.zip')));
 const members = await openPackage(zip, tools);
 const body = members.get('records/0001/body.json')!;
 const basePdf = members.get('records/0001/base.pdf')!;
-const pades = await preparePadesUpdate(crypto, basePdf, 0, new Date(0));
+const pades = await preparePadesUpdate(basePdf, 0, new Date(0));
 const holder = madeUpHolder({ email: 'anh@example.test', fullName: 'Nguyễn Thị Ánh' });
 const revoked = leafWith();
 const [rootCrl, crl] = [crlBy(root), crlBy(ca, [[revoked.serial, 'revoked']])];
@@ -44,6 +44,8 @@ const utf8 = (text: string) => new TextEncoder().encode(text);
 const longTexts = ['1', '1.', '1 ', '000.', '1k', '|', '<', '\u0301'].map((piece) =>
   piece.repeat(20_000),
 );
+const withLongPath = (anchor: Uint8Array) =>
+  utf8(`${Buffer.from(anchor)}`.replace(/"path":\[.*?\]/, `"path":[${'"",'.repeat(1_300_000)}""]`));
 const bodyWith = (blocks: string) =>
   utf8(`{"document":{"content":[${blocks}],"type":"doc"},"format":"giaplai-body-1","salt":""}`);
 const tableOf = (attrs: object, rows: number) => {
@@ -116,6 +118,11 @@ export const targets: Record<string, Target> = {
           path.endsWith('.json') ? damagedJsonBytes(bytes) : damagedBytes(bytes),
         ),
       ),
+    extremes: [
+      ['records/0001/record.json', utf8(`{"signatures":[${'{},'.repeat(1_300_000)}{}]}`)],
+      ['keys.json', utf8(`{"pins":[${'{},'.repeat(1_300_000)}{}]}`)],
+      ['records/0001/anchor.json', withLongPath(members.get('records/0001/anchor.json'))],
+    ],
     check: async (member) => checkPackage(await tools.zip([...new Map([...members, member])])),
   },
   'PDF update': {
@@ -127,7 +134,7 @@ export const targets: Record<string, Target> = {
     ),
     extremes: [new Uint8Array(), new Uint8Array(32 * 2 ** 20).fill(0x2f)],
     async check(update: Uint8Array) {
-      await addCheckedSignature(crypto, basePdf, {
+      await addCheckedSignature(basePdf, {
         ...pades,
         update,
         signerIndex: 0,
