@@ -1,4 +1,4 @@
-import { hexToBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import * as pki from 'pkijs';
 import type { Certificate } from './certificate';
 import { ifReadable, membersOf, spanOf, type Span } from './der';
@@ -25,7 +25,7 @@ const tags = {
   sequence: 0x30,
   first: 0xa0,
 };
-const reasonOid = hexToBytes('551d15');
+const reasonOid = hex.decode('551d15');
 const CERTIFICATE_HOLD = 6;
 
 export const standingFor = (reason: number | undefined): Standing =>
@@ -113,7 +113,7 @@ function parse(der: Uint8Array): Crl {
     },
     standingOf: (certificate) =>
       certificate.issuer === issuer && covers(certificate)
-        ? lookUp(hexToBytes(certificate.serial))
+        ? lookUp(hex.decode(certificate.serial))
         : null,
   };
 }

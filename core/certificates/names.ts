@@ -1,4 +1,4 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import * as asn1 from 'asn1js';
 import { RelativeDistinguishedNames, type GeneralName } from 'pkijs';
 import { derOf } from './der';
@@ -6,7 +6,7 @@ import { derOf } from './der';
 const URI = 6;
 
 const textOf = (value: asn1.BaseBlock): string =>
-  value instanceof asn1.BaseStringBlock ? value.getValue() : bytesToHex(derOf(value));
+  value instanceof asn1.BaseStringBlock ? value.getValue() : hex.encode(derOf(value));
 
 /** Equal for names that RFC 5280 holds equal, whatever their case, spacing and string types. */
 export function comparableName({ typesAndValues }: RelativeDistinguishedNames): string {
@@ -27,7 +27,7 @@ export function attributesOf(
 
 export function comparablePlace(name: GeneralName): string {
   if (name.value instanceof RelativeDistinguishedNames) return comparableName(name.value);
-  return name.type === URI ? name.value : bytesToHex(derOf(name.toSchema() as asn1.BaseBlock));
+  return name.type === URI ? name.value : hex.encode(derOf(name.toSchema() as asn1.BaseBlock));
 }
 
 export function webAddressesIn(names: GeneralName[]): string[] {

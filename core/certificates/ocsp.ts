@@ -1,5 +1,5 @@
 import { sha1 } from '@noble/hashes/legacy.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import * as asn1 from 'asn1js';
 import * as pki from 'pkijs';
 import { readCertificates, type Certificate } from './certificate';
@@ -42,7 +42,7 @@ export function ocspRequestFor(certificate: Certificate, issuer: Certificate): U
 function names(id: pki.CertID, certificate: Certificate, issuer: Certificate): boolean {
   const hashOid = id.hashAlgorithm.algorithmId;
   return (
-    bytesToHex(id.serialNumber.valueBlock.valueHexView) === certificate.serial &&
+    hex.encode(id.serialNumber.valueBlock.valueHexView) === certificate.serial &&
     isDigestOf(id.issuerNameHash.valueBlock.valueHexView, hashOid, issuerNameOf(certificate)) &&
     isDigestOf(id.issuerKeyHash.valueBlock.valueHexView, hashOid, issuer.key.bare)
   );

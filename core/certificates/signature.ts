@@ -2,7 +2,8 @@ import { DER } from '@noble/curves/abstract/der.js';
 import { bytesToNumberBE, numberToBytesBE } from '@noble/curves/utils.js';
 import { sha1 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
-import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { concatBytes } from '@noble/hashes/utils.js';
+import { hex } from '@scure/base';
 import {
   id_sha1,
   id_sha256,
@@ -99,7 +100,7 @@ export function ecdsaAsDer(signature: Uint8Array): Uint8Array {
   if (ifReadable(() => DER.toSig(signature))) return signature;
   const half = Math.floor(signature.length / 2);
   const [r, s] = [signature.subarray(0, half), signature.subarray(half)];
-  return hexToBytes(DER.hexFromSig({ r: bytesToNumberBE(r), s: bytesToNumberBE(s) }));
+  return hex.decode(DER.hexFromSig({ r: bytesToNumberBE(r), s: bytesToNumberBE(s) }));
 }
 
 function ecdsaSideBySide(signature: Uint8Array, { bits }: PublicKey): Uint8Array {
