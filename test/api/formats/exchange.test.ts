@@ -2,7 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { postComment } from '@giaplai/client/contracts/comments';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { expect, test } from 'vitest';
-import { approveAll, concludeContract, signAll } from '../../../dev/sample/steps';
+import { nodeBasePdfs } from '../../../dev/documents/base-pdfs';
+import { approveAll, concludeContract, reviseContract, signAll } from '../../../dev/sample/steps';
 import { serverForTests } from '../../support/api-server';
 import * as outsider from './outsider';
 
@@ -67,7 +68,7 @@ test("a stranger's code opens what the app sealed, and recomputes what it anchor
   );
 });
 
-test("a contract that a stranger's code sent is opened and signed in the app", async () => {
+test("a contract that a stranger's code sent is opened in the app, sent again and signed", async () => {
   const nonce = randomBytes(32).toString('hex');
   const contractId = UUID(H({ founderKey: account.signingKey, nonce }));
   const [versionId, contentKey] = [randomUUID(), randomBytes(32)];
@@ -132,6 +133,11 @@ test("a contract that a stranger's code sent is opened and signed in the app", a
     images: [],
     document,
   });
-  const signed = await signAll([an, binh], await approveAll([an, binh], sent));
+  const apps = [an, binh].map((person) => ({ ...person, basePdfs: nodeBasePdfs(server.url) }));
+  await expect(approveAll(apps, sent)).rejects.toMatchObject({ code: 'base_pdf_missing' });
+  const signed = await signAll(
+    apps,
+    await approveAll(apps, await reviseContract(apps[1], sent, {})),
+  );
   expect(signed.contract.status).toBe('in_force');
 });
