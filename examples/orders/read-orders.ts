@@ -145,5 +145,6 @@ export function readOrders(file: Uint8Array, dates?: DateOrder): Order[] {
     }
   }
   if (faults.length > 0) throw new Problem(faults.join('\n'));
+  if (orders.size === 0) throw new Problem('There are no orders below the headings.');
   return [...orders.values()];
 }

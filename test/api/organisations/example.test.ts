@@ -91,6 +91,10 @@ test(
 describe('the orders file', () => {
   const read = (text: string, dates?: 'dmy' | 'mdy') => readOrders(Buffer.from(text), dates);
 
+  test('is refused when it has only headings', () => {
+    expect(() => read(sample.split('\n')[0])).toThrow('no orders');
+  });
+
   test('reads the same as a Vietnamese Excel saves it', () => {
     const saved = sample
       .replace(/,(?! )/g, ';')
