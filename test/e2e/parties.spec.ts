@@ -1,4 +1,6 @@
+import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { fingerprintOf } from '@giaplai/core/crypto/public-keys';
+import { noticeEndpoints } from '@giaplai/core/notices/endpoints';
 import { approveAll, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import { latestContract, latestVersion } from '../support/drafting-screens';
@@ -19,6 +21,18 @@ test('a shared link survives signing up, and opens the contract while its sender
   await shown(ans, 'Copied').waitFor();
   const link = await ans.evaluate(() => navigator.clipboard.readText());
   await ans.close();
+
+  await test.step('Field report: A mail scanner uses the link first', async () => {
+    const before = await fetchContract(an, contract.id);
+    for (const path of new Set([link, ...(await server.inbox.waitFor(email)).links])) {
+      const scanner = await open(null, { path });
+      await expect(scanner).toHaveURL(/sign-in/);
+      await scanner.close();
+    }
+    expect(await fetchContract(an, contract.id)).toEqual(before);
+    const { items } = await an.api.call(noticeEndpoints.deliveries, { contractId: contract.id });
+    expect(items).toMatchObject([{ openedAt: null }]);
+  });
 
   const page = await open(null, { path: link });
   const sent: string[] = [];
