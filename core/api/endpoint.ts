@@ -18,6 +18,8 @@ export interface Endpoint<
   summary: string;
   /** `locked` also admits a session that has not yet proved the account key. */
   access: 'public' | 'locked' | readonly Role[];
+  /** It needs no session, but a call's ticket as its bearer token. */
+  byTicket?: true;
   input: Input;
   output: Output;
   /** Which way raw bytes travel in place of JSON. */

@@ -45,10 +45,29 @@ const idempotencyKey: Parameter = {
 const description = [
   'Send a session token or an API key as a bearer token.',
   'A write that is repeated with its Idempotency-Key within 24 hours is not carried out again.',
-  'Every answer but 200 is a Refusal, whose code is stable.',
+  'Every answer but 200 is a Refusal, whose code is stable and whose message follows Accept-Language.',
+  'Answers may gain fields, and lists of values may gain members.',
 ].join(' ');
 
-function describeAccess({ access }: Endpoint): string {
+const refused = {
+  description: 'Refused',
+  headers: { 'Retry-After': { description: 'Seconds to wait', schema: { type: 'integer' } } },
+  content: json({ $ref: `${componentPath}Refusal` }),
+};
+
+const webhook = {
+  summary: 'Something happened to one of the organisation’s contracts',
+  description: 'Signed as Standard Webhooks. It may arrive twice, or out of order.',
+  security: [],
+  requestBody: { required: true, content: json({ $ref: `${componentPath}WebhookPayload` }) },
+  responses: {
+    '2XX': { description: 'Delivered' },
+    410: { description: 'Turns the webhook off' },
+  },
+};
+
+function describeAccess({ access, byTicket }: Endpoint): string {
+  if (byTicket) return 'Needs the ticket from joinCall as its bearer token.';
   if (access === 'public') return 'Needs no session.';
   if (access === 'locked') return 'For any session, even one that has not proved the account key.';
   return `For the roles: ${access.join(', ')}.`;
@@ -59,7 +78,7 @@ function describe(
   input: JsonSchema,
   output: JsonSchema | undefined,
 ): Operation {
-  const { name, method, path, summary, access, binary } = endpoint;
+  const { name, method, path, summary, access, byTicket, binary } = endpoint;
   const inPath = pathFieldsOf(endpoint);
   const isInBody = (field: string): boolean => hasJsonBody(endpoint) && !inPath.includes(field);
   const fields = Object.entries(input.properties as JsonSchemas);
@@ -81,7 +100,7 @@ function describe(
     summary,
     description: describeAccess(endpoint),
     tags: path.split('/').slice(1, 2),
-    ...(access === 'public' && { security: [] }),
+    ...(access === 'public' && !byTicket && { security: [] }),
     parameters: method === 'get' ? parameters : [...parameters, idempotencyKey],
     ...(hasJsonBody(endpoint) && { requestBody: { required: true, content: body } }),
     ...(binary === 'request' && { requestBody: { required: true, content: bytes } }),
@@ -128,11 +147,10 @@ export function openApiDocument(endpoints: Endpoint[], publicUrl: string): OpenA
     servers: [{ url: publicUrl }],
     security: [{ bearer: [] }],
     paths,
+    webhooks: { contract: { post: webhook } },
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-      responses: {
-        Refused: { description: 'Refused', content: json({ $ref: `${componentPath}Refusal` }) },
-      },
+      responses: { Refused: refused },
       schemas: { ...inputs.components, ...outputs.components, ...refusalSchemas() },
     },
   };

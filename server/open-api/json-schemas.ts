@@ -6,6 +6,11 @@ export type JsonSchemas = Record<string, JsonSchema>;
 
 export const componentPath = '#/components/schemas/';
 
+/** Answers may gain fields, which a client generated from a closed schema would refuse. */
+function leaveOpen({ jsonSchema }: { jsonSchema: JsonSchema }): void {
+  if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+}
+
 /** Converts them together, so that they refer to one copy of each named schema. */
 export function toJsonSchemas(
   schemas: Record<string, z.ZodType>,
@@ -16,7 +21,9 @@ export function toJsonSchemas(
   for (const [name, schema] of Object.entries(namedRecords))
     metadata.add(schema, { id: io === 'input' ? `${name}Input` : name });
 
-  const whole = JSON.stringify(z.toJSONSchema(z.object(schemas), { io, metadata }));
+  const whole = JSON.stringify(
+    z.toJSONSchema(z.object(schemas), { io, metadata, override: leaveOpen }),
+  );
   const { properties, $defs } = JSON.parse(whole.replaceAll('#/$defs/', componentPath));
   return { converted: properties, components: $defs };
 }

@@ -22,6 +22,7 @@ import { kycSessionSchema } from '@giaplai/core/identity/session';
 import { noticeSchema } from '@giaplai/core/notices/notice';
 import { organisationSchema } from '@giaplai/core/organisations/organisation';
 import { webhookSchema } from '@giaplai/core/webhooks/endpoints';
+import { webhookPayloadSchema } from '@giaplai/core/webhooks/payload';
 import type { z } from 'zod';
 
 /** The same in a request and in an answer. */
@@ -49,6 +50,7 @@ export const namedRecords: Record<string, z.ZodType> = {
   KycSession: kycSessionSchema,
   Organisation: organisationSchema,
   Webhook: webhookSchema,
+  WebhookPayload: webhookPayloadSchema,
   ContractState: contractStateSchema,
   ContractSummary: contractSummarySchema,
   Contract: contract.contractSchema,

@@ -9,8 +9,12 @@ const document = openApiDocument(
   subjects.flatMap(({ routes = [] }) => routes.map(({ endpoint }) => endpoint)),
   'http://127.0.0.1',
 );
+// The document leaves room for later fields. Here one that it does not name is a leak.
+const closed = JSON.parse(JSON.stringify(document), (_, part) =>
+  part?.type === 'object' ? { additionalProperties: false, ...part } : part,
+);
 const ajv = new Ajv2020({ strict: false, validateSchema: false, inlineRefs: false });
-addFormats(ajv).addFormat('base64', true).addFormat('base64url', true).addSchema(document, 'api');
+addFormats(ajv).addFormat('base64', true).addFormat('base64url', true).addSchema(closed, 'api');
 
 const operations = Object.entries(document.paths)
   .sort(([first], [second]) => first.split('{').length - second.split('{').length)

@@ -96,7 +96,7 @@ test('the log names the operation and nothing that was asked for', async () => {
 });
 
 test('/openapi.json describes every route once', async () => {
-  const { paths, components } = await (await fetch(`${server.url}/openapi.json`)).json();
+  const { paths, components, webhooks } = await (await fetch(`${server.url}/openapi.json`)).json();
 
   expect(new Set(endpoints.map(({ name }) => name)).size).toBe(endpoints.length);
   for (const { name, method, path } of endpoints)
@@ -105,6 +105,11 @@ test('/openapi.json describes every route once', async () => {
   expect(part.parameters).toContainEqual(expect.objectContaining({ name: 'parts', in: 'query' }));
   expect(part.requestBody.content).toHaveProperty(['application/octet-stream']);
   expect(components.schemas.User.required).toContain('kycStatus');
+  expect(JSON.stringify([paths, components])).not.toContain('"additionalProperties":false');
+  expect(paths['/api/v1/chain'].get.security).toEqual([]);
+  expect(paths['/api/v1/call/seat'].get).not.toHaveProperty('security');
+  const { $ref } = webhooks.contract.post.requestBody.content['application/json'].schema;
+  expect(components.schemas[$ref.split('/').at(-1)].required).toContain('data');
 });
 
 test('/health answers while the database does', async () => {
