@@ -6,7 +6,7 @@ import { attributesOf } from './names';
 import { oids } from './oids';
 import type { CertificateDescription } from './summary';
 
-export interface Holder {
+interface Holder {
   taxCodes: string[];
   /** Of an ID card or a passport. */
   personalNumbers: string[];

@@ -22,7 +22,7 @@ const evidenceSchema = z.object({
   /** The law has the result kept too. No verifier relies on it. */
   check: z.object({ status: z.literal('valid'), at: instantSchema }),
 });
-export type CertificateEvidence = z.output<typeof evidenceSchema>;
+type CertificateEvidence = z.output<typeof evidenceSchema>;
 
 export function encodeEvidence(evidence: CertificateEvidence): Uint8Array {
   return utf8ToBytes(JSON.stringify(evidenceSchema.encode(evidence), null, 2));

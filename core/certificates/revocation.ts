@@ -20,7 +20,7 @@ export interface RevocationData {
   source?: RevocationSource;
 }
 
-export interface Inquiry extends RevocationData {
+interface Inquiry extends RevocationData {
   subtle: SubtleCrypto;
   at: Date;
   certificate: Certificate;
@@ -30,7 +30,7 @@ export interface Inquiry extends RevocationData {
   vouchFor(signer: Certificate): Promise<ValidationData | null>;
 }
 
-export interface Report {
+interface Report {
   standing: Standing;
   issuedAt: Date;
   proof: ValidationData;

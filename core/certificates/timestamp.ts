@@ -6,7 +6,7 @@ import { derOf, ifReadable, octets } from './der';
 import { openCms } from './read-cms';
 import { isDigestOf } from './signature';
 
-export interface Timestamp {
+interface Timestamp {
   time: Date;
   nonce: bigint | undefined;
   /** Of the authority's certificate. */

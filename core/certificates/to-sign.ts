@@ -5,14 +5,14 @@ import type { Statement } from '../contracts/statements';
 import { attestedBytes, type Attestation } from '../crypto/attestation';
 import { signedAttributesFor } from './cms';
 
-export interface SignedHashes {
+interface SignedHashes {
   bodySha256: string;
   /** The act covers the whole statement, so the signature fits no other version of the same text. */
   actSha256: string;
   pdfDigest: string | null;
 }
 
-export interface ToSign extends SignedHashes {
+interface ToSign extends SignedHashes {
   /** DER. */
   certificate: Uint8Array;
 }

@@ -14,7 +14,6 @@ export type Notice = z.infer<typeof noticeSchema>;
 
 /** `grouped`: a recent mail about another comment stands for this one too. */
 const mailStatusSchema = z.enum(['queued', 'sent', 'failed', 'grouped']);
-export type MailStatus = z.infer<typeof mailStatusSchema>;
 
 /** How far a notice has got, as the contract's readers see it. */
 export const deliverySchema = noticeSchema.extend({

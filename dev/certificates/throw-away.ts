@@ -5,7 +5,7 @@ import { assembleCms, signedAttributesFor } from '@giaplai/core/certificates/cms
 import { sha256, signDigest } from './keys';
 import { extensions, makeCertificate } from './make-certificate';
 
-export interface ThrowAwayCertificate {
+interface ThrowAwayCertificate {
   name: string;
   serial: string;
   der: Uint8Array;
