@@ -47,7 +47,12 @@ const ChangedLeaf = memo(function ChangedLeaf({ leaf }: { leaf: RedlineLeaf }) {
   );
 });
 
-export function RedlineBody({ redline, selected }: Marks & { redline: Redline }): ReactNode {
+interface RedlineBodyProps extends Marks {
+  redline: Redline;
+  blockCount: number;
+}
+
+export function RedlineBody({ redline, blockCount, selected }: RedlineBodyProps): ReactNode {
   const placeOf = ({ changeNumber }: RedlineBlock | RedlineRow): object | null => {
     if (changeNumber === null) return null;
     const place = changePlace(changeNumber);
@@ -55,7 +60,7 @@ export function RedlineBody({ redline, selected }: Marks & { redline: Redline })
   };
   return (
     <article className="written redline" translate="no">
-      {redline.blocks.map((part, index) => (
+      {redline.blocks.slice(0, blockCount).map((part, index) => (
         <div key={index} className="clause" {...placeOf(part)}>
           {part.type === 'leaf' ? (
             <ChangedLeaf leaf={part} />

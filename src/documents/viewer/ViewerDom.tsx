@@ -5,6 +5,7 @@ import { isRefusal } from '@giaplai/core/errors/refusal';
 import type { DOMProps } from 'expo/dom';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -34,6 +35,9 @@ export interface ViewerDomProps {
 
 type Opened = Exclude<Shown, { format: 'pdf' }> | OpenedPdf;
 
+/** Enough one-line blocks to fill a tall screen. */
+const firstScreenBlocks = 60;
+
 /** Leaves a place that can already be seen where it is. */
 function reveal(root: HTMLElement, place: string): void {
   const target = root.querySelector(`[data-place="${CSS.escape(place)}"]`);
@@ -54,6 +58,8 @@ export default function ViewerDom({
 }: ViewerDomProps): ReactNode {
   const root = useRef<HTMLDivElement>(null);
   const [opened, setOpened] = useState<Opened>();
+  // A long text is painted as far as the first screen, and the rest follows in the background.
+  const blockCount = useDeferredValue(opened) ? Infinity : firstScreenBlocks;
 
   const open = useEffectEvent(async (): Promise<Opened | undefined> => {
     try {
@@ -75,7 +81,7 @@ export default function ViewerDom({
 
   useEffect(() => {
     if (root.current && marks.selected) reveal(root.current, marks.selected);
-  }, [marks.selected, opened]);
+  }, [marks.selected, opened, blockCount]);
 
   // One function for good, or every clause would be drawn again whenever a prop arrives.
   const latestPick = useRef(onPick);
@@ -102,9 +108,14 @@ export default function ViewerDom({
           >
             <ImagesContext value={opened.images}>
               {opened.format === 'written' ? (
-                <WrittenBody document={opened.document} {...marks} onPick={onPick && pick} />
+                <WrittenBody
+                  document={opened.document}
+                  blockCount={blockCount}
+                  {...marks}
+                  onPick={onPick && pick}
+                />
               ) : (
-                <RedlineBody redline={opened.redline} {...marks} />
+                <RedlineBody redline={opened.redline} blockCount={blockCount} {...marks} />
               )}
             </ImagesContext>
           </div>

@@ -80,11 +80,13 @@ function firstFootnotes(document: BodyDocument): Map<string, number> {
 
 interface WrittenBodyProps extends Marks {
   document: BodyDocument;
+  blockCount: number;
   onPick?(place: string): void;
 }
 
 export function WrittenBody({
   document,
+  blockCount,
   comments = {},
   selected,
   onPick,
@@ -117,7 +119,7 @@ export function WrittenBody({
   };
   return (
     <article className="written" lang={document.attrs.language} translate="no">
-      {document.content.map((block) =>
+      {document.content.slice(0, blockCount).map((block) =>
         block.type === 'table' ? (
           <Table key={block.attrs.id} block={block}>
             {block.content.map((row, y) => (
