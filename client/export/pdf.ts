@@ -6,7 +6,7 @@ import { createTypesetter } from './layout/typesetter';
 export async function exportPdf(
   body: WrittenBody,
   title: string,
-  resources: DocumentResources,
+  resources: Pick<DocumentResources, 'loadFont'>,
 ): Promise<Uint8Array> {
   const typesetter = createTypesetter(resources);
   return typesetter.render({

@@ -4,15 +4,14 @@ import type { BasePdfSource } from '../../device';
 import { loadPdf } from '../load-pdf';
 import { withPdf } from '../open-pdf';
 import { printedText } from '../page-texts';
-import type { DocumentResources } from '../resources';
 import { bind } from './bind';
 import type { Host } from './hosts';
 import { makeBasePdf } from './make';
 import { drawTheSame } from './same-drawing';
-import { layOutSheets, type Sheets } from './sheets';
+import { layOutSheets, type SheetResources, type Sheets } from './sheets';
 
 /** Two devices may know the app by different addresses. The proposer's is beside the QR code. */
-function appUrlIn(pdf: Uint8Array, { pdfjs }: DocumentResources): Promise<string | undefined> {
+function appUrlIn(pdf: Uint8Array, { pdfjs }: SheetResources): Promise<string | undefined> {
   return withPdf(pdf, pdfjs, async (opened) => {
     const text = await printedText(await opened.getPage(opened.numPages));
     return text
@@ -43,7 +42,7 @@ async function isMadeOf(
 export async function checkBasePdf(
   source: BasePdfSource,
   pdf: Uint8Array,
-  resources: DocumentResources,
+  resources: SheetResources,
 ): Promise<void> {
   const expected = await makeBasePdf(source, resources);
   if (equalBytes(expected.bytes, pdf)) return;

@@ -4,11 +4,10 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { BasePdfSource } from '../../device';
 import { withPdf } from '../open-pdf';
 import { printedText } from '../page-texts';
-import type { DocumentResources } from '../resources';
 import { openSigningForm } from '../signing/form';
 import { bind } from './bind';
 import { hostsFor, type Host, type HostMaker } from './hosts';
-import { layOutSheets, type Sheets } from './sheets';
+import { layOutSheets, type SheetResources, type Sheets } from './sheets';
 
 interface Made {
   bytes: Uint8Array;
@@ -29,7 +28,7 @@ async function rehearse(
   { body, statement }: BasePdfSource,
   { keepsObjects }: Host,
   { bytes, sheets }: Made,
-  { pdfjs }: DocumentResources,
+  { pdfjs }: SheetResources,
 ): Promise<void> {
   const { fields } = await openSigningForm(bytes);
   refuseUnless(
@@ -52,10 +51,7 @@ async function rehearse(
   );
 }
 
-export async function makeBasePdf(
-  source: BasePdfSource,
-  resources: DocumentResources,
-): Promise<Made> {
+export async function makeBasePdf(source: BasePdfSource, resources: SheetResources): Promise<Made> {
   const { preferred, lastResort } = hostsFor(source.body);
   for (const makeHost of preferred) {
     // pdf-lib throws all manner of errors at files that readers show. They get the next host.

@@ -1,12 +1,14 @@
 import { PDFArray, PDFDict, PDFName, PDFString, type PDFPage } from '@cantoo/pdf-lib';
 import type { BasePdfSource } from '../../device';
-import { layOutBody } from '../../export/layout/body';
-import { pageFooter } from '../../export/layout/footer';
-import { createTypesetter } from '../../export/layout/typesetter';
 import { loadPdf } from '../load-pdf';
 import type { DocumentResources } from '../resources';
 import { originalName } from './cover';
-import { attachmentNotice, groupedCode, signaturePage } from './signature-page';
+import type { SheetsSource } from './typeset-sheets';
+
+export interface SheetResources extends Omit<DocumentResources, 'loadFont'> {
+  /** Handed in, because a browser does this in a worker. */
+  typesetSheets(source: SheetsSource): Promise<Uint8Array>;
+}
 
 /** The lower left corner of a signer's box. Sheets count back from the last, which is -1. */
 export interface Place {
@@ -15,14 +17,10 @@ export interface Place {
   y: number;
 }
 
-/** The pages that the app lays out: a written body, if there is one, and the signature page. */
 export interface Sheets {
   pages: PDFPage[];
   places: Place[];
 }
-
-const footerNote = ({ statement }: BasePdfSource): string =>
-  `Mã tra cứu / Look-up code: ${groupedCode(statement)}`;
 
 function placesOn(pages: PDFPage[]): Place[] {
   const places: Place[] = [];
@@ -42,18 +40,15 @@ function placesOn(pages: PDFPage[]): Place[] {
 }
 
 export async function layOutSheets(
-  source: BasePdfSource,
+  { statement, body }: BasePdfSource,
   isCover: boolean,
-  resources: DocumentResources,
+  { appUrl, typesetSheets }: SheetResources,
 ): Promise<Sheets> {
-  const typesetter = createTypesetter(resources);
-  const body = source.body.format === 'written' ? layOutBody(source.body, typesetter) : null;
-  const notice = isCover ? attachmentNotice(originalName, typesetter) : [];
-  const stack = signaturePage(source.statement, notice, resources.appUrl, typesetter);
-  const bytes = await typesetter.render({
-    ...body,
-    content: body ? [body.content, { stack, pageBreak: 'before' }] : stack,
-    footer: pageFooter(footerNote(source), body !== null),
+  const bytes = await typesetSheets({
+    statement,
+    written: body.format === 'written' ? body : null,
+    attachedAs: isCover ? originalName : null,
+    appUrl,
   });
   const pages = (await loadPdf(bytes)).getPages();
   return { pages, places: placesOn(pages) };

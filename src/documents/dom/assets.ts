@@ -1,6 +1,5 @@
 import { loadPdfjs } from '@giaplai/client/pdf/open-pdf';
 import type { PdfjsOptions } from '@giaplai/client/pdf/resources';
-import { Refusal } from '@giaplai/core/errors/refusal';
 import { IS_DOM } from 'expo/dom';
 import type * as PdfJs from 'pdfjs-dist';
 import { assetUrl } from './asset-url';
@@ -8,12 +7,6 @@ import { assetUrl } from './asset-url';
 interface PreparedPdfjs {
   library: typeof PdfJs;
   options: PdfjsOptions;
-}
-
-export async function loadAsset(path: string): Promise<Uint8Array> {
-  // Unlike `fetch`, this also reads the file: addresses of a phone build.
-  const { fetchData } = await loadPdfjs();
-  return fetchData(assetUrl(path), 'bytes').catch(() => Promise.reject(new Refusal('unreachable')));
 }
 
 let worker: PdfJs.PDFWorker | undefined;

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import type * as ZXing from 'zxing-wasm/reader';
-import { loadAsset } from './assets';
+import { loadAsset } from './load-asset';
 
 let reader: typeof ZXing | undefined;
 

@@ -3,10 +3,11 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 import { serve, type JobSource } from './serve';
-import { tasks } from './tasks';
+import { tasksWith } from './tasks';
+import { typesetting } from './typesetting';
 
 export default function EngineDom(source: JobSource & { dom: DOMProps }): null {
-  const start = useEffectEvent(() => serve(tasks, source));
+  const start = useEffectEvent(() => serve(tasksWith(typesetting), source));
   useEffect(() => void start(), []);
   return null;
 }

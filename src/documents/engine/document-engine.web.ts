@@ -1,11 +1,10 @@
-import { Refusal } from '@giaplai/core/errors/refusal';
+import { orUnreachable } from '../dom/load-asset';
 import type { DocumentEngine } from './types';
+import { typesettingInWorker } from './typesetting-in-worker';
 
 export const documentEngine: DocumentEngine = {
   async run(name, ...args) {
-    const { tasks } = await import('./tasks').catch(() =>
-      Promise.reject(new Refusal('unreachable')),
-    );
-    return Reflect.apply(tasks[name], undefined, args);
+    const { tasksWith } = await orUnreachable(import('./tasks'));
+    return Reflect.apply(tasksWith(typesettingInWorker)[name], undefined, args);
   },
 };

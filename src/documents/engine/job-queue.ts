@@ -1,6 +1,6 @@
-import { Refusal } from '@giaplai/core/errors/refusal';
 import { pack, unpack, type Parcel } from '../dom/parcel';
-import type { DocumentEngine, Job, Outcome } from './types';
+import { resultOf, type Outcome } from './outcome';
+import type { DocumentEngine, Job, JobOutcome } from './types';
 
 /** The app's end of the bridge. The web view asks for work, so none is lost while it starts. */
 export class JobQueue implements DocumentEngine {
@@ -11,19 +11,16 @@ export class JobQueue implements DocumentEngine {
   private wake: (() => void) | undefined;
 
   run: DocumentEngine['run'] = (name, ...args) =>
-    new Promise((resolve, reject) => {
+    new Promise<Outcome>((resolve) => {
       const id = ++this.count;
       this.callers.set(id, (outcome) => {
         this.callers.delete(id);
-        if ('refusal' in outcome)
-          reject(new Refusal(outcome.refusal.code, outcome.refusal.details));
-        else if ('fault' in outcome) reject(new Error(outcome.fault));
-        else resolve(outcome.result as never);
+        resolve(outcome);
       });
       this.waiting.push({ id, name, args });
       this.wake?.();
       this.listeners.forEach((listener) => listener());
-    });
+    }).then(resultOf<never>);
 
   hasBeenUsed = (): boolean => this.count > 0;
 
@@ -37,7 +34,7 @@ export class JobQueue implements DocumentEngine {
     this.wake = undefined;
     for (const [id, answer] of this.callers)
       if (!this.waiting.some((job) => job.id === id))
-        answer({ id, fault: 'The document engine was restarted' });
+        answer({ fault: 'The document engine was restarted' });
   };
 
   next = async (): Promise<Parcel<Job>> => {
@@ -47,7 +44,7 @@ export class JobQueue implements DocumentEngine {
     return this.next();
   };
 
-  finished = (parcel: Parcel<Outcome>): void => {
+  finished = (parcel: Parcel<JobOutcome>): void => {
     const outcome = unpack(parcel);
     this.callers.get(outcome.id)?.(outcome);
   };

@@ -1,17 +1,12 @@
-import { isRefusal } from '@giaplai/core/errors/refusal';
-import { failureOf } from '@/lang/failure';
 import { pack, unpack } from '../dom/parcel';
 import type { JobQueue } from './job-queue';
-import type { Job, Outcome, Tasks } from './types';
+import { outcomeOf } from './outcome';
+import type { Job, JobOutcome, Tasks } from './types';
 
 export type JobSource = Pick<JobQueue, 'started' | 'next' | 'finished'>;
 
-async function perform(tasks: Tasks, { id, name, args }: Job): Promise<Outcome> {
-  try {
-    return { id, result: await Reflect.apply(tasks[name], undefined, args) };
-  } catch (error) {
-    return isRefusal(error) ? { id, refusal: failureOf(error) } : { id, fault: String(error) };
-  }
+async function perform(tasks: Tasks, { id, name, args }: Job): Promise<JobOutcome> {
+  return { id, ...(await outcomeOf(tasks[name], args)) };
 }
 
 /** The web view's end of the bridge. */

@@ -1,7 +1,9 @@
-import type { Failure } from '@/lang/failure';
-import type { tasks } from './tasks';
+import type { Outcome } from './outcome';
+import type { tasksWith } from './tasks';
+import type { typesetting } from './typesetting';
 
-export type Tasks = typeof tasks;
+export type Typesetting = typeof typesetting;
+export type Tasks = ReturnType<typeof tasksWith>;
 export type TaskName = keyof Tasks;
 
 /** Runs in a web view on phones, where Hermes would be too slow, and in the page in a browser. */
@@ -18,6 +20,4 @@ export interface Job {
   args: unknown[];
 }
 
-export type Outcome = { id: number } & (
-  { result?: unknown } | { refusal: Failure } | { fault: string }
-);
+export type JobOutcome = Pick<Job, 'id'> & Outcome;

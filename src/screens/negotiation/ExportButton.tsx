@@ -13,7 +13,6 @@ import { documentEngine } from '@/documents/engine/document-engine';
 import { mediaTypes } from '@/documents/media-types';
 import { useAction } from '@/hooks/use-action';
 import { saveFile } from '@/platform/files';
-import { serverUrl } from '@/platform/server-url';
 
 /** Leaves room in a file's name for the version's number. */
 const NAME_LENGTH = 52;
@@ -33,7 +32,7 @@ export function ExportButton({
     if (loaded.format === 'pdf') return loaded.bytes;
     return kind === 'docx'
       ? documentEngine.run('exportDocx', loaded.document, loaded.images)
-      : documentEngine.run('exportPdf', loaded, terms.title, serverUrl());
+      : documentEngine.run('exportPdf', loaded, terms.title);
   };
   const exporting = useAction(async (kind: keyof typeof mediaTypes) => {
     await saveFile({

@@ -1,7 +1,7 @@
 import { decodePDFRawStream, PDFDict, PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import type { BasePdfSource } from '@giaplai/client/device';
 import { exportPdf } from '@giaplai/client/export/pdf';
-import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
+import { createBasePdfs, withTypesetting } from '@giaplai/client/pdf/base-pdfs';
 import { bind } from '@giaplai/client/pdf/base/bind';
 import { makeBasePdf } from '@giaplai/client/pdf/base/make';
 import { loadPdf } from '@giaplai/client/pdf/load-pdf';
@@ -121,7 +121,7 @@ test.each([
   ],
 ])('a base PDF bound from a sheet with %s', async (_, sheet, redraw, refusal) => {
   const source = trialSource(written('Bên B không chịu phạt'));
-  const { sheets, makeHost } = await makeBasePdf(source, resources);
+  const { sheets, makeHost } = await makeBasePdf(source, withTypesetting(resources));
   const { node } = sheets.pages[sheet]!;
   const drawing = decodePDFRawStream(node.lookup(PDFName.Contents) as PDFRawStream).decode();
   const redrawn = node.context.flateStream(redraw(Buffer.from(drawing).toString('latin1')));
@@ -172,7 +172,9 @@ describe.each([false, true])('an original (compressed: %s)', async (useObjectStr
     },
   });
   const hostOf = async (bytes: Uint8Array) =>
-    (await makeBasePdf(trialSource({ format: 'pdf', bytes }), resources)).makeHost();
+    (
+      await makeBasePdf(trialSource({ format: 'pdf', bytes }), withTypesetting(resources))
+    ).makeHost();
 
   test('is extended without reading its pages when its index names the objects in it', async () => {
     expect((await hostOf(sound)).keepsObjects).toBe(true);
