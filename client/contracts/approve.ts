@@ -6,13 +6,21 @@ import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import { termsSchema, type Capacity } from '@giaplai/core/contracts/terms';
 import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
-import type { Device } from '../device';
+import type { BasePdfs, Device } from '../device';
 import { demandFilesOpen } from '../files/check-files';
+import { checkOnce } from '../files/check-once';
 import { downloadFile } from '../files/download';
+import type { StoredFile } from '../files/stored-file';
 import { attest } from '../keys/account-keys';
 import { isAttestedOnce } from './checked-acts';
-import { imagesShownIn, loadBody } from './content';
-import { openVersion, provenStatement } from './open-version';
+import { imagesShownIn, loadBody, type Body } from './content';
+import { openVersion, provenStatement, type OpenedVersion } from './open-version';
+
+/** Nobody has asked for this download yet, and a browser parses an imported PDF in the page. */
+const mostBytesAhead = { written: 4 * 2 ** 20, pdf: 2 ** 20 };
+
+const filesOf = (body: Body): StoredFile[] =>
+  body.format === 'pdf' ? [body.file] : imagesShownIn(body);
 
 /** Screens show the terms and signers from the server's records; a signature covers the statement. */
 function demandShownAsStated(state: ContractState, statement: VersionStatement): void {
@@ -31,27 +39,42 @@ function demandBasePdf(device: Device, statement: VersionStatement): void {
   refuseUnless(statement.basePdfSha256 || !device.basePdfs, 'base_pdf_missing');
 }
 
+function demandBasePdfMatches(
+  device: Device,
+  basePdfs: BasePdfs,
+  { statement, body }: OpenedVersion,
+  basePdf: StoredFile,
+): Promise<void> {
+  const { contractId } = statement;
+  // The statement holds the body's hash.
+  return checkOnce(device, { statement, basePdf, files: filesOf(body) }, async () => {
+    const source = { statement, body: await loadBody(device, contractId, body) };
+    await basePdfs.check(source, await downloadFile(device, contractId, basePdf));
+  });
+}
+
+/** Starts the slow part of approving. A fault shows when approving makes the check again. */
+export function checkAhead(device: Device, version: OpenedVersion): void {
+  const { basePdf, body } = version;
+  if (basePdf && device.basePdfs && basePdf.size <= mostBytesAhead[body.format])
+    demandBasePdfMatches(device, device.basePdfs, version, basePdf).catch(() => {});
+}
+
 /** Opens the body and every file, and finds that they are what the statement names. */
 async function checkVersion(
   device: Device,
   state: ContractState,
   versionId: string,
 ): Promise<VersionStatement> {
-  const { statement, body, basePdf, attachments } = await openVersion(device, state, versionId);
+  const version = await openVersion(device, state, versionId);
+  const { statement, body, basePdf, attachments } = version;
   const { contractId } = statement;
   demandShownAsStated(state, statement);
   demandBasePdf(device, statement);
   await demandFilesOpen(device, contractId, attachments);
-  if (basePdf && device.basePdfs) {
-    const source = { statement, body: await loadBody(device, contractId, body) };
-    await device.basePdfs.check(source, await downloadFile(device, contractId, basePdf));
-  } else {
-    await demandFilesOpen(
-      device,
-      contractId,
-      body.format === 'pdf' ? [body.file] : imagesShownIn(body),
-    );
-  }
+  if (basePdf && device.basePdfs)
+    await demandBasePdfMatches(device, device.basePdfs, version, basePdf);
+  else await demandFilesOpen(device, contractId, filesOf(body));
   return statement;
 }
 

@@ -8,6 +8,7 @@ import { ActionError } from '@/components/ActionError';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useCheckAhead } from '@/documents/engine/use-check-ahead';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-online';
@@ -26,6 +27,7 @@ export function Decision({ situation }: { situation: Situation }): ReactNode {
   const { state } = situation;
   const { id: versionId, contractId } = currentVersion(state);
   const isRevising = useAppSelector(({ kept }) => !!kept.unsent[contractId]);
+  useCheckAhead(situation);
   const approving = useAction(async () => {
     await changeContract((device) => approveVersion(device, state, versionId));
     haptics.success();
