@@ -28,4 +28,6 @@ export interface TransferOptions {
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** An upload that loses its connection waits for this and goes on, instead of failing. */
+  afterCut?: () => Promise<void>;
 }

@@ -10,6 +10,7 @@ import { proposeVersion } from '../contracts/propose';
 import { shareKeys } from '../contracts/sharing';
 import { addViewer } from '../contracts/viewers';
 import type { Device } from '../device';
+import type { TransferOptions } from '../files/stored-file';
 import type { StoredFile } from '../files/stored-file';
 import { fetchOrganisations } from './organisations';
 import { admitNewStewards } from './stewards';
@@ -60,6 +61,7 @@ export async function handOverByRevision(
   device: Device,
   state: ContractState,
   { outgoing, successor, attachments = [] }: HandOver,
+  options?: TransferOptions,
 ): Promise<ContractState> {
   const handOver = { outgoing, successor };
   const seat = seatOf(state, handOver);
@@ -78,7 +80,7 @@ export async function handOverByRevision(
       signer.email === outgoing.inviteEmail ? { ...signer, ...principal, ...successor } : signer,
     );
   const content = { ...version, parties, attachments: [...version.attachments, ...attachments] };
-  const revised = await proposeVersion(device, { contractId, basedOn, content });
+  const revised = await proposeVersion(device, { contractId, basedOn, content }, options);
   // A successor who is a member then holds the seat for the organisation.
   if (partyOf(revised, device.user.id)?.organisationId)
     await admitNewStewards(device).catch(nullIfRefused);

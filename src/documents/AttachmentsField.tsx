@@ -2,7 +2,7 @@ import type { PlainFile, StoredFile } from '@giaplai/client/files/stored-file';
 import { sniffFile } from '@giaplai/client/import/sniff';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
@@ -34,7 +34,7 @@ export function AttachmentsField({
 }: AttachmentsFieldProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const uploader = useUploader(contractId);
+  const uploader = useUploader(contractId, onBusyChange);
   // The list can change during an upload.
   const latest = useRef({ files, onChange });
   useLayoutEffect(() => {
@@ -56,7 +56,6 @@ export function AttachmentsField({
     const file = await pickAndRead();
     if (file) void attaching.run(file);
   });
-  useEffect(() => onBusyChange?.(attaching.busy), [onBusyChange, attaching.busy]);
 
   const isFull = files.length >= limits.attachments;
   return (
@@ -74,7 +73,8 @@ export function AttachmentsField({
         </ListGroup>
       )}
       <ActionError action={picking} />
-      <UploadStatus uploader={uploader} action={attaching} />
+      <ActionError action={attaching} />
+      <UploadStatus uploader={uploader} />
       {!(single && files.length > 0) && (
         <Button
           label={single ?? t('documents.attach')}

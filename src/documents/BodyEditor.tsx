@@ -1,7 +1,6 @@
 import type { Body } from '@giaplai/client/contracts/content';
 import { downloadFile } from '@giaplai/client/files/download';
 import type { StoredFile } from '@giaplai/client/files/stored-file';
-import { uploadFile } from '@giaplai/client/files/upload';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +16,8 @@ import { pack, unpack } from './dom/parcel';
 import { useLook, usesWebView, webView } from './dom/web-view';
 import type { EditorHost, EditorNotice, EditorStart } from './editor/types';
 import { onDemand } from './on-demand';
+import { UploadStatus } from './UploadStatus';
+import { useUploader } from './use-uploader';
 
 const EditorDom = onDemand(() => import('./editor/EditorDom'));
 
@@ -27,6 +28,7 @@ interface BodyEditorProps extends Pick<EditorHost, 'onChange'>, Pick<EditorStart
   /** Its text is read once: to replace it, give the editor another key. */
   body: WrittenBody;
   onPictureStored(picture: StoredFile): void;
+  onBusyChange(busy: boolean): void;
 }
 
 export function BodyEditor({
@@ -35,11 +37,13 @@ export function BodyEditor({
   flags,
   onChange,
   onPictureStored,
+  onBusyChange,
 }: BodyEditorProps): ReactNode {
   const { t } = useTranslation();
   const look = useLook();
   const device = useDevice();
   const toast = useToast();
+  const uploader = useUploader(contractId, onBusyChange);
   const [notice, setNotice] = useState<EditorNotice | null>(null);
 
   const loadPicture: EditorHost['loadPicture'] = async (sha256) => {
@@ -63,9 +67,9 @@ export function BodyEditor({
   const storePicture: EditorHost['storePicture'] = async (picture) => {
     try {
       refuseUnless(images.length < limits.images, 'too_many_images');
-      const stored = await uploadFile(device, contractId, unpack(picture));
-      onPictureStored(stored);
-      return stored.sha256;
+      const stored = await uploader.upload({ ...unpack(picture), name: t('documents.picture') });
+      if (stored) onPictureStored(stored);
+      return stored?.sha256;
     } catch (error) {
       toast.error(error);
       return undefined;
@@ -81,6 +85,7 @@ export function BodyEditor({
           action={{ label: t('common.close'), onPress: () => setNotice(null) }}
         />
       )}
+      <UploadStatus uploader={uploader} />
       <DocumentFrame>
         <EditorDom
           dom={{ ...webView, keyboardDisplayRequiresUserAction: false }}

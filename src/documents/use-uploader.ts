@@ -1,36 +1,66 @@
-import type { PlainFile, StoredFile } from '@giaplai/client/files/stored-file';
+import type { PlainFile, StoredFile, TransferOptions } from '@giaplai/client/files/stored-file';
 import { sealFile, sendUpload, type SealedUpload } from '@giaplai/client/files/upload';
-import { partCount } from '@giaplai/core/limits';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useLeavingQuestion } from '@/hooks/use-leaving-question';
+import { Upload } from './upload';
 
 export interface Uploader {
+  underWay: Upload[];
   /** Null once stopped. Given the same bytes again, it sends only the parts still missing. */
   upload(file: PlainFile): Promise<StoredFile | null>;
-  current: { name: string; fraction: number } | null;
-  stop(): void;
+  /** For work that uploads a file of its own making. Null once stopped. */
+  follow<Result>(
+    name: string,
+    work: (options: TransferOptions) => Promise<Result>,
+  ): Promise<Result | null>;
 }
 
-export function useUploader(contractId: string): Uploader {
+/** A file is held in memory only, so its screen asks before it is left. */
+export function useUploader(contractId: string, onBusyChange?: (busy: boolean) => void): Uploader {
+  const { t } = useTranslation();
   const device = useDevice();
+  const toast = useToast();
   const [begun] = useState(() => new WeakMap<Uint8Array, SealedUpload>());
-  const [current, setCurrent] = useState<Uploader['current']>(null);
-  const sending = useRef<AbortController>(null);
-  useEffect(() => () => sending.current?.abort(), []);
+  const [underWay, setUnderWay] = useState<Upload[]>([]);
 
-  const upload = async (file: PlainFile): Promise<StoredFile | null> => {
-    const { signal } = (sending.current = new AbortController());
-    const sealed = begun.get(file.bytes) ?? (await sealFile(device.crypto, contractId, file));
-    begun.set(file.bytes, sealed);
-    const onProgress = (fraction: number): void =>
-      setCurrent((shown) => shown && { ...shown, fraction });
-    setCurrent({
-      name: file.name,
-      fraction: 1 - sealed.unsent.size / partCount(file.bytes.length),
-    });
-    return sendUpload(device, sealed, { onProgress, signal })
-      .catch((error) => (signal.aborted ? null : Promise.reject(error)))
-      .finally(() => setCurrent(null));
+  const isBusy = underWay.length > 0;
+  useEffect(() => {
+    if (!isBusy) return undefined;
+    onBusyChange?.(true);
+    return () => onBusyChange?.(false);
+  }, [isBusy, onBusyChange]);
+  useLeavingQuestion(isBusy, {
+    title: t('documents.leaveTitle'),
+    message: t('documents.leaveMessage'),
+    confirmLabel: t('documents.leave'),
+    cancelLabel: t('documents.stay'),
+    destructive: true,
+  });
+  // A field can also go while its screen stays.
+  const abandon = useEffectEvent(() => {
+    if (isBusy) toast.show(t('documents.uploadStopped'));
+    underWay.forEach(({ stop }) => stop());
+  });
+  useEffect(() => () => abandon(), []);
+
+  const follow: Uploader['follow'] = (name, work) => {
+    const upload = new Upload(name);
+    const end = (): void => setUnderWay((all) => all.filter((other) => other !== upload));
+    setUnderWay((others) => [...others, upload]);
+    // What the work does after the last part can no longer be stopped.
+    upload.subscribe(() => upload.getProgress().fraction === 1 && end());
+    return work(upload)
+      .catch((error) => (upload.signal.aborted ? null : Promise.reject(error)))
+      .finally(end);
   };
-  return { upload, current, stop: () => sending.current?.abort() };
+  const upload: Uploader['upload'] = (file) =>
+    follow(file.name, async (options) => {
+      const sealed = begun.get(file.bytes) ?? (await sealFile(device.crypto, contractId, file));
+      begun.set(file.bytes, sealed);
+      return sendUpload(device, sealed, options);
+    });
+  return { underWay, upload, follow };
 }

@@ -8,6 +8,19 @@ export const documents = {
   remove: { vi: 'Gỡ {{name}}', en: 'Remove {{name}}' },
   uploading: { vi: 'Đang tải lên {{name}}', en: 'Uploading {{name}}' },
   stopUpload: { vi: 'Dừng tải lên', en: 'Stop the upload' },
+  uploadCut: {
+    vi: 'Mất kết nối. Tệp sẽ tự tải tiếp khi có mạng trở lại.',
+    en: 'The connection was lost. The upload will go on by itself when it is back.',
+  },
+  uploadStopped: { vi: 'Đã dừng tải lên', en: 'The upload was stopped' },
+  picture: { vi: 'hình ảnh', en: 'a picture' },
+  leaveTitle: { vi: 'Tệp chưa tải lên xong', en: 'A file is still uploading' },
+  leaveMessage: {
+    vi: 'Nếu rời đi bây giờ, bạn sẽ phải tải lên lại từ đầu.',
+    en: 'If you leave now, you will have to start the upload again.',
+  },
+  leave: { vi: 'Dừng và rời đi', en: 'Stop and leave' },
+  stay: { vi: 'Ở lại', en: 'Stay' },
   picturesDropped: {
     vi: 'Hình trong phần vừa dán không được giữ lại. Hãy thêm bằng nút Chèn hình.',
     en: 'The pictures in what you pasted were left out. Add them with Insert picture.',

@@ -64,6 +64,14 @@ export interface OtherTabs {
 
 export type PrepareOfflineStart = () => void;
 
+/** The ways out of a screen that the router cannot prevent. Each returns the way to stop guarding. */
+export interface BrowserExits {
+  /** Closing or reloading the tab, about which the browser asks in its own words. */
+  guardClosing(): () => void;
+  /** The browser's Back and Forward. */
+  guardHistory(mayLeave: () => Promise<boolean>): () => void;
+}
+
 export interface CrashReports {
   /** Only a phone app that was built with Firebase's files can send any. */
   isBuiltIn(): boolean;

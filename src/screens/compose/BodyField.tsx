@@ -124,7 +124,8 @@ export function BodyField({ desk, source, onOpen }: BodyFieldProps): ReactNode {
       </ListGroup>
       <ActionError action={picking} />
       {locked ? <PasswordSheet file={locked} source={source} /> : <ActionError action={reading} />}
-      <UploadStatus uploader={uploader} action={adopting} />
+      <ActionError action={adopting} />
+      <UploadStatus uploader={uploader} />
       {notes.length > 0 && (text || body.format === 'pdf') && (
         <Banner
           title={t('compose.importNotes')}

@@ -4,7 +4,13 @@ import { BodyEditor, type WrittenBody } from '@/documents/BodyEditor';
 import { BodyView } from '@/documents/BodyView';
 import type { Desk } from './use-desk';
 
-export function BodyPane({ desk }: { desk: Desk }): ReactNode {
+export function BodyPane({
+  desk,
+  onBusyChange,
+}: {
+  desk: Desk;
+  onBusyChange(busy: boolean): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { contractId, body, merge } = desk.work;
   if (body.format === 'pdf') return <BodyView contractId={contractId} body={body} />;
@@ -26,6 +32,7 @@ export function BodyPane({ desk }: { desk: Desk }): ReactNode {
       body={body}
       flags={flags}
       onChange={(document) => edit(() => ({ document }))}
+      onBusyChange={onBusyChange}
       onPictureStored={(picture) => edit(({ images }) => ({ images: [...images, picture] }))}
     />
   );

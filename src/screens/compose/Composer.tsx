@@ -9,6 +9,8 @@ import { Section } from '@/components/Section';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { AttachmentsField } from '@/documents/AttachmentsField';
+import { UploadStatus } from '@/documents/UploadStatus';
+import type { Uploader } from '@/documents/use-uploader';
 import type { Action } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { useWide } from '@/hooks/use-wide';
@@ -27,7 +29,7 @@ interface ComposerProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'backTo
   aboveParties?: ReactNode;
   startsInText?: boolean;
   notice?: ReactNode;
-  send: { label: string; note: string; action: Action; disabled?: boolean };
+  send: { label: string; note: string; action: Action; uploader: Uploader; disabled?: boolean };
   discard?: { label: string; action: Action };
 }
 
@@ -47,11 +49,12 @@ export function Composer({
   const online = useOnline();
   const source = useBodySource(desk);
   const [attaching, setAttaching] = useState(false);
+  const [inserting, setInserting] = useState(false);
   const [wantsText, setWantsText] = useState(startsInText);
   const inText = wantsText && !wide;
   const toForm = (): void => setWantsText(false);
 
-  const uploading = attaching || source.reading.busy || source.adopting.busy;
+  const uploading = attaching || inserting || source.reading.busy || source.adopting.busy;
   const sendButton = (
     <Button
       label={send.label}
@@ -62,7 +65,12 @@ export function Composer({
       onPress={send.action.run}
     />
   );
-  const sendError = <ActionError action={send.action} />;
+  const sendStatus = (
+    <>
+      <ActionError action={send.action} />
+      <UploadStatus uploader={send.uploader} />
+    </>
+  );
   return (
     <Screen
       {...heading}
@@ -79,7 +87,12 @@ export function Composer({
         ) : (
           <>
             {discard && (
-              <IconButton icon="trash-outline" label={discard.label} onPress={discard.action.run} />
+              <IconButton
+                icon="trash-outline"
+                label={discard.label}
+                disabled={uploading || send.action.busy}
+                onPress={discard.action.run}
+              />
             )}
             {wide && sendButton}
           </>
@@ -90,14 +103,14 @@ export function Composer({
           {notice}
           <MergeNotice desk={desk} />
           {discard && <ActionError action={discard.action} />}
-          {wide && sendError}
+          {wide && sendStatus}
         </>
       }
       footer={
         !wide &&
         !inText && (
           <>
-            {sendError}
+            {sendStatus}
             {sendButton}
           </>
         )
@@ -134,7 +147,7 @@ export function Composer({
         </ScrollView>
         {(wide || inText) && (
           <Column grow style={styles.text}>
-            <BodyPane desk={desk} />
+            <BodyPane desk={desk} onBusyChange={setInserting} />
           </Column>
         )}
       </Row>

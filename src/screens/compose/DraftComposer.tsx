@@ -43,7 +43,7 @@ export function DraftComposer({
   const isAhead = useAppSelector(({ kept }) => !!kept.unsent[contractId]);
   const state = useContract(isOnServer ? contractId : undefined).situation?.state;
   const autosave = useAutosave(desk, state ? draftRefOf(state).saveId : null);
-  const propose = useProposal(contractId);
+  const { uploader, propose } = useProposal(contractId);
   useEffect(() => {
     if (isOnServer) onSaved?.(contractId);
   }, [isOnServer, onSaved, contractId]);
@@ -77,7 +77,7 @@ export function DraftComposer({
       await autosave.saveNow();
       // Changes from another device came in just now, and the user has yet to see them.
       if (desk.current().parties !== parties) return;
-      await propose(null, content, organisation);
+      if (!(await propose(null, content, organisation))) return;
       desk.close();
       toast.show(t('compose.invitesSent'));
       router.dismissTo(`/contracts/${contractId}`);
@@ -108,7 +108,12 @@ export function DraftComposer({
       ownerEmail={user.email}
       aboveParties={<ActingForField desk={desk} />}
       notice={!sending.error && <ActionError action={autosave} />}
-      send={{ label: t('compose.sendInvites'), note: t('compose.sealingNote'), action: sending }}
+      send={{
+        label: t('compose.sendInvites'),
+        note: t('compose.sealingNote'),
+        action: sending,
+        uploader,
+      }}
       discard={
         isAhead || isOnServer ? { label: t('compose.deleteDraft'), action: deleting } : undefined
       }

@@ -34,7 +34,7 @@ export function RevisionComposer({
   const toast = useToast();
   const desk = useDesk(fresh);
   const { state } = situation;
-  const propose = useProposal(fresh.contractId);
+  const { uploader, propose } = useProposal(fresh.contractId);
   const warning = useRevisionWarning(state);
   const negotiation = `/contracts/${fresh.contractId}/negotiate` as const;
   const latest = currentVersion(state);
@@ -53,7 +53,8 @@ export function RevisionComposer({
       if (!(await acceptsPrint(content))) return;
       if (warning.undoesSomething && !(await confirm(warning.question))) return;
       desk.change({ body });
-      await propose(base.id, content).finally(() => signalChange(fresh.contractId));
+      const isSent = await propose(base.id, content).finally(() => signalChange(fresh.contractId));
+      if (!isSent) return;
       desk.close();
       toast.show(t('compose.revisionSent'));
       router.dismissTo(negotiation);
@@ -106,6 +107,7 @@ export function RevisionComposer({
         label: t('compose.sendRevision'),
         note: warning.question.message,
         action: sending,
+        uploader,
         disabled: isBehind || !!obstacle,
       }}
       discard={{ label: t('compose.discard'), action: discarding }}

@@ -78,13 +78,17 @@ export function useBodySource(desk: Desk): BodySource {
       message: t('compose.replaceMessage', { name: file?.name ?? title }),
       confirmLabel: t('compose.replace'),
     };
-    if (old.format === 'written' && !isBlank(old.document) && !(await confirm(question))) return;
+    const mayReplace = async (text: Body): Promise<boolean> =>
+      text.format === 'pdf' || isBlank(text.document) || confirm(question);
+    if (!(await mayReplace(old))) return;
     const original =
       attachesFile && file
         ? await uploader.upload({ ...file, mediaType: 'application/octet-stream' })
         : undefined;
     const body = original !== null && (await store(source.body, file?.name ?? title));
     if (!body) return;
+    // An upload can wait for a connection while its user goes on writing.
+    if (desk.current().body !== old && !(await mayReplace(desk.current().body))) return;
     const { terms, attachments } = desk.current();
     desk.replace({
       body,

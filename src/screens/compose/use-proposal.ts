@@ -7,6 +7,7 @@ import { uuidFromHex } from '@giaplai/core/crypto/ids';
 import { refuseIf, refuseUnless } from '@giaplai/core/errors/refusal';
 import type { Organisation } from '@giaplai/core/organisations/organisation';
 import { hex } from '@scure/base';
+import { useUploader, type Uploader } from '@/documents/use-uploader';
 import { haptics } from '@/platform/haptics';
 import { useContractChange } from '@/store/contracts';
 import type { Content } from './work';
@@ -18,17 +19,31 @@ export function demandSendable({ terms, parties, body }: Content): void {
   refuseUnless(!terms.deadline || terms.deadline >= dateInVietnam(new Date()), 'deadline_past');
 }
 
-export function useProposal(
-  contractId: string,
-): (basedOn: string | null, content: Content, organisation?: Organisation) => Promise<void> {
+interface Proposer {
+  /** Sending uploads the PDF that will be signed, which is as large as an imported body. */
+  uploader: Uploader;
+  /** False if the user stopped that upload. */
+  propose(basedOn: string | null, content: Content, organisation?: Organisation): Promise<boolean>;
+}
+
+export function useProposal(contractId: string): Proposer {
   const changeContract = useContractChange();
-  return async (basedOn, content, organisation) => {
-    await changeContract((device) => {
-      // The same proposal has the same id, so that sending it again after a lost reply is harmless.
-      const secret = hex.encode(device.keys.personalKey);
-      const versionId = uuidFromHex(canonicalHash({ secret, contractId, basedOn, content }));
-      return proposeVersion(device, { contractId, basedOn, content, versionId, organisation });
-    });
-    haptics.success();
+  const uploader = useUploader(contractId);
+  const propose: Proposer['propose'] = async (basedOn, content, organisation) => {
+    const sent = await uploader.follow(content.terms.title, (options) =>
+      changeContract((device) => {
+        // The same proposal has the same id, so that sending it again after a lost reply is harmless.
+        const secret = hex.encode(device.keys.personalKey);
+        const versionId = uuidFromHex(canonicalHash({ secret, contractId, basedOn, content }));
+        return proposeVersion(
+          device,
+          { contractId, basedOn, content, versionId, organisation },
+          options,
+        );
+      }),
+    );
+    if (sent) haptics.success();
+    return sent !== null;
   };
+  return { uploader, propose };
 }

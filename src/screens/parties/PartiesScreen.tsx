@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { Column } from '@/components/Stack';
+import { UploadStatus } from '@/documents/UploadStatus';
 import { useOnline } from '@/hooks/use-online';
 import { ChangedKeys } from '../contract/ChangedKeys';
 import { SentContractGate } from '../negotiation/SentContractGate';
@@ -29,11 +30,13 @@ function Parties({ situation }: { situation: Situation }): ReactNode {
   );
   const ownSide = partyOf(state, actor.id)?.side ?? 'A';
   const edited = form?.edited;
+  const progress = <UploadStatus uploader={lineUp.uploader} />;
   return (
     <Screen
       title={t('party.section')}
       subtitle={title}
       backTo={`/contracts/${id}`}
+      pinned={!form && lineUp.uploader.underWay.length > 0 && progress}
       footer={
         !obstacleTo.manageViewers(situation, ownSide) && (
           <Button
@@ -66,6 +69,7 @@ function Parties({ situation }: { situation: Situation }): ReactNode {
           roles={lineUp.mayChangeSigners ? undefined : ['viewer']}
           mayJoin={(role, side) => role === 'signer' || !obstacleTo.manageViewers(situation, side)}
           keepsAddress={edited?.userId === ownerId || edited?.userId === actor.id}
+          progress={progress}
           onSave={(party, proof) => lineUp.save(edited, party, proof)}
           onClose={() => setForm(null)}
         />

@@ -29,6 +29,8 @@ interface PartyFormSheetProps {
   /** Which sides someone of a role may join. By default, any. */
   mayJoin?(role: PartyRole, side: string): boolean;
   keepsAddress?: boolean;
+  /** Of a save that uploads a new version. */
+  progress?: ReactNode;
   /** Answers false to stay open. */
   onSave(party: Invitee, proof?: StoredFile): unknown;
   onRemove?(): void;
@@ -43,6 +45,7 @@ export function PartyFormSheet({
   roles = partyRoleSchema.options,
   mayJoin = () => true,
   keepsAddress,
+  progress,
   onSave,
   onRemove,
   onClose,
@@ -82,7 +85,11 @@ export function PartyFormSheet({
       confirmLabel: t('compose.discard'),
       destructive: true,
     };
-    if (Object.keys(dirtyFields).length === 0 || (await confirm(question))) onClose();
+    const isChanged =
+      Object.keys(dirtyFields).length > 0 ||
+      uploading ||
+      proof?.id !== proofOf(party, attachments)?.id;
+    if (!isChanged || (await confirm(question))) onClose();
   };
   const remove = (): void => {
     onRemove?.();
@@ -118,6 +125,7 @@ export function PartyFormSheet({
       footer={
         <>
           <ActionError action={saving} />
+          {progress}
           <Row>
             {onRemove && (
               <Button label={t('common.remove')} variant="destructive" grow onPress={remove} />

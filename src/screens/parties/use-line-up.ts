@@ -9,6 +9,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import type { Uploader } from '@/documents/use-uploader';
 import { useContractChange } from '@/store/contracts';
 import { useOpenedVersion } from '@/store/contracts-content';
 import { demandSendable, useProposal } from '../compose/use-proposal';
@@ -18,6 +19,7 @@ import { withParty } from './line-up';
 export interface LineUpChanges {
   mayChangeSigners: boolean;
   attachments: StoredFile[];
+  uploader: Uploader;
   /** Answers false if the user thought better of it. */
   save(old: Party | undefined, party: Invitee, proof?: StoredFile): Promise<unknown>;
   remove(party: Party): Promise<unknown>;
@@ -30,7 +32,7 @@ export function useLineUp(situation: Situation): LineUpChanges {
   const changeContract = useContractChange();
   const { state, actor } = situation;
   const { id: contractId, currentVersionId } = state.contract;
-  const propose = useProposal(contractId);
+  const { uploader, propose } = useProposal(contractId);
   const { question } = useRevisionWarning(state);
   const version = useOpenedVersion(
     state,
@@ -57,6 +59,7 @@ export function useLineUp(situation: Situation): LineUpChanges {
   return {
     mayChangeSigners: !!version,
     attachments: version?.attachments ?? [],
+    uploader,
     save: (old, party, proof) =>
       old || party.role === 'signer'
         ? revise(old, party, proof)

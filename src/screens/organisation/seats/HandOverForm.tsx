@@ -21,6 +21,8 @@ import { StepScreen } from '@/components/StepScreen';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { AttachmentsField } from '@/documents/AttachmentsField';
+import { UploadStatus } from '@/documents/UploadStatus';
+import { useUploader } from '@/documents/use-uploader';
 import { useSubmit } from '@/hooks/use-submit';
 import { AuthorityFields } from '@/screens/parties/OrganisationFields';
 import { typedParty, typedPartySchema } from '@/screens/parties/party-form';
@@ -53,13 +55,19 @@ export function HandOverForm({
   const form = useForm({ resolver: zodResolver(typedPartySchema), defaultValues: blank });
   const { state, actor } = situation;
   const { id } = state.contract;
+  const uploader = useUploader(id);
   const name = nameOf(state, outgoing);
   const isOwn = outgoing.userId === actor.id;
   const losesAccess = isOwn && !outgoing.isSteward;
   const byRevision = isUnderWay(state.contract);
 
   async function revise(successor: HandOver['successor']): Promise<void> {
-    await change(() => handOverByRevision(device, state, { outgoing, successor, attachments }));
+    const revised = await uploader.follow(state.contract.title, (options) =>
+      change(() =>
+        handOverByRevision(device, state, { outgoing, successor, attachments }, options),
+      ),
+    );
+    if (!revised) return;
     toast.show(t('handOver.sent'));
     router.dismissTo(losesAccess ? '/' : `/contracts/${id}`);
   }
@@ -131,6 +139,7 @@ export function HandOverForm({
           />
         </AuthorityFields>
       )}
+      <UploadStatus uploader={uploader} />
     </StepScreen>
   );
 }
