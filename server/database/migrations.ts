@@ -10,6 +10,7 @@ import { httpMigration } from '../http/migration';
 import { identityMigration } from '../identity/migration';
 import { integrationsMigration } from '../integrations/migration';
 import { noticesMigration } from '../notices/migration';
+import { makersMigration } from '../organisations/makers-migration';
 import { organisationsMigration } from '../organisations/migration';
 import { signingMigration } from '../signing/migration';
 import { smsMigration } from '../sms/migration';
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '070-organisations': organisationsMigration,
   '071-integrations': integrationsMigration,
   '072-webhooks': webhooksMigration,
+  '073-makers': makersMigration,
 };

@@ -18,7 +18,7 @@ import {
   demandRoomForSteward,
   recordAppointment,
 } from '../organisations/administer';
-import { endMembership } from '../organisations/departure';
+import { endMembership } from '../organisations/end-membership';
 import type { Sequel } from '../organisations/release-seats';
 
 type Endpoints = typeof integrationEndpoints;
@@ -66,6 +66,7 @@ export function createApiKey(call: Call<Endpoints['create']>): Promise<{ apiKey:
         organisationId,
         name,
         scopes,
+        madeBy: call.user.id,
         keyHash: hashToken(apiKey),
         hint: apiKey.slice(-4),
         createdAt: instant(call.services.clock),

@@ -4,7 +4,7 @@ import type { Database } from '../database/connect';
 import type { Call } from '../http/route';
 import { dismissIntegration } from '../integrations/api-keys';
 import { administer, type OrganisationCall } from './administer';
-import { endMembership } from './departure';
+import { endMembership } from './end-membership';
 
 /** Its row stays, with nobody in it, so that its id is never given out again. */
 export async function dissolve(

@@ -10,10 +10,11 @@ import { checkPassword } from '../accounts/passwords';
 import { takeTurn } from '../contracts/locks';
 import type { Call } from '../http/route';
 import { queueLetter } from '../mail/send';
-import { endMembership, standDown } from '../organisations/departure';
 import { dissolve } from '../organisations/dissolve';
+import { endMembership } from '../organisations/end-membership';
 import { organisationsOf } from '../organisations/membership';
 import { releaseSeats } from '../organisations/release-seats';
+import { standDown } from '../organisations/stand-down';
 import { eraseAccount } from './erase';
 import { farewellLetter } from './letter';
 import { looseEndsOf } from './loose-ends';
@@ -39,7 +40,7 @@ export async function closeAccount(
         await dissolve(call, trx, organisation);
         continue;
       }
-      if (isAdministrator(organisation, userId)) await standDown(trx, organisation, userId);
+      if (isAdministrator(organisation, userId)) await standDown(call, trx, organisation, userId);
       await endMembership(call, trx, organisation, userId);
       heirIds.push(...administratorsOf(organisation).map((member) => member.userId));
     }

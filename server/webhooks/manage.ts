@@ -68,6 +68,7 @@ export async function createWebhook(
         ...input,
         id,
         state: 'on',
+        madeBy: user.id,
         createdAt: now,
         workingAt: now,
         secret: encryptAtRest(services.secret, secretPurpose(id), Buffer.from(secret)),

@@ -4,6 +4,8 @@ import type { Generated } from 'kysely';
 export interface WebhookTables {
   webhooks: Webhook & {
     organisationId: string;
+    /** Null for one from before this was recorded. */
+    madeBy: string | null;
     /** Encrypted at rest. */
     secret: Buffer;
     /** When it was last turned on, or accepted a delivery. */

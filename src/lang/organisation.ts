@@ -57,9 +57,13 @@ export const organisation = {
     vi: '{{name}} sẽ chỉ còn đọc được các hợp đồng mà mình ký hoặc quản lý.',
     en: '{{name}} will keep only the contracts that they sign or own.',
   },
-  keysOutlive: {
-    vi: 'Khóa API và webhook do người này tạo vẫn hoạt động: hãy thu hồi chúng trong mục Tích hợp.',
-    en: 'API keys and webhooks that they made go on working: revoke those under Integrations.',
+  theirKeysStop: {
+    vi: 'Khóa API, webhook và lời mời do người này tạo sẽ dừng ngay. Để phần mềm không bị gián đoạn, hãy tạo khóa và webhook thay thế trước.',
+    en: 'The API keys, webhooks and invitations that they made stop at once. To keep your software running, replace them first.',
+  },
+  ownKeysStop: {
+    vi: 'Khóa API, webhook và lời mời do bạn tạo sẽ dừng ngay.',
+    en: 'The API keys, webhooks and invitations that you made stop at once.',
   },
   remove: { vi: 'Đưa ra khỏi tổ chức', en: 'Remove from the organisation' },
   removeEffect: {

@@ -19,7 +19,7 @@ export function MemberSheet({ organisationId, member, onClose }: MemberSheetProp
   const { t } = useTranslation();
   const confirmed = useConfirmedStep();
   const named = { organisationId, userId: member.userId };
-  const caveat = member.role === 'administrator' ? ` ${t('organisation.keysOutlive')}` : '';
+  const caveat = member.role === 'administrator' ? ` ${t('organisation.theirKeysStop')}` : '';
   const step = (
     name: 'appoint' | 'demote' | 'remove',
     task: Step['task'],

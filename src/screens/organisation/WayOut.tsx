@@ -1,5 +1,9 @@
 import { organisationEndpoints } from '@giaplai/core/organisations/endpoints';
-import { isLastAdministrator, type Organisation } from '@giaplai/core/organisations/organisation';
+import {
+  isAdministrator,
+  isLastAdministrator,
+  type Organisation,
+} from '@giaplai/core/organisations/organisation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
@@ -18,10 +22,12 @@ export function WayOut({ organisation }: { organisation: Organisation }): ReactN
   const organisationId = organisation.id;
   const isUnused = useRegisterTotals(organisationId).data?.length === 0;
   const isLast = isLastAdministrator(organisation, userId);
+  const caveat =
+    isAdministrator(organisation, userId) && !isLast ? ` ${t('organisation.ownKeysStop')}` : '';
   const step = (name: 'leave' | 'delete', task: Step['task']): ReturnType<typeof confirmed> =>
     confirmed({
       label: t(`organisation.${name}`),
-      effect: t(`organisation.${name}Effect`),
+      effect: t(`organisation.${name}Effect`) + caveat,
       destructive: true,
       task: (device) => task(device).then(() => goBack('/organisations')),
     });
