@@ -13,28 +13,39 @@ import { loadFont, orUnreachable } from '../dom/load-asset';
 import { readQrCodes } from '../dom/read-qr-codes';
 import type { Typesetting } from './types';
 
+const directTasks = {
+  prepareToImport: async () => void (await preparePdfjs()),
+  importFile: async (bytes: Uint8Array, { password }: { password?: string }) =>
+    importFile({ bytes }, { password, pdfjs: (await preparePdfjs()).options }),
+  pageTexts: async (bytes: Uint8Array) => pageTexts(bytes, (await preparePdfjs()).options),
+  exportDocx: async (...args: Parameters<typeof exportDocx>) =>
+    (await orUnreachable(import('@giaplai/client/export/docx'))).exportDocx(...args),
+  prepareNextUpdate,
+  assembleSignedPdf: (source: SignedPdfSource) => assembleSignedPdf(source, { loadFont }),
+  zip,
+  unzip,
+  readQrCodes,
+} satisfies Record<string, (...args: never[]) => unknown>;
+
+interface TypesetTasks extends Omit<Typesetting, 'typesetSheets'> {
+  makeBasePdf(source: BasePdfSource, appUrl: string): Promise<Uint8Array>;
+  checkBasePdf(source: BasePdfSource, pdf: Uint8Array, appUrl: string): Promise<void>;
+}
+
 /** All the heavy document work. Arguments and results are JSON and bytes. */
-export const tasksWith = ({ typesetSheets, typesetReport, exportPdf }: Typesetting) => {
+export function tasksWith({
+  typesetSheets,
+  ...typesetting
+}: Typesetting): typeof directTasks & TypesetTasks {
   async function resourcesFor(appUrl: string): Promise<SheetResources> {
     return { appUrl, typesetSheets, pdfjs: (await preparePdfjs()).options };
   }
   return {
-    prepareToImport: async () => void (await preparePdfjs()),
-    importFile: async (bytes: Uint8Array, { password }: { password?: string }) =>
-      importFile({ bytes }, { password, pdfjs: (await preparePdfjs()).options }),
-    pageTexts: async (bytes: Uint8Array) => pageTexts(bytes, (await preparePdfjs()).options),
-    exportDocx: async (...args: Parameters<typeof exportDocx>) =>
-      (await orUnreachable(import('@giaplai/client/export/docx'))).exportDocx(...args),
-    exportPdf,
-    makeBasePdf: async (source: BasePdfSource, appUrl: string) =>
+    ...directTasks,
+    ...typesetting,
+    makeBasePdf: async (source, appUrl) =>
       (await makeBasePdf(source, await resourcesFor(appUrl))).bytes,
-    checkBasePdf: async (source: BasePdfSource, pdf: Uint8Array, appUrl: string) =>
+    checkBasePdf: async (source, pdf, appUrl) =>
       checkBasePdf(source, pdf, await resourcesFor(appUrl)),
-    prepareNextUpdate,
-    assembleSignedPdf: (source: SignedPdfSource) => assembleSignedPdf(source, { loadFont }),
-    typesetReport,
-    zip,
-    unzip,
-    readQrCodes,
-  } satisfies Record<string, (...args: never[]) => unknown>;
-};
+  };
+}

@@ -1,8 +1,16 @@
+import type { Report } from '@giaplai/client/evidence/report/report';
+import type { WrittenBody } from '@giaplai/client/export/layout/body';
+import type { SheetsSource } from '@giaplai/client/pdf/base/typeset-sheets';
 import type { Outcome } from './outcome';
 import type { tasksWith } from './tasks';
-import type { typesetting } from './typesetting';
 
-export type Typesetting = typeof typesetting;
+/** All that pdfmake does. It holds its thread until a whole document is laid out. */
+export interface Typesetting {
+  typesetSheets(source: SheetsSource): Promise<Uint8Array>;
+  typesetReport(report: Report): Promise<Uint8Array>;
+  exportPdf(body: WrittenBody, title: string): Promise<Uint8Array>;
+}
+
 export type Tasks = ReturnType<typeof tasksWith>;
 export type TaskName = keyof Tasks;
 
