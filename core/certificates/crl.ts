@@ -42,26 +42,37 @@ function readEntries(der: Uint8Array, list: Span | undefined): (serial: Uint8Arr
   const holds = ({ start, end }: Span, bytes: Uint8Array): boolean =>
     end - start === bytes.length && bytes.every((byte, at) => byte === der[start + at]);
   function readEntry(entry: Span): { serial: Span; reason: number | undefined } {
-    const [serial, , extensions] = membersOf(der, entry) as [Span, Span, Span?];
+    const serial = spanOf(der, entry.start, entry.end);
+    const date = spanOf(der, serial.end, entry.end);
     let reason: number | undefined;
-    for (const extension of extensions ? membersOf(der, extensions) : []) {
-      const [id, flag] = membersOf(der, extension) as [Span, Span];
+    let at = date.end < entry.end ? spanOf(der, date.end, entry.end).start : entry.end;
+    while (at < entry.end) {
+      const extension = spanOf(der, at, entry.end);
+      const id = spanOf(der, extension.start, extension.end);
+      const flag = spanOf(der, id.end, extension.end);
+      at = extension.end;
       if (holds(id, reasonOid)) reason = der[extension.end - 1];
       else if (flag.tag === tags.boolean && der[flag.start]) throw new Error('Critical extension');
     }
     return { serial, reason };
   }
 
-  const entries = list ? membersOf(der, list) : [];
-  const checksums = Int32Array.from(entries, (entry) => {
+  // Plain numbers: keeping an object for each entry costs more in collection than all the reading.
+  const offsets: number[] = [];
+  const sums: number[] = [];
+  for (let at = list?.start ?? 0; list && at < list.end;) {
+    const entry = spanOf(der, at, list.end);
     const { start, end } = readEntry(entry).serial;
-    return checksumOf(der, start, end);
-  });
+    offsets.push(at);
+    sums.push(checksumOf(der, start, end));
+    at = entry.end;
+  }
+  const checksums = new Int32Array(sums);
   return (wanted) => {
     const checksum = checksumOf(wanted);
     let standing: Standing = 'good';
     for (let at = checksums.indexOf(checksum); at >= 0; at = checksums.indexOf(checksum, at + 1)) {
-      const { serial, reason } = readEntry(entries[at] as Span);
+      const { serial, reason } = readEntry(spanOf(der, offsets[at]));
       if (holds(serial, wanted)) standing = standingFor(reason);
     }
     return standing;
