@@ -31,7 +31,9 @@ export async function makeEvidence(
       refuseUnless(bare?.length, 'certificate_signature_wrong');
       const signature = key.scheme === 'ecdsa' ? ecdsaAsDer(bare) : bare;
       const parts = { signedAttributes, signature, scheme: key.scheme, certificate, chain };
-      refuseUnless(await openCms(crypto.subtle, assembleCms(parts)), 'certificate_signature_wrong');
+      // The chain has been checked already, and takes longer to read than the signature to verify.
+      const unchained = assembleCms({ ...parts, chain: [] });
+      refuseUnless(await openCms(crypto.subtle, unchained), 'certificate_signature_wrong');
       const stamp = await timestamp(services, signature);
       return { cms: assembleCms({ ...parts, timestampToken: stamp?.token }), stamp };
     }),
