@@ -1,8 +1,9 @@
 import type { ContentLink, Style } from 'pdfmake/interfaces';
 
 /**
- * pdfmake copies each word and adds whichever of these it lacks. Node 20 makes a new hidden class
- * for every such addition, which took two thirds of a long contract's time. Undefined inherits.
+ * pdfmake copies each word and adds these to it. Node 20's shortcut for copying small objects then
+ * makes a hidden class for every addition, which triples the time. Node gives that shortcut up once
+ * it has met words with this many keys, so the first runs carry them. Undefined means inherited.
  */
 const inherited: Style & ContentLink = {
   alignment: undefined,
@@ -26,6 +27,8 @@ const inherited: Style & ContentLink = {
   sup: undefined,
 };
 
+const runsWithEveryKey = 50;
+
 /** Tinos also attaches the rhotic hook. */
 const mark = /[\p{M}\u02de]/u;
 
@@ -43,11 +46,15 @@ const mostCharactersWithoutMarks = 3000;
  * fonts have large tables for combining marks, which each document would otherwise decode afresh.
  */
 export function createRunStyles(): (text: string, style?: Style) => Style {
-  let emphasised = 0;
+  let [count, emphasised] = [0, 0];
   return (text, style = {}) => {
     const isEmphasised = style.bold || style.italics;
     if (isEmphasised) emphasised += text.length;
     const skipsMarks = isEmphasised && emphasised <= mostCharactersWithoutMarks && !mark.test(text);
-    return { ...inherited, ...style, ...(skipsMarks && { fontFeatures: withoutMarkPlacing }) };
+    return {
+      ...(++count <= runsWithEveryKey && inherited),
+      ...style,
+      ...(skipsMarks && { fontFeatures: withoutMarkPlacing }),
+    };
   };
 }
