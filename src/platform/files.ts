@@ -1,3 +1,5 @@
+import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { limits } from '@giaplai/core/limits';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
@@ -25,25 +27,41 @@ function removeFolder(name: string): void {
   if (folder.exists) folder.delete();
 }
 
+/** iOS first copies a picked file into the app's tmp folder, and no library removes it there. */
+function removeSystemCopies(): void {
+  if (Platform.OS !== 'ios') return;
+  const tmp = new Directory(Paths.document.parentDirectory, 'tmp');
+  for (const entry of tmp.exists ? tmp.list() : [])
+    if (/-Inbox$|^WK(Web)?FileUpload/.test(entry.name)) entry.delete();
+}
+
 async function takeBytes(file: File): Promise<Uint8Array> {
   const bytes = await file.bytes();
   file.delete();
   return bytes;
 }
 
-export const removeTemporaryFiles: Files['removeTemporaryFiles'] = () =>
+export const removeTemporaryFiles: Files['removeTemporaryFiles'] = () => {
   TEMPORARY_FOLDERS.forEach(removeFolder);
+  removeSystemCopies();
+};
 
-export const pickFile: Files['pickFile'] = async (mediaTypes) => {
+export const pickFile: Files['pickFile'] = async (mediaTypes, maxBytes = limits.fileBytes) => {
   const picked = (await getDocumentAsync({ type: mediaTypes })).assets?.[0];
   if (!picked) return null;
   const copy = new File(picked.uri);
-  let bytes: Promise<Uint8Array> | undefined;
+  const { size } = copy;
+  const bytes = size <= maxBytes && (await copy.bytes());
+  copy.delete();
+  removeSystemCopies();
   return {
     name: picked.name,
     mediaType: picked.mimeType ?? 'application/octet-stream',
-    size: copy.size,
-    read: () => (bytes ??= takeBytes(copy)),
+    size,
+    async read() {
+      refuseUnless(bytes, 'file_too_large');
+      return bytes;
+    },
   };
 };
 

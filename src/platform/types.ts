@@ -37,8 +37,8 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Null when the person picks nothing. */
-  pickFile(mediaTypes?: string[]): Promise<PickedFile | null>;
+  /** Null when the person picks nothing. A phone drops a file over `maxBytes` without reading it. */
+  pickFile(mediaTypes?: string[], maxBytes?: number): Promise<PickedFile | null>;
   /** The share sheet on a phone, a download in a browser. */
   saveFile(file: PlainFile): Promise<void>;
   /** A PDF in the share sheet on a phone, the print dialog in a browser. */

@@ -2,11 +2,13 @@ import { getApp } from '@react-native-firebase/app';
 import * as crashlytics from '@react-native-firebase/crashlytics';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { crashReports } from '@/platform/crash-reports';
+import { pickFile } from '@/platform/files';
 import { signInAs } from './support/accounts';
 import { answerAlert, expectRoute, openApp, press } from './support/app';
 import { MemoryApi, type TestPerson } from './support/memory-api';
@@ -17,6 +19,10 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(() => 'instance'),
   deleteUnsentReports: jest.fn(),
   setCrashlyticsCollectionEnabled: jest.fn(),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(() => Promise.reject(new Error('This phone cannot vibrate'))),
 }));
 jest.mock('expo-constants', () => {
   const real = jest.requireActual('expo-constants');
@@ -183,4 +189,19 @@ test('files that a crash left behind are removed at the next start', async () =>
   files.forEach((file) => file.create({ intermediates: true }));
   await openApp(api);
   await waitFor(() => expect(files.filter(({ exists }) => exists)).toEqual([]));
+});
+
+test('picking leaves no copy of a file, even of one that is too large to read', async () => {
+  const inbox = new File(Paths.document.parentDirectory, 'tmp/vn.giaplai.app-Inbox/gia.pdf');
+  if (Platform.OS === 'ios') inbox.create({ intermediates: true });
+  phone.pickable = { name: 'gia.pdf', mediaType: 'application/pdf', bytes: new Uint8Array(11) };
+  expect(await pickFile(undefined, 10)).toMatchObject({ size: 11 });
+  expect(new Directory(Paths.cache, 'DocumentPicker').list()).toEqual([]);
+  expect(inbox.exists).toBe(false);
+});
+
+test('a refused form is felt', async () => {
+  await openApp(api, an, '/contracts/new');
+  await press('Send invites');
+  await waitFor(() => expect(Haptics.notificationAsync).toHaveBeenLastCalledWith('error'));
 });

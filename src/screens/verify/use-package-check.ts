@@ -39,7 +39,7 @@ export function usePackageCheck(): PackageChecking {
 
   // Any type may be picked, since mail and chat apps give zips several.
   async function choose(): Promise<void> {
-    const picked = await pickFile();
+    const picked = await pickFile(undefined, packageLimits.bytes);
     if (picked) await checking.run(picked);
   }
   return { ...checking, choose, forget: () => setCheck(null), fileName, check };
