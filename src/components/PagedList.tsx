@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { failureOf } from '@/lang/failure';
@@ -16,6 +16,9 @@ interface PagedListProps<Item> {
   empty: ReactElement | null;
 }
 
+/** A browser would keep the spinner in view as rows arrive above it, and so run to the list's end. */
+const unfollowed = Platform.select<object>({ web: { overflowAnchor: 'none' } });
+
 /** Loads the next page on scrolling, and refreshes on a pull. Its screen must not scroll. */
 export function PagedList<Item extends { id: string }>({
   list,
@@ -26,7 +29,13 @@ export function PagedList<Item extends { id: string }>({
   const online = useOnline();
   const refresh = useAction(async () => list.refetch());
   const { items, error, hasMore } = list;
-  if (!items) return error ? <ErrorState error={error} onRetry={list.refetch} /> : <LoadingState />;
+  if (!items && !error) return <LoadingState />;
+  if (!items)
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <ErrorState error={error} onRetry={list.refetch} />
+      </ScrollView>
+    );
 
   const ending = error ? (
     <ActionError action={{ error: failureOf(error), retry: list.refetch }} />
@@ -40,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={online ? ending : null}
+      ListFooterComponentStyle={unfollowed}
       onEndReached={error ? null : list.loadMore}
       refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
       tabIndex={Platform.select({ web: 0 })}

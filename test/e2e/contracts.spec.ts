@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
+import { summaryFor } from '@giaplai/core/contracts/summary';
 import { agreeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import { button, heading, shown } from '../support/locators';
@@ -51,6 +52,47 @@ test('at a desk the list pages, finds a title typed without marks, and opens it 
   const download = page.waitForEvent('download');
   await button(page, 'Download Bảng giá.csv').click();
   expect(await readFile(await (await download).path())).toEqual(prices.bytes);
+});
+
+test('a long list moves no further than it is scrolled', async ({ server, open }) => {
+  const an = await server.signUp();
+  const row = summaryFor(await draftContract([an], { terms: { title: 'Thuê kho' } }), an.user);
+  const page = await open(an, { viewport: desk, path: '/health' });
+  await page.route(/contracts\?.*tab=/, (route) => {
+    const items = Array.from({ length: 20 }, () => ({ ...row, id: crypto.randomUUID() }));
+    return route.fulfill({ json: { items, next: `${row.updatedAt}_${items[19].id}` } });
+  });
+  await page.goto('/');
+  await button(page, /^Thuê kho/)
+    .first()
+    .hover();
+  const position = () =>
+    page.evaluate(() =>
+      Math.max(...[...document.querySelectorAll('[tabindex]')].map(({ scrollTop }) => scrollTop)),
+    );
+  for (let turns = 1; turns <= 24; turns++) {
+    await page.mouse.wheel(0, 1200);
+    await page.waitForTimeout(300);
+    expect(await position()).toBeLessThanOrEqual(turns * 1200);
+  }
+});
+
+test('a contract that cannot be drawn leaves the list beside it, and can be tried again', async ({
+  server,
+  open,
+}) => {
+  const an = await server.signUp();
+  const state = await sendContract([an, await server.signUp()], { terms: { title: 'Thuê kho' } });
+  const page = await open(an, { viewport: desk });
+  const json = { ...state, events: null };
+  await page.route(`**/api/**/contracts/${state.contract.id}`, (route) => route.fulfill({ json }));
+  await button(page, /^Thuê kho/).click();
+  await expect(heading(page, 'This could not be loaded')).toBeVisible();
+  await expect(button(page, /^Thuê kho/)).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Negotiating')).toBeVisible();
 });
 
 test('an open app hands keys to an invitee who joins later, without being asked', async ({
