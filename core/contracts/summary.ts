@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { activeParties, hasSigned, nameOf, partyOf, signersOf, standsAt } from './lookups';
 import { isTurnOf } from './obstacles';
+import { activeGrants } from './readers';
 import { contractSchema, type BaseStatus, type Contract, type Party } from './records/contract';
 import type { ContractState } from './state';
 
@@ -68,6 +69,8 @@ export const contractSummarySchema = contractSchema
     signedCount: z.int(),
     signerCount: z.int(),
     awaitedAction: awaitedActionSchema.nullable(),
+    /** Only in a court reviewer's list. */
+    caseNumbers: z.array(z.string()).optional(),
   });
 export type ContractSummary = z.output<typeof contractSummarySchema>;
 
@@ -89,11 +92,15 @@ export function summaryFor(
   user: { id: string; email: string },
 ): ContractSummary {
   const signers = signersOf(state);
+  const cases = activeGrants(state)
+    .filter(({ courtUserId }) => courtUserId === user.id)
+    .map(({ caseNumber }) => caseNumber);
   return contractSummarySchema.parse({
     ...state.contract,
     counterparties: counterpartiesOf(state, user),
     signedCount: signers.filter(({ signedAt }) => signedAt).length,
     signerCount: signers.length,
     awaitedAction: actionAwaitedFrom(state, partyOf(state, user.id)),
+    ...(cases.length > 0 && { caseNumbers: [...new Set(cases)] }),
   });
 }

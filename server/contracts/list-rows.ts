@@ -48,7 +48,7 @@ function listRowsOf(state: ContractState, readers: Person[]): ListRow[] {
       externalRef: stateSeenBy(state, reader).contract.externalRef,
       type: foldForSearch(contract.type),
       counterparties: foldForSearch(summary.counterparties.join(' ')),
-      search,
+      search: [search, ...(summary.caseNumbers ?? []).map(foldForSearch)].join(' '),
       summary: JSON.stringify(summary),
     };
   });

@@ -4,8 +4,18 @@ export const contracts = {
   create: { vi: 'Tạo hợp đồng', en: 'New contract' },
   createFirst: { vi: 'Soạn hợp đồng đầu tiên', en: 'Create your first contract' },
   verify: { vi: 'Xác minh danh tính', en: 'Go to Identity' },
+  verifyHint: {
+    vi: 'Cần thẻ căn cước và khoảng 2 phút.',
+    en: 'It takes about two minutes, with your ID card.',
+  },
+  verifyPending: {
+    vi: 'Hồ sơ xác minh của bạn đang chờ kết quả.',
+    en: 'Your identity check is waiting for its result.',
+  },
+  verifyProgress: { vi: 'Xem tình trạng xác minh', en: 'See where it stands' },
   search: { vi: 'Tìm kiếm', en: 'Search' },
   searchHint: { vi: 'Tên, số hợp đồng, đối tác', en: 'Title, number or party' },
+  searchCasesHint: { vi: 'Số thụ lý, đương sự', en: 'Case number or party' },
   tabs: { vi: 'Giai đoạn', en: 'Stage' },
   drafts: { vi: 'Bản nháp', en: 'Drafts' },
   negotiating: { vi: 'Đàm phán', en: 'Negotiating' },
@@ -45,6 +55,7 @@ export const contracts = {
   },
   showAll: { vi: 'Xem tất cả hợp đồng', en: 'Show all contracts' },
   found: { vi: 'Kết quả trong mọi mục: {{number}}', en: 'Found in all tabs: {{number}}' },
+  foundCases: { vi: 'Kết quả: {{number}}', en: 'Found: {{number}}' },
   choose: { vi: 'Chọn một hợp đồng', en: 'Choose a contract' },
   chooseHint: {
     vi: 'Hợp đồng sẽ mở ở đây, bên cạnh danh sách.',
@@ -55,6 +66,8 @@ export const contracts = {
   approve: { vi: 'Chờ bạn chấp thuận', en: 'Needs your approval' },
   sign: { vi: 'Chờ bạn ký', en: 'Needs your signature' },
   counter_sign: { vi: 'Chờ bạn ký xác nhận', en: 'Needs your counter-signature' },
+  ends: { vi: 'Hết hạn {{date}}', en: 'End date {{date}}' },
+  inCase: { vi: 'Số thụ lý {{numbers}}', en: 'Case {{numbers}}' },
   noCounterparty: { vi: 'Chưa có đối tác', en: 'No counterparty yet' },
 
   filters: { vi: 'Bộ lọc', en: 'Filters' },

@@ -6,6 +6,7 @@ export const inbox = {
     vi: 'Lời mời, ý kiến, đề nghị ký và mọi thay đổi trong hợp đồng của bạn sẽ hiện ở đây.',
     en: 'Invitations, comments, requests to sign and changes to your contracts appear here.',
   },
+  you: { vi: 'bạn', en: 'you' },
   unread: { vi: 'Chưa đọc', en: 'Unread' },
   markAll: { vi: 'Đánh dấu tất cả là đã đọc', en: 'Mark all as read' },
   markAllQuestion: { vi: 'Đánh dấu tất cả là đã đọc?', en: 'Mark all as read?' },

@@ -2,6 +2,7 @@ import { addDays, dateInVietnam } from '@giaplai/core/calendar';
 import { commandEndpoints, contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { formats } from '@/lang/format';
 import { agreeContract, concludeContract, sendContract } from '../../dev/sample/steps';
 import { answerAlert, expectRoute, openApp, press, setOnline, type } from './support/app';
 import { MemoryApi } from './support/memory-api';
@@ -39,6 +40,11 @@ test('an unverified user cannot create a contract, and is told why', async () =>
   await expectText('Verify identity first');
 });
 
+test('someone whose check is pending is not asked to start one', async () => {
+  await openApp(api, await api.signUp({ kycStatus: 'pending' }));
+  await expectText('Your identity check is waiting for its result.');
+});
+
 test('the list opens where something is awaited, and searches and filters across tabs', async () => {
   await agreeContract([an, binh], { terms: { title: 'Hợp đồng vận chuyển', type: 'service' } });
   await concludeContract([an, binh], {
@@ -67,6 +73,7 @@ test('the list opens where something is awaited, and searches and filters across
   await press('Ending in the next 30 days');
   await press('Apply');
   await expectTitles(['Hợp đồng thuê kho']);
+  await expectText(`End date ${formats.en.date(inDays(20))}`);
 });
 
 test('a list that timed out can be tried again', async () => {
@@ -110,6 +117,7 @@ test('notices arrive in the inbox, lead to their place and can all be marked rea
   );
   await act(() => sendContract([an, binh]));
   await waitFor(() => expect(screen.getAllByText('Unread')).toHaveLength(2));
+  expect(screen.getAllByText('Nguyễn Văn An invited you to the contract.')).toHaveLength(2);
 
   await pressRow('Inbox', /Hợp đồng thuê kho/);
   await expectRoute(`/contracts/${contract.id}`);

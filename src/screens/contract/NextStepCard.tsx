@@ -40,9 +40,12 @@ export function NextStepCard({ situation }: { situation: Situation }): ReactNode
       ) : (
         <ObstacleBanner obstacle={accessObstacles[access] ?? own?.obstacle ?? null} />
       )}
+      {access === 'waiting' && own?.obstacle !== 'waiting_for_access' && (
+        <ObstacleBanner obstacle={own?.obstacle ?? null} />
+      )}
       <Button
         label={t(`nextStep.${button}`)}
-        variant={own ? 'primary' : 'secondary'}
+        variant={own && access === 'ready' ? 'primary' : 'secondary'}
         onPress={() => router.push(`/contracts/${state.contract.id}/${path}`)}
       />
     </Card>

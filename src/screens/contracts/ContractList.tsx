@@ -43,26 +43,37 @@ function AwaitingShortcut({ count, onPress }: { count: number; onPress(): void }
 export function ContractList({ browsing, openId, onOpen }: ContractListProps): ReactNode {
   const { user } = useSession();
   const online = useOnline();
-  const { list, overview, tab, isSearch, setFilters } = browsing;
+  const { list, overview, tab, filters, isSearch, setFilters } = browsing;
+  const showsEnd = tab === 'in_force' || !!filters.endsFrom || !!filters.endsBy;
   const awaiting = online && !isSearch ? overview?.awaitingMe.length : 0;
+  const obstacle = user.role === 'party' ? obstacleTo.draft(user) : null;
   return (
     <Column grow gap="sm">
-      {user.role === 'party' && <ObstacleBanner obstacle={obstacleTo.draft(user)} />}
       <ListControls browsing={browsing} />
       <PagedList
         key={tab}
         list={list}
         header={
-          awaiting ? (
-            <AwaitingShortcut
-              count={awaiting}
-              onPress={() => setFilters({ only: 'needs_action' })}
-            />
+          obstacle || awaiting ? (
+            <Column gap="sm">
+              <ObstacleBanner obstacle={obstacle} />
+              {!!awaiting && (
+                <AwaitingShortcut
+                  count={awaiting}
+                  onPress={() => setFilters({ only: 'needs_action' })}
+                />
+              )}
+            </Column>
           ) : null
         }
         empty={<NoContracts browsing={browsing} />}
         renderItem={(contract) => (
-          <ContractRow contract={contract} isOpen={contract.id === openId} onOpen={onOpen} />
+          <ContractRow
+            contract={contract}
+            isOpen={contract.id === openId}
+            showsEnd={showsEnd}
+            onOpen={onOpen}
+          />
         )}
       />
     </Column>

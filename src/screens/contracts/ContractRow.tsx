@@ -15,18 +15,21 @@ interface ContractRowProps {
   contract: ContractSummary;
   /** Whether it is the one open beside the list. */
   isOpen: boolean;
+  showsEnd: boolean;
   onOpen(contract: ContractSummary): void;
 }
 
 export const ContractRow = memo(function ContractRow({
   contract,
   isOpen,
+  showsEnd,
   onOpen,
 }: ContractRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const { title, number, counterparties, valueVnd, updatedAt, awaitedAction } = contract;
+  const { caseNumbers, endDate } = contract;
   return (
     <Touchable
       aria-current={isOpen}
@@ -37,6 +40,9 @@ export const ContractRow = memo(function ContractRow({
       ]}
     >
       <Column gap="xxs">
+        {caseNumbers && (
+          <Text variant="label">{t('contracts.inCase', { numbers: caseNumbers.join(', ') })}</Text>
+        )}
         <Text variant="listTitle" numberOfLines={3}>
           {title}
         </Text>
@@ -48,6 +54,13 @@ export const ContractRow = memo(function ContractRow({
         <ContractStatus contract={contract} />
         {awaitedAction && (
           <StatusBadge tone="warning" icon="hand-left" label={t(`contracts.${awaitedAction}`)} />
+        )}
+        {showsEnd && !!endDate && (
+          <StatusBadge
+            tone="neutral"
+            icon="calendar-outline"
+            label={t('contracts.ends', { date: format.date(endDate) })}
+          />
         )}
       </Row>
       <Row wrap justify="space-between">

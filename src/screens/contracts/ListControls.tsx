@@ -6,6 +6,7 @@ import { SearchField } from '@/components/SearchField';
 import { Segments } from '@/components/Segments';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useSession } from '@/contexts/SessionContext';
 import { ExportManyButton } from '@/screens/export/ExportManyButton';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
@@ -13,6 +14,7 @@ import type { Browsing } from './use-browsing';
 
 export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
   const { t } = useTranslation();
+  const isReviewer = useSession().user.role === 'court';
   const [isFiltering, setFiltering] = useState(false);
   const { list, tab, text, filters, isSearch, setTab, setText, setFilters } = browsing;
   return (
@@ -21,7 +23,7 @@ export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
         <Column grow>
           <SearchField
             label={t('contracts.search')}
-            placeholder={t('contracts.searchHint')}
+            placeholder={t(isReviewer ? 'contracts.searchCasesHint' : 'contracts.searchHint')}
             value={text}
             onChangeText={setText}
           />
@@ -47,7 +49,9 @@ export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
           <FilterChips filters={filters} onChange={setFilters} />
           <Text variant="label" tone="secondary" aria-live="polite">
             {list.items &&
-              t('contracts.found', { number: `${list.items.length}${list.hasMore ? '+' : ''}` })}
+              t(isReviewer ? 'contracts.foundCases' : 'contracts.found', {
+                number: `${list.items.length}${list.hasMore ? '+' : ''}`,
+              })}
           </Text>
         </Row>
       )}

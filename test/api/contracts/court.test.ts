@@ -15,7 +15,7 @@ import type { TestPerson } from '../../../dev/people';
 import { drawingFor } from '../../../dev/sample/drawing';
 import { concludeContract, recordEvent, sendContract } from '../../../dev/sample/steps';
 import { serverForTests } from '../../support/api-server';
-import { historyOf, listedIds, noticesOf, outcomeOf, textFile } from './helpers';
+import { historyOf, listedIds, listOf, noticesOf, outcomeOf, textFile } from './helpers';
 
 const server = await serverForTests();
 const [an, binh] = [await server.signUp(), await server.signUp()];
@@ -99,6 +99,15 @@ test('a reviewer reads everything after a grant, and the parties see each sittin
   server.clock.offsetMs += DAY;
   await fetchContract(reviewer, contractId);
   expect(await noticesOf(binh, contractId, 'court_read')).toHaveLength(2);
+});
+
+test('a reviewer sees the case number in the list, and finds the contract by it', async () => {
+  await grant(an);
+  await grant(binh);
+  expect(await listOf(reviewer, { search: '12/2027/tlst' })).toMatchObject([
+    { id: contractId, caseNumbers: ['12/2027/TLST-KDTM'] },
+  ]);
+  expect(await listedIds(reviewer, { search: '13/2027/TLST-DS' })).toEqual([]);
 });
 
 test('each side ends only its own grant, and the keys go with the last one', async () => {
