@@ -13,9 +13,10 @@ interface EmptyStateProps {
   /** What to do next. */
   message?: string;
   action?: ButtonProps;
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   const palette = usePalette();
   return (
     <Column gap="lg" align="center" justify="center" style={styles.frame}>
@@ -37,6 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         )}
       </Column>
       {action && <Button {...action} />}
+      {children}
     </Column>
   );
 }

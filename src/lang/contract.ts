@@ -8,6 +8,8 @@ export const contract = {
     en: 'It was deleted, your access has ended, or the invitation went to another e-mail address.',
   },
   toList: { vi: 'Về danh sách hợp đồng', en: 'Go to your contracts' },
+  signedInAs: { vi: 'Bạn đang đăng nhập bằng {{email}}', en: 'You are signed in as {{email}}' },
+  otherAccount: { vi: 'Dùng tài khoản khác', en: 'Use another account' },
   readOnly: { vi: 'Chỉ xem', en: 'Read-only' },
   notarisation: {
     vi: 'Loại hợp đồng này có thể phải công chứng hoặc chứng thực. Việc ký trên ứng dụng không thay thế thủ tục đó.',

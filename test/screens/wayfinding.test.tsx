@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { concludeContract } from '../../dev/sample/steps';
-import { expectRoute, openApp, press } from './support/app';
+import { answerAlert, expectRoute, openApp, press, type } from './support/app';
 import { MemoryApi } from './support/memory-api';
 import { expectHeading, expectText } from './support/signing';
 
@@ -27,6 +27,19 @@ test('a broken link offers the way to the start', async () => {
   await openApp(api, an, '/nowhere');
   await press('Go to the start');
   await expectHeading('Contracts');
+});
+
+test('a contract opened under the wrong account opens after a change of account', async () => {
+  const stranger = await api.signUp();
+  await openApp(api, stranger, contractPath);
+  await expectText(`You are signed in as ${stranger.user.email}`);
+  await press('Use another account');
+  await answerAlert('Sign out');
+  await type('E-mail', an.user.email);
+  await type('Password', an.password);
+  await press('Sign in');
+  await expectRoute(contractPath);
+  await expectHeading('In force');
 });
 
 test('going back from a form returns to the step before, also with Android’s own button', async () => {

@@ -6,8 +6,8 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
+import { useSignOut } from '@/hooks/use-sign-out';
 import { InfoGroup } from '../info/InfoGroup';
 import { ThisPhoneGroup } from '../lock/ThisPhoneGroup';
 import { OrganisationsGroup } from '../organisation/OrganisationsGroup';
@@ -17,19 +17,8 @@ import { AppearanceGroup } from './AppearanceGroup';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { signOut, user } = useSession();
-  const confirm = useConfirm();
-
-  async function askToSignOut(): Promise<void> {
-    const question = {
-      title: t('settings.signOutQuestion'),
-      message: t('settings.signOutEffect'),
-      confirmLabel: t('settings.signOut'),
-      destructive: true,
-    };
-    if (await confirm(question)) await signOut();
-  }
-
+  const { user } = useSession();
+  const signOut = useSignOut();
   return (
     <Screen title={t('common.settings')} header="tab" grouped>
       <AccountGroup />
@@ -72,7 +61,7 @@ export function SettingsScreen(): ReactNode {
           icon="log-out-outline"
           label={t('settings.signOut')}
           destructive
-          onPress={askToSignOut}
+          onPress={signOut}
         />
       </ListGroup>
       <Text variant="small" tone="secondary" centered>
