@@ -1,8 +1,4 @@
 import { wordNote } from '@giaplai/client/import/notes';
-import {
-  hasElectronicDealing,
-  withElectronicDealing,
-} from '@giaplai/client/templates/electronic-dealing';
 import { labelsOf } from '@giaplai/core/body/numbering';
 import { blockText, isBlank } from '@giaplai/core/body/plain-text';
 import type { BodyDocument } from '@giaplai/core/body/schema';
@@ -10,11 +6,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { Banner } from '@/components/Banner';
+import { Button, type ButtonProps } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
+import { Column, Row } from '@/components/Stack';
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { UploadStatus } from '@/documents/UploadStatus';
 import { useFormat } from '@/hooks/use-format';
@@ -46,7 +44,7 @@ function excerptOf(document: BodyDocument): string {
 interface BodyFieldProps {
   desk: Desk;
   source: BodySource;
-  /** Left out where the body is already on screen. */
+  /** Left out at a desk, where this stands above the body itself. */
   onOpen?(): void;
 }
 
@@ -58,96 +56,99 @@ export function BodyField({ desk, source, onOpen }: BodyFieldProps): ReactNode {
   const { body } = desk.work;
   const { picking, reading, adopting, uploader, locked, notes } = source;
   const busy = reading.busy || adopting.busy;
-  const text = useMemo(
-    () =>
-      body.format === 'pdf' || isBlank(body.document)
-        ? null
-        : {
-            body,
-            excerpt: excerptOf(body.document),
-            hasClause: hasElectronicDealing(body.document),
-          },
+  const excerpt = useMemo(
+    () => (body.format === 'pdf' || isBlank(body.document) ? null : excerptOf(body.document)),
     [body],
   );
+  const hasText = excerpt !== null;
   const closeSheet = (): void => setSheet(null);
 
+  const tools: ButtonProps[] = [
+    {
+      icon: 'copy-outline',
+      label: t('compose.useTemplate'),
+      disabled: busy,
+      onPress: () => setSheet('templates'),
+    },
+    {
+      icon: 'cloud-upload-outline',
+      label: t('compose.importFile'),
+      busy: reading.busy,
+      disabled: busy,
+      onPress: picking.run,
+    },
+  ];
+  if (hasText)
+    tools.push({
+      icon: 'bookmark-outline',
+      label: t('compose.saveTemplate'),
+      onPress: () => setSheet('saveTemplate'),
+    });
+  const pdfRow = body.format === 'pdf' && (
+    <ListRow
+      icon="document-text-outline"
+      label={body.file.name}
+      detail={`PDF · ${format.fileSize(body.file.size)}`}
+      onPress={onOpen}
+      trailing={
+        <IconButton
+          icon="close"
+          variant="plain"
+          tone="secondary"
+          label={t('documents.remove', { name: body.file.name })}
+          onPress={() => desk.replace({ body: blankBody(language) })}
+        />
+      }
+    />
+  );
+
   return (
-    <Section title={t('compose.body')} icon="document-text-outline">
-      <ListGroup>
-        {body.format === 'pdf' ? (
-          <ListRow
-            icon="document-text-outline"
-            label={body.file.name}
-            detail={`PDF · ${format.fileSize(body.file.size)}`}
-            onPress={onOpen}
-            trailing={
-              <IconButton
-                icon="close"
-                variant="plain"
-                tone="secondary"
-                label={t('documents.remove', { name: body.file.name })}
-                onPress={() => desk.replace({ body: blankBody(language) })}
+    <Column>
+      {onOpen ? (
+        <Section title={t('compose.body')} icon="document-text-outline">
+          <ListGroup>
+            {pdfRow || (
+              <ListRow
+                icon="create-outline"
+                label={t(hasText ? 'compose.editText' : 'compose.writeText')}
+                detail={excerpt}
+                disabled={busy}
+                onPress={onOpen}
               />
-            }
-          />
-        ) : (
-          onOpen && (
-            <ListRow
-              icon="create-outline"
-              label={t(text ? 'compose.editText' : 'compose.writeText')}
-              detail={text?.excerpt}
-              disabled={busy}
-              onPress={onOpen}
-            />
-          )
-        )}
-        <ListRow
-          icon="copy-outline"
-          label={t('compose.useTemplate')}
-          disabled={busy}
-          onPress={() => setSheet('templates')}
-        />
-        <ListRow
-          icon="cloud-upload-outline"
-          label={t('compose.importFile')}
-          detail={reading.busy ? t('compose.reading') : null}
-          disabled={busy}
-          onPress={picking.run}
-        />
-        {text && (
-          <ListRow
-            icon="bookmark-outline"
-            label={t('compose.saveTemplate')}
-            onPress={() => setSheet('saveTemplate')}
-          />
-        )}
-      </ListGroup>
+            )}
+            {tools.map((tool) => (
+              <ListRow
+                key={tool.label}
+                {...tool}
+                detail={tool.busy ? t('compose.reading') : null}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      ) : (
+        <>
+          <Row wrap>
+            {tools.map((tool) => (
+              <Button key={tool.label} {...tool} compact variant="secondary" />
+            ))}
+          </Row>
+          {pdfRow && <ListGroup>{pdfRow}</ListGroup>}
+        </>
+      )}
       <ActionError action={picking} />
       {locked ? <PasswordSheet file={locked} source={source} /> : <ActionError action={reading} />}
       <ActionError action={adopting} />
       <UploadStatus uploader={uploader} />
-      {notes.length > 0 && (text || body.format === 'pdf') && (
+      {notes.length > 0 && (hasText || body.format === 'pdf') && (
         <Banner
           title={t('compose.importNotes')}
           message={notes.map((note) => wordNote(note, language)).join('\n')}
-        />
-      )}
-      {text && !text.hasClause && (
-        <Banner
-          message={t('compose.clauseHint')}
-          action={{
-            label: t('compose.addClause'),
-            onPress: () =>
-              desk.replace({
-                body: { ...text.body, document: withElectronicDealing(text.body.document) },
-              }),
-          }}
         />
       )}
       <Sheet visible={sheet === 'templates'} title={t('compose.templates')} onClose={closeSheet}>
         <TemplateList desk={desk} onChoose={adopting.run} onClose={closeSheet} />
       </Sheet>
       {sheet === 'saveTemplate' && <SaveTemplateSheet work={desk.work} onClose={closeSheet} />}
-    </Section>
+    </Column>
   );
 }

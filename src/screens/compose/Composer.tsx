@@ -17,6 +17,7 @@ import { useWide } from '@/hooks/use-wide';
 import { layout, space } from '@/theme';
 import { BodyField } from './BodyField';
 import { BodyPane } from './BodyPane';
+import { ClauseHint } from './ClauseHint';
 import { MergeNotice } from './MergeNotice';
 import { PartiesField } from './PartiesField';
 import { FurtherTerms, TermsFields } from './TermsFields';
@@ -127,11 +128,8 @@ export function Composer({
           <PartiesField desk={desk} ownerEmail={ownerEmail}>
             {aboveParties}
           </PartiesField>
-          <BodyField
-            desk={desk}
-            source={source}
-            onOpen={wide ? undefined : () => setWantsText(true)}
-          />
+          {!wide && <BodyField desk={desk} source={source} onOpen={() => setWantsText(true)} />}
+          <ClauseHint desk={desk} />
           <Section title={t('terms.attachments')} icon="attach">
             <AttachmentsField
               contractId={desk.work.contractId}
@@ -147,6 +145,7 @@ export function Composer({
         </ScrollView>
         {(wide || inText) && (
           <Column grow style={styles.text}>
+            {wide && <BodyField desk={desk} source={source} />}
             <BodyPane desk={desk} onBusyChange={setInserting} />
           </Column>
         )}
