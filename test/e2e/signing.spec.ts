@@ -46,6 +46,7 @@ test('Acceptance 6: two electronic signatures put the contract in force, with a 
   await expect(first.getByRole('checkbox')).not.toBeChecked();
   await first.getByRole('tab', { name: 'Full text' }).click();
   await expect(shown(first, /20 tấn cà phê nhân/)).toBeVisible();
+  await button(first, 'Continue to sign').click();
   await button(first, 'Sign electronically').click();
   await expect(shown(first, 'Tick the consent box before you sign.')).toBeVisible();
   await signOnScreen(first);

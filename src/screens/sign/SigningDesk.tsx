@@ -5,6 +5,7 @@ import { setsTerms, type Statement } from '@giaplai/core/contracts/statements';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Checkbox } from '@/components/Checkbox';
@@ -75,7 +76,6 @@ export function SigningDesk({
     onLocked: lock.setSecondsLeft,
     demandConsent() {
       if (hasConsented) return true;
-      setPane(pane && 'summary');
       setReminders(reminders + 1);
       return false;
     },
@@ -89,22 +89,27 @@ export function SigningDesk({
   const toCheck = signaturesOn(state, subjectIdOf(subjectOf(statement))).filter(
     ({ certificate }) => certificate,
   );
-  const methods = obstacle ? (
-    <ObstacleBanner obstacle={obstacle} />
-  ) : (
-    <>
+  const isReading = !isSideBySide && pane === 'document';
+  const methods = (
+    <View style={[styles.methods, isSideBySide && styles.abreast, isReading && styles.hidden]}>
       <FieldMessage error={reminders > 0 && !hasConsented ? t('sign.consentMissing') : null} />
       <CertificateMethod {...method} statement={statement} isRequired={needsCertificate} />
       {!needsCertificate && <ElectronicMethod {...method} />}
-    </>
+    </View>
   );
-  const isReading = !isSideBySide && pane === 'document';
   return (
     <SignFrame
       contract={state.contract}
       scroll={false}
       width={isSideBySide ? 'wide' : 'column'}
-      footer={<View style={[styles.methods, isSideBySide && styles.narrow]}>{methods}</View>}
+      footer={
+        <>
+          {isReading && !obstacle && (
+            <Button label={t('events.toSign')} onPress={() => setPane('summary')} />
+          )}
+          {obstacle ? <ObstacleBanner obstacle={obstacle} /> : methods}
+        </>
+      }
       pinned={
         document &&
         !isSideBySide && (
@@ -152,7 +157,13 @@ export function SigningDesk({
 const styles = StyleSheet.create({
   document: { flex: 1, paddingBottom: space.sm },
   summary: { flex: 1 },
-  methods: { width: '100%', alignSelf: 'flex-end', gap: space.sm },
+  methods: { gap: space.sm },
+  abreast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   narrow: { maxWidth: layout.narrow },
   content: { gap: space.sm, paddingBottom: space.sm },
   hidden: { display: 'none' },
