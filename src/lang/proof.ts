@@ -1,8 +1,11 @@
 import { reportWords } from '@giaplai/client/evidence/report/words';
+import { signature } from './signature';
 import type { Words } from './words';
 
 export const proof = {
   ...reportWords,
+  // As the signature page names it, with which people are asked to compare.
+  documentHash: signature.hash,
   none: { vi: 'Chưa có bản ghi', en: 'Nothing is recorded yet' },
   noneHint: {
     vi: 'Mã băm của hợp đồng được ghi lên blockchain sau khi tất cả các bên đã ký.',
@@ -35,7 +38,10 @@ export const proof = {
     vi: 'Mỗi bản ghi chứa mã băm của bản ghi liền trước.',
     en: 'Each record holds the hash of the one before it.',
   },
-  shown: { vi: 'Đang xem', en: 'Shown' },
+  faultElsewhere: {
+    vi: 'Riêng các bản ghi này khớp. Sai lệch nêu trên nằm ở phần khác của hồ sơ.',
+    en: 'These records match in themselves. The fault named above is elsewhere in the package.',
+  },
   network: { vi: 'Mạng', en: 'Network' },
   blockHash: { vi: 'Mã băm khối', en: 'Block hash' },
   root: { vi: 'Gốc Merkle (dữ liệu giao dịch)', en: 'Merkle root (the transaction’s data)' },

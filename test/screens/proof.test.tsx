@@ -107,7 +107,7 @@ test('each event has its record, and a failed one can be retried', async () => {
   expect(screen.getByText(state.events[0].statement.bodySha256)).toBeOnTheScreen();
   await press('Retry recording');
   await expectVerdict('Pending');
-  await press(/1\. Contract, version 1/);
+  await press(/1\. Contract, version 1/, 'radio');
   await expectVerdict('Recorded');
   expect(screen.getByText(state.versions[0].sha256)).toBeOnTheScreen();
 });

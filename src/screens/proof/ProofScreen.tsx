@@ -72,6 +72,7 @@ function Proof({ situation }: { situation: Situation }): ReactNode {
     <>
       <ActionError action={verify} />
       <Button
+        variant={verification?.verdict === 'valid' ? 'secondary' : 'primary'}
         icon="shield-checkmark-outline"
         label={t('proof.verify')}
         busy={verify.busy}
