@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Modal, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { AppMark } from '@/components/AppMark';
-import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { usePalette } from '@/hooks/use-palette';
 import { space } from '@/theme';
@@ -12,20 +11,17 @@ import { space } from '@/theme';
 export function Cover({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const page = (
-    <Column
-      align="center"
-      justify="center"
-      style={[
-        StyleSheet.absoluteFill,
-        { backgroundColor: usePalette().background, padding: space.xl },
-      ]}
+    <ScrollView
+      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().background }]}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
     >
       <AppMark size={96} />
-      <Text variant="verdict" heading={1}>
+      <Text variant="verdict" heading={1} maxFontSizeMultiplier={1.5}>
         {t('common.appName')}
       </Text>
       {children}
-    </Column>
+    </ScrollView>
   );
   // iOS presents no modal while a sheet is open.
   if (Platform.OS === 'ios')
@@ -40,3 +36,14 @@ export function Cover({ children }: PropsWithChildren): ReactNode {
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: 2 * space.xxl,
+  },
+});

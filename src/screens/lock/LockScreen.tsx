@@ -7,7 +7,7 @@ import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAccess } from '@/contexts/SessionContext';
 import { useAction } from '@/hooks/use-action';
-import { layout } from '@/theme';
+import { layout, space } from '@/theme';
 import { askForOwner } from './ask-for-owner';
 
 export function LockScreen({ onUnlocked }: { onUnlocked(): void }): ReactNode {
@@ -26,7 +26,7 @@ export function LockScreen({ onUnlocked }: { onUnlocked(): void }): ReactNode {
 
   return (
     <Column style={styles.column}>
-      <Text tone="secondary" centered>
+      <Text tone="secondary" centered style={styles.reason}>
         {t(isLeaving ? 'settings.signOutEffect' : 'lock.locked')}
       </Text>
       {isLeaving ? (
@@ -50,4 +50,7 @@ export function LockScreen({ onUnlocked }: { onUnlocked(): void }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ column: { width: '100%', maxWidth: layout.dialog } });
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: layout.dialog },
+  reason: { marginBottom: space.md },
+});
