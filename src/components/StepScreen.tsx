@@ -6,7 +6,10 @@ import type { ScreenHeaderProps } from './ScreenHeader';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-export interface StepScreenProps extends Pick<ScreenHeaderProps, 'title' | 'backTo' | 'onBack'> {
+export interface StepScreenProps extends Pick<
+  ScreenHeaderProps,
+  'title' | 'subtitle' | 'backTo' | 'onBack'
+> {
   intro?: string;
   submitLabel: string;
   submit: Action;

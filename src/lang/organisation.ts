@@ -3,14 +3,14 @@ import type { Words } from './words';
 export const organisation = {
   title: { vi: 'Tổ chức', en: 'Organisations' },
   one: { vi: 'Tổ chức', en: 'Organisation' },
-  none: { vi: 'Bạn chưa thuộc tổ chức nào', en: 'You are in no organisation' },
+  none: { vi: 'Bạn chưa thuộc tổ chức nào', en: 'No organisation yet' },
   noneHint: {
     vi: 'Hợp đồng của tổ chức ở lại với tổ chức khi nhân sự thay đổi. Hãy tạo một tổ chức, hoặc nhờ quản trị viên mời bạn.',
     en: 'An organisation keeps its contracts when its staff change. Create one, or ask an administrator to invite you.',
   },
   create: { vi: 'Tạo tổ chức', en: 'Create an organisation' },
   confirmCreate: { vi: 'Tạo', en: 'Create' },
-  name: { vi: 'Tên đăng ký', en: 'Registered name' },
+  name: { vi: 'Tên tổ chức (theo giấy đăng ký)', en: 'Registered name' },
   taxCode: { vi: 'Mã số thuế {{taxCode}}', en: 'Tax code {{taxCode}}' },
   selfDeclared: { vi: 'Tự khai', en: 'Self-declared' },
   confirmed: { vi: 'Đã xác nhận bằng chữ ký số', en: 'Confirmed by certificate' },
@@ -103,7 +103,7 @@ export const organisation = {
 } as const satisfies Words;
 
 export const register = {
-  title: { vi: 'Sổ hợp đồng', en: 'Register' },
+  title: { vi: 'Sổ hợp đồng', en: 'Contract register' },
   hint: {
     vi: 'Tổng hợp theo trạng thái, hợp đồng sắp hết hạn',
     en: 'Totals by status, and what ends soon',
@@ -113,7 +113,6 @@ export const register = {
   byStatus: { vi: 'Theo trạng thái', en: 'By status' },
   unrepresented: { vi: 'Cần người đại diện mới', en: 'Needs a representative' },
   ending_soon: { vi: 'Hết hạn trong {{days}} ngày', en: 'Ends within {{days}} days' },
-  ends: { vi: 'Hết hạn {{date}}', en: 'End date {{date}}' },
   noEnd: { vi: 'Không có ngày kết thúc', en: 'No end date' },
   export: { vi: 'Xuất tệp CSV', en: 'Export as CSV' },
   none: { vi: 'Chưa có hợp đồng nào', en: 'No contracts here' },

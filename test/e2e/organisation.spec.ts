@@ -73,7 +73,7 @@ test('a company’s contract outlasts the member who signed it', async ({ server
     await expect(shown(ans, /Past signatures stand/)).toBeVisible();
     await press(ans, 'Remove from the organisation');
     await expect(shown(lans, '=Cà phê nhân')).toHaveCount(0);
-    await press(ans, /^Register/);
+    await press(ans, /^Contract register/);
     expect(String(await download(ans, 'Export as CSV'))).toContain(`"'=Cà phê nhân"`);
     await press(ans, /^Needs a representative/);
     await press(ans, /^=Cà phê nhân/);

@@ -2,7 +2,7 @@ import { isAdministrator } from '@giaplai/core/organisations/organisation';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -23,21 +23,20 @@ export function OrganisationsScreen(): ReactNode {
   const { organisations = [], invitations = [] } = memberships.data ?? {};
   const isEmpty = organisations.length + invitations.length === 0;
   const isVerified = user.kycStatus === 'verified';
+  const create: ButtonProps = {
+    icon: 'add',
+    label: t('organisation.create'),
+    disabled: !isVerified,
+    hint: isVerified ? null : format.error('identity_required'),
+    onPress: () => setCreating(true),
+  };
   return (
     <Screen
       title={t('organisation.title')}
       backTo="/settings"
       grouped
       onRefresh={memberships.refetch}
-      footer={
-        <Button
-          icon="add"
-          label={t('organisation.create')}
-          disabled={!isVerified}
-          hint={isVerified ? null : format.error('identity_required')}
-          onPress={() => setCreating(true)}
-        />
-      }
+      footer={!isEmpty && <Button {...create} />}
     >
       <Pending answer={memberships} />
       {memberships.data && isEmpty && (
@@ -45,6 +44,7 @@ export function OrganisationsScreen(): ReactNode {
           icon="business-outline"
           title={t('organisation.none')}
           message={t('organisation.noneHint')}
+          action={create}
         />
       )}
       {invitations.map((invitation) => (

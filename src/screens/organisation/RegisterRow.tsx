@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/Stack';
+import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/use-format';
@@ -29,15 +30,15 @@ export function RegisterRow({ entry }: { entry: RegisterEntry }): ReactNode {
           {counterparties.join(', ')}
         </Text>
       </Column>
-      <Row wrap>
+      <Row wrap gap="xs">
         <ContractStatus contract={entry} />
-        <Text variant="small" tone="secondary">
-          {representatives.join(', ')}
-        </Text>
+        {representatives.length > 0 && (
+          <StatusBadge tone="neutral" icon="person" label={representatives.join(', ')} />
+        )}
       </Row>
       <Row wrap justify="space-between">
         <Text variant="small" tone="secondary">
-          {endDate ? t('register.ends', { date: format.date(endDate) }) : t('register.noEnd')}
+          {endDate ? t('contracts.ends', { date: format.date(endDate) }) : t('register.noEnd')}
         </Text>
         {valueVnd !== null && <Text variant="badge">{format.money(valueVnd)}</Text>}
       </Row>

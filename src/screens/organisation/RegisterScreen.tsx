@@ -43,10 +43,8 @@ export function RegisterScreen(): ReactNode {
           message={t('register.noneHint')}
         />
       )}
-      {concerns.length > 0 && <ListGroup title={t('register.attention')}>{concerns}</ListGroup>}
       {standings.length > 0 && (
-        <ListGroup title={t('register.byStatus')}>
-          {standings}
+        <ListGroup>
           <ListRow
             icon="list-outline"
             label={t('register.all')}
@@ -54,6 +52,8 @@ export function RegisterScreen(): ReactNode {
           />
         </ListGroup>
       )}
+      {concerns.length > 0 && <ListGroup title={t('register.attention')}>{concerns}</ListGroup>}
+      {standings.length > 0 && <ListGroup title={t('register.byStatus')}>{standings}</ListGroup>}
     </Screen>
   );
 }

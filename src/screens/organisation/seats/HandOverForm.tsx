@@ -107,6 +107,7 @@ export function HandOverForm({
   return (
     <StepScreen
       title={t(isOwn ? 'handOver.own' : 'handOver.title')}
+      subtitle={state.contract.title}
       intro={t(byRevision ? 'handOver.byRevision' : 'handOver.byEvent', { name })}
       backTo={`/contracts/${id}`}
       submitLabel={t(byRevision ? 'handOver.send' : 'events.toSign')}
