@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { inkOf, layout, opacity, type Ink } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +31,9 @@ export function IconButton({
     filled: { backgroundColor: palette.text },
     plain: null,
   };
+  // react-native-web passes no `title` on.
+  const nameOnHover = (circle: unknown): void =>
+    (circle as HTMLElement | null)?.setAttribute('title', label);
   return (
     <Touchable
       aria-label={label}
@@ -39,7 +42,7 @@ export function IconButton({
       onPress={onPress}
       style={[styles.target, disabled && { opacity: opacity.disabled }]}
     >
-      <View style={[styles.circle, looks[variant]]}>
+      <View ref={Platform.select({ web: nameOnHover })} style={[styles.circle, looks[variant]]}>
         {busy ? (
           <ActivityIndicator aria-hidden color={inkOf(palette, ink)} />
         ) : (

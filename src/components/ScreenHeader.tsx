@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWide } from '@/hooks/use-wide';
 import { layout, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -32,13 +33,12 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const wide = useWide();
   if (header === 'none') return null;
   const large = header === 'tab';
+  const marginTop = large ? space.xl : wide ? space.lg : space.sm;
   return (
-    <Row
-      wrap={large}
-      style={{ minHeight: layout.touchTarget, marginTop: large ? space.xl : space.sm }}
-    >
+    <Row wrap={large} style={{ minHeight: layout.touchTarget, marginTop }}>
       {!large && (
         <IconButton
           icon={header === 'back' ? 'chevron-back' : 'close'}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -31,7 +31,11 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const centered = useWindowDimensions().width > layout.dialog + 2 * space.xl;
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   if (!visible) return null;
+  // Without a line, a form that is cut between two fields looks complete.
+  const divider = needed > room + 1 && [styles.divider, { borderColor: palette.indicator }];
   const shape = centered ? styles.dialog : { paddingBottom: insets.bottom };
   return (
     <Modal
@@ -63,7 +67,7 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
             ]}
           >
             <Row style={styles.heading}>
-              <Text variant="title" heading={2} style={styles.title}>
+              <Text variant="title" heading={2} maxFontSizeMultiplier={1.5} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -73,12 +77,14 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
                 tabIndex={Platform.select({ web: 0 })}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
+                onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setNeeded(height)}
               >
                 {children}
               </ScrollView>
             )}
             {footer && (
-              <Column gap="sm" style={styles.footer}>
+              <Column gap="sm" style={[styles.footer, divider]}>
                 {footer}
               </Column>
             )}
@@ -110,4 +116,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { gap: space.lg, padding: layout.gutter, paddingTop: space.xs },
   footer: { padding: layout.gutter, paddingTop: space.sm },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth, paddingTop: space.md },
 });

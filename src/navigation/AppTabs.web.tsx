@@ -15,7 +15,9 @@ export function AppTabs({ unread }: { unread: number }): ReactNode {
           tabs={tabs.filter(({ hidden }) => !hidden)}
           current={state.routes[state.index]?.name}
           upright={wide}
-          onChoose={(name) => navigation.navigate(name)}
+          onChoose={(name) =>
+            navigation.navigate(name, state.routes.find((route) => route.name === name)?.params)
+          }
         />
       )}
     >

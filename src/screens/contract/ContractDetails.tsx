@@ -24,6 +24,7 @@ interface ContractDetailsProps {
 export function ContractDetails({ situation, inTwoColumns }: ContractDetailsProps): ReactNode {
   const { state } = situation;
   if (state.contract.status === 'draft') return null;
+  const timeline = <StatusTimeline contract={state.contract} />;
   return (
     <Column gap="xl" style={inTwoColumns && { flexDirection: 'row' }}>
       <Column gap="xl" grow={inTwoColumns}>
@@ -36,6 +37,7 @@ export function ContractDetails({ situation, inTwoColumns }: ContractDetailsProp
         </Column>
         <EventsSection situation={situation} />
         <PartiesSection situation={situation} />
+        {inTwoColumns && timeline}
       </Column>
       <Column gap="xl" grow={inTwoColumns}>
         <DocumentsSection situation={situation} />
@@ -45,7 +47,7 @@ export function ContractDetails({ situation, inTwoColumns }: ContractDetailsProp
           signatures={state.signatures.filter(({ eventId }) => !eventId)}
         />
         <EvidenceSection state={state} />
-        <StatusTimeline contract={state.contract} />
+        {!inTwoColumns && timeline}
         <OtherActions situation={situation} />
       </Column>
     </Column>

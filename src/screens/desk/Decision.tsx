@@ -5,12 +5,15 @@ import { Button } from '@/components/Button';
 import { goBack } from '@/components/ScreenHeader';
 import { Row } from '@/components/Stack';
 import { useToast } from '@/contexts/ToastContext';
+import { useWide } from '@/hooks/use-wide';
 import { signalChange } from '@/store/feed-signals';
+import { layout } from '@/theme';
 import { ApproveSheet } from './ApproveSheet';
 import { RejectSheet } from './RejectSheet';
 
 export function Decision({ kyc }: { kyc: DeskCase }): ReactNode {
   const { t } = useTranslation();
+  const wide = useWide();
   const toast = useToast();
   const [open, setOpen] = useState<'approve' | 'reject' | null>(null);
   const close = (): void => setOpen(null);
@@ -22,7 +25,7 @@ export function Decision({ kyc }: { kyc: DeskCase }): ReactNode {
   };
   return (
     <>
-      <Row>
+      <Row style={wide && { width: layout.narrow, alignSelf: 'flex-end' }}>
         <Button
           grow
           variant="destructive"

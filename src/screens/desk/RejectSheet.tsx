@@ -38,6 +38,7 @@ export function RejectSheet({
   }));
   return (
     <FormSheet
+      destructive
       title={t('desk.rejectTitle')}
       submitLabel={t('desk.rejectConfirm')}
       submit={submit}
