@@ -19,6 +19,7 @@ export function devIdentity(choices: Partial<IdentityService> = {}): IdentitySer
     autoApprove: true,
     retentionDays: 14,
     controller: 'Giáp Lai',
+    controllerContact: 'hotro@giaplai.test',
     ...choices,
   };
 }

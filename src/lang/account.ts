@@ -15,7 +15,7 @@ export const account = {
     vi: 'Người ký nào cũng phải xác minh danh tính.',
     en: 'Every signer has their identity verified.',
   },
-  provedTitle: { vi: 'Tráo trang là phát hiện ngay', en: 'A swapped page shows' },
+  provedTitle: { vi: 'Tráo trang là phát hiện ngay', en: 'A swapped page is detected' },
   provedText: {
     vi: 'Mã băm của bản đã ký được ghi lên blockchain.',
     en: 'The hash of what was signed is recorded on a blockchain.',
@@ -27,6 +27,7 @@ export const account = {
   forgot: { vi: 'Quên mật khẩu?', en: 'Forgot your password?' },
   noAccount: { vi: 'Chưa có tài khoản?', en: 'New here?' },
   haveAccount: { vi: 'Đã có tài khoản?', en: 'Already have an account?' },
+  welcome: { vi: 'Chào mừng bạn', en: 'Welcome' },
   invited: {
     vi: 'Bạn được mời tham gia một hợp đồng. Hãy đăng nhập hoặc đăng ký bằng địa chỉ đã nhận lời mời.',
     en: 'You have been invited to a contract. Sign in, or sign up, with the address that the invitation came to.',

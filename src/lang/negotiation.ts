@@ -42,7 +42,9 @@ export const negotiation = {
 
   page: { vi: 'Trang {{page}}', en: 'Page {{page}}' },
   passage: { vi: 'Đoạn văn', en: 'Passage' },
+  verifyFirst: { vi: 'Xác minh để tiếp tục', en: 'Verify identity first' },
   noComments: { vi: 'Chưa có ý kiến nào', en: 'No comments yet' },
+  noneWritten: { vi: 'Không có ý kiến nào', en: 'No comments' },
   noCommentsHint: {
     vi: 'Chọn một điều khoản hoặc một trang trong văn bản để góp ý ngay tại đó.',
     en: 'Pick a clause or a page in the text to comment on it.',

@@ -40,7 +40,7 @@ export const privacy = {
     vi: 'Hãy xuất những hợp đồng bạn cần trước',
     en: 'Export the contracts that you need first',
   },
-  deleted: { vi: 'Sẽ bị xóa', en: 'Deleted' },
+  deleted: { vi: 'Sẽ bị xóa', en: 'Will be deleted' },
   signIn: {
     vi: 'Mật khẩu, khóa, thiết bị và số điện thoại',
     en: 'Password, keys, devices and phone number',
@@ -50,7 +50,7 @@ export const privacy = {
     en: 'Pictures of your ID and face, and what was read from them',
   },
   drafts: { vi: 'Bản nháp và mẫu của bạn', en: 'Your drafts and templates' },
-  kept: { vi: 'Được giữ lại', en: 'Kept' },
+  kept: { vi: 'Được giữ lại', en: 'Will be kept' },
   keptContracts: { vi: 'Các hợp đồng bạn đã tham gia', en: 'Contracts that you took part in' },
   keptContractsWhy: {
     vi: 'Cùng tên, email, chữ ký và ý kiến của bạn trong đó, vì chúng là chứng cứ của các bên khác.',

@@ -25,6 +25,8 @@ export const video = {
   moveTo: { vi: 'Đổi sang {{time}}', en: 'Move to {{time}}' },
   booked: { vi: 'Đã đặt lịch', en: 'Call booked' },
   missed: { vi: 'Đã qua giờ hẹn', en: 'The time has passed' },
+  notYet: { vi: 'Chưa đến giờ hẹn', en: 'It is not time yet' },
+  seeBooking: { vi: 'Xem lịch hẹn', en: 'See your booking' },
   join: { vi: 'Tham gia cuộc gọi', en: 'Join the call' },
   move: { vi: 'Đổi giờ', en: 'Move the call' },
   cancel: { vi: 'Hủy lịch hẹn', en: 'Cancel the call' },

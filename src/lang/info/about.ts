@@ -9,7 +9,7 @@ export const about: Article = [
     ],
     en: [
       'What it does',
-      'Parties draft, negotiate and sign a contract together, and then record appendices, suspensions, terminations and complaints as it is performed.',
+      'Parties draft, negotiate and sign a contract together, and then record appendices, suspensions, terminations and breach claims as it is performed.',
       'The text is encrypted on your own device. Once everyone has signed, a hash is recorded on a blockchain, so that a later change to the record can be detected.',
     ],
   },

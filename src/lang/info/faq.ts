@@ -91,8 +91,8 @@ export const faq: Article = [
     ],
     en: [
       'How does a court see a disputed contract?',
-      'After a breach complaint, either side can let a court reviewer read it for a limited time, and all parties are told. You can also export the evidence and hand it in yourself.',
-      'Sending a complaint in the app is not a lawsuit.',
+      'After a breach claim, either side can let a court reviewer read it for a limited time, and all parties are told. You can also export the evidence and hand it in yourself.',
+      'Sending a claim in the app is not a lawsuit.',
     ],
   },
 ];

@@ -45,7 +45,7 @@ export const termsOfUse: Article = [
     ],
     en: [
       'Statuses and proof',
-      'A status in the app records what the parties did, and is not a legal finding. A notice of termination or a breach complaint is its sender’s statement.',
+      'A status in the app records what the parties did, and is not a legal finding. A notice of termination or a breach claim is its sender’s statement.',
       'The hash on the blockchain makes changes detectable, and proves neither identity nor validity. A court or an arbitrator decides what evidence is worth.',
     ],
   },

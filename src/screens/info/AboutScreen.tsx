@@ -14,7 +14,7 @@ export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.about')} grouped>
-      <Column gap="xxs" align="center">
+      <Column gap="xs" align="center">
         <AppMark size={84} />
         <Text variant="verdict">{t('common.appName')}</Text>
         <Text variant="note" tone="secondary">

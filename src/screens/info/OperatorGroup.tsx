@@ -2,9 +2,11 @@ import type { OutputOf } from '@giaplai/core/api/endpoint';
 import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useVisitor } from '@/contexts/SessionContext';
+import { useCopy } from '@/hooks/use-copy';
 import { useOnline } from '@/hooks/use-online';
 import { serverUrl } from '@/platform/server-url';
 
@@ -12,6 +14,7 @@ import { serverUrl } from '@/platform/server-url';
 export function OperatorGroup(): ReactNode {
   const { t } = useTranslation();
   const { api } = useVisitor();
+  const copy = useCopy();
   const online = useOnline();
   const [{ operator, contact }, setSystem] = useState<
     Partial<OutputOf<typeof evidenceEndpoints.system>>
@@ -23,7 +26,22 @@ export function OperatorGroup(): ReactNode {
   return (
     <ListGroup>
       {operator && <ListRow icon="business-outline" label={t('info.operator')} value={operator} />}
-      {contact && <ListRow icon="mail-outline" label={t('info.contact')} detail={contact} />}
+      {contact && (
+        <ListRow
+          icon="mail-outline"
+          label={t('info.contact')}
+          detail={contact}
+          trailing={
+            <IconButton
+              icon="copy-outline"
+              variant="plain"
+              tone="secondary"
+              label={t('common.copyNamed', { name: t('info.contact') })}
+              onPress={() => copy(contact)}
+            />
+          }
+        />
+      )}
       <ListRow icon="server-outline" label={t('info.server')} value={new URL(serverUrl()).host} />
     </ListGroup>
   );

@@ -45,7 +45,7 @@ export function CommentsPane({
         {!place && discussion.threads.length === 0 && (
           <EmptyState
             icon="chatbubbles-outline"
-            title={t('negotiation.noComments')}
+            title={t(mayComment ? 'negotiation.noComments' : 'negotiation.noneWritten')}
             message={mayComment ? t('negotiation.noCommentsHint') : undefined}
           />
         )}

@@ -37,7 +37,7 @@ export function Decision({ situation }: { situation: Situation }): ReactNode {
   const obstacle = isAgreed ? obstacleTo.sign(situation) : obstacleTo.approve(situation);
   const mainAction = (): ButtonProps | null => {
     if (obstacle === 'identity_required' || obstacle === 'video_kyc_required')
-      return { label: format.error('identity_required'), onPress: () => router.push('/identity') };
+      return { label: t('negotiation.verifyFirst'), onPress: () => router.push('/identity') };
     if (obstacle) return null;
     if (isAgreed)
       return {

@@ -44,14 +44,22 @@ export function VersionDetails({
           )}
       </Card>
       <Card>
-        {signers.map((signer) => (
-          <CardRow
-            key={signer.email}
-            label={`${t('role.signer')} · ${t('role.side', { side: signer.side })}`}
-          >
-            <Text selectable>{words.signer(signer)}</Text>
-          </CardRow>
-        ))}
+        {signers.map((signer) => {
+          const [name, ...particulars] = words.signer(signer).split('\n');
+          return (
+            <CardRow
+              key={signer.email}
+              label={`${t('role.signer')} · ${t('role.side', { side: signer.side })}`}
+              value={name}
+            >
+              {particulars.length > 0 && (
+                <Text variant="note" tone="secondary" selectable>
+                  {particulars.join('\n')}
+                </Text>
+              )}
+            </CardRow>
+          );
+        })}
       </Card>
     </ScrollView>
   );

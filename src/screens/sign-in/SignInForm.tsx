@@ -17,7 +17,7 @@ import { Text } from '@/components/Text';
 import { useAccess } from '@/contexts/SessionContext';
 import { useFormat } from '@/hooks/use-format';
 import { useSubmit } from '@/hooks/use-submit';
-import { returnLink } from '@/platform/return-link';
+import { cameByInvitation } from './invitation';
 
 const schema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -36,7 +36,7 @@ export function SignInForm(): ReactNode {
 
   const signUp = { label: t('account.signUpTitle'), onPress: goTo('/sign-up') };
   // Most invitees have no account yet.
-  const isInvited = !!returnLink.get()?.startsWith('/invite/');
+  const isInvited = cameByInvitation();
 
   return (
     <Column>

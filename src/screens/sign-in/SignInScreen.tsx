@@ -14,6 +14,7 @@ import { languageNames } from '@/lang/i18n';
 import { layout, space } from '@/theme';
 import { LegalLinks } from '../info/LegalLinks';
 import { Assurances } from './Assurances';
+import { cameByInvitation } from './invitation';
 import { SignInForm } from './SignInForm';
 
 export function SignInScreen(): ReactNode {
@@ -65,7 +66,7 @@ export function SignInScreen(): ReactNode {
           <Column gap="xl" style={wide && styles.form}>
             {wide && (
               <Text variant="verdict" heading={2}>
-                {t('account.signIn')}
+                {t(cameByInvitation() ? 'account.welcome' : 'account.signIn')}
               </Text>
             )}
             <SignInForm />

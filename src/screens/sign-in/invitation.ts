@@ -1,0 +1,3 @@
+import { returnLink } from '@/platform/return-link';
+
+export const cameByInvitation = (): boolean => !!returnLink.get()?.startsWith('/invite/');
