@@ -20,7 +20,7 @@ export interface Shot {
   /** `{inForce}` stands for the id of that sample contract. */
   path: string;
   prepare?(scene: Scene): Promise<unknown>;
-  /** `prepare` takes a permission away, so the next shot needs a new page. */
+  /** `prepare` takes a permission or the network away, so the next shot needs a new page. */
   spoilsPage?: boolean;
 }
 

@@ -37,6 +37,20 @@ export const contracts: Shots = {
     path: '/',
     prepare: ({ page }) => page.getByRole('searchbox').fill('cao su thiên nhiên'),
   },
+  'list-empty-tab': {
+    as: 'duc',
+    path: '/',
+    prepare: ({ page, words }) => page.getByRole('tab', { name: words.contracts.drafts }).click(),
+  },
+  'list-failed': {
+    as: 'duc',
+    path: '/',
+    async prepare({ page, words }) {
+      await page.route(/search=/, (route) => route.fulfill({ status: 502 }));
+      await page.getByRole('searchbox').fill('thuê kho');
+      await page.getByText(words.common.loadFailed).waitFor();
+    },
+  },
   'list-unverified': { as: 'cuong', path: '/' },
   'list-reviewer': { as: 'court', path: '/?contract={disputed}' },
   inbox: { as: 'binh', path: '/inbox' },
@@ -67,6 +81,16 @@ export const contracts: Shots = {
     as: 'an',
     path: '/contracts/{signing}/sign',
     prepare: (scene) => draw(scene).then(() => scene.press(scene.words.electronic.sendCode)),
+  },
+  'sign-offline': {
+    as: 'duc',
+    path: '/contracts/{agreed}/sign',
+    spoilsPage: true,
+    async prepare(scene) {
+      await loadDocument(scene);
+      await scene.page.context().setOffline(true);
+      await scene.page.getByText(scene.words.common.offline).last().waitFor();
+    },
   },
   'sign-result': { as: 'an', path: '/contracts/{inForce}/sign' },
 

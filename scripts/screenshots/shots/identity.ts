@@ -1,5 +1,6 @@
 import { consentIn } from '@giaplai/client/identity/ekyc';
 import { addDays, dateInVietnam } from '@giaplai/core/calendar';
+import type { DeskCase } from '@giaplai/core/identity/desk';
 import { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
 import { videoEndpoints } from '@giaplai/core/identity/video-endpoints';
 import { OwnChecker } from '@giaplai/server/identity/checker/own-checker';
@@ -93,6 +94,21 @@ export const identity: Shots = {
   },
   'desk-queue': { as: 'desk', path: '/', prepare: fillQueue },
   'desk-case': { as: 'desk', path: '/', prepare: openCase },
+  'desk-doubt': {
+    as: 'desk',
+    path: '/',
+    async prepare(scene) {
+      await scene.page.route('**/api/**/cases/*', async (route) => {
+        const kyc: DeskCase = await (await route.fetch()).json();
+        const checks = kyc.checks.map((check) =>
+          check.name === 'face' ? { ...check, outcome: 'unsure', score: 0.31 } : check,
+        );
+        await route.fulfill({ json: { ...kyc, checks } });
+      });
+      await openCase(scene);
+      await scene.page.getByText(scene.words.desk.otherPerson).waitFor();
+    },
+  },
   'desk-reject': {
     as: 'desk',
     path: '/',

@@ -41,6 +41,16 @@ export const organisation: Shots = {
   webhook: within('', openWebhook),
   integrations: within('/integrations'),
   'new-key': within('/integrations', ({ press, words }) => press(words.integrations.newKey)),
+  'key-made': within('/integrations', async ({ page, press, words }) => {
+    await press(words.integrations.newKey);
+    await page.getByRole('textbox').fill('Phần mềm bán hàng');
+    await press(words.integrations.makeKey);
+    await page.getByText(words.integrations.shownOnce).waitFor();
+  }),
+  invite: within('', async ({ press, words }) => {
+    await press(words.organisation.invite);
+    await press(words.organisation.sendInvitation);
+  }),
   'hand-over': { as: 'an', path: '/contracts/{inForce}/hand-over' },
   'my-data': { as: 'an', path: '/account/data' },
   'close-account': { as: 'an', path: '/account/close' },
