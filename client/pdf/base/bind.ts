@@ -16,7 +16,8 @@ import { page } from '../../export/page';
 import { lastPositionOf } from '../bytes';
 import { savePdf } from '../load-pdf';
 import { endingOf, writeRevision } from '../revision';
-import { addWidget, box, formMarker, printFlag } from '../signing/form';
+import { box } from '../signing/box';
+import { addWidget, formMarker, printFlag } from '../signing/form';
 import type { Host } from './hosts';
 import type { Place, Sheets } from './sheets';
 

@@ -4,7 +4,7 @@ import type { Content } from 'pdfmake/interfaces';
 import type { BasePdfSource } from '../../device';
 import type { Typesetter } from '../../export/layout/typesetter';
 import { textWidth } from '../../export/page';
-import { box } from '../signing/form';
+import { box } from '../signing/box';
 
 type Statement = BasePdfSource['statement'];
 

@@ -1,4 +1,4 @@
-import { box } from './form';
+import { box } from './box';
 import { inkOf, written } from './ink';
 import type { Lettering, SetLetter } from './lettering';
 import { recordLines, type SignerRecord } from './record';

@@ -13,9 +13,6 @@ import { lastPositionOf } from '../bytes';
 /** Opens the last section of a base PDF, which repeats every object that signing touches. */
 export const formMarker = '\n%GiapLai signing form\n';
 
-/** A signer's box in points: the field for their record, above a strip for a PAdES signature. */
-export const box = { width: 216, recordHeight: 118, stripHeight: 16 };
-
 export const printFlag = 4;
 
 export interface SigningForm {

@@ -14,7 +14,8 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { hex } from '@scure/base';
 import { lastPositionOf, textAt } from '../bytes';
 import { endingOf, writeRevision } from '../revision';
-import { addWidget, box, openSigningForm, printFlag } from './form';
+import { box } from './box';
+import { addWidget, openSigningForm, printFlag } from './form';
 
 export interface PadesUpdate {
   /** What follows the PDF so far, with zeros where the CMS will go. */

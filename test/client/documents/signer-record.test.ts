@@ -3,7 +3,7 @@ import { createBasePdfs } from '@giaplai/client/pdf/base-pdfs';
 import { loadPdf, savePdf } from '@giaplai/client/pdf/load-pdf';
 import { withPdf } from '@giaplai/client/pdf/open-pdf';
 import { assembleSignedPdf } from '@giaplai/client/pdf/signed-pdf';
-import { box } from '@giaplai/client/pdf/signing/form';
+import { box } from '@giaplai/client/pdf/signing/box';
 import { inkOf } from '@giaplai/client/pdf/signing/ink';
 import { recordLines } from '@giaplai/client/pdf/signing/record';
 import { bodyOf } from '@giaplai/core/body/builders';
