@@ -125,6 +125,8 @@ export function useBodySource(desk: Desk): BodySource {
   const picking = useAction(async () => {
     reading.reset();
     adopting.reset();
+    // The importer loads while the user looks for the file. Reading it reports any failure.
+    documentEngine.run('prepareToImport').catch(() => {});
     const file = await pickAndRead([mediaTypes.pdf, mediaTypes.docx]);
     if (file) void reading.run(file);
   });

@@ -10,6 +10,7 @@ import { serve } from '@/documents/engine/serve';
 export const engineTasks = {
   makeBasePdf: jest.fn(() => new TextEncoder().encode('%PDF-base')),
   checkBasePdf: jest.fn(),
+  prepareToImport: jest.fn(),
   prepareNextUpdate: jest.fn(() => ({ update: Uint8Array.of(1), digest: 'd'.repeat(64) })),
   importFile: jest.fn(),
   pageTexts: jest.fn((bytes) => new TextDecoder().decode(bytes).split('\f')),
