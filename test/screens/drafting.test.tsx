@@ -6,7 +6,7 @@ import { bodyOf } from '@giaplai/core/body/builders';
 import { plainText } from '@giaplai/core/body/plain-text';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Alert, Share } from 'react-native';
+import { Alert, Platform, Share } from 'react-native';
 import { pack, unpack } from '@/documents/dom/parcel';
 import { JobQueue } from '@/documents/engine/job-queue';
 import { approveAll, draftContract, reviseContract, sendContract } from '../../dev/sample/steps';
@@ -108,6 +108,19 @@ test('a version is exported to the share sheet, and revised', async () => {
   await press('Send revision');
   await expectRoute(`/contracts/${contract.id}/negotiate`);
   expect(await screen.findByRole('button', { name: 'Giá là 90 triệu đồng.' })).toBeOnTheScreen();
+});
+
+test('a base PDF is checked once: while it is read on iOS, and on approval on Android', async () => {
+  const { contract } = await sendContract([an, binh], price(100));
+  engineTasks.checkBasePdf.mockClear();
+  await openApp(api, binh, `/contracts/${contract.id}/negotiate`);
+  await screen.findByRole('button', { name: 'Giá là 100 triệu đồng.' });
+  await waitFor(() =>
+    expect(engineTasks.checkBasePdf).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0),
+  );
+  await press('Approve this version');
+  await screen.findByText(/^You have approved/);
+  expect(engineTasks.checkBasePdf).toHaveBeenCalledTimes(1);
 });
 
 test('a version without a PDF to sign is refused, and may be sent again unchanged', async () => {

@@ -12,7 +12,7 @@ import { MemoryApi } from './support/memory-api';
 import { engineTasks } from './support/web-views';
 
 jest.mock('expo-camera', () => require('./support/camera').expoCamera);
-jest.mock('@/documents/dom/assets', () => ({
+jest.mock('@/documents/dom/load-asset', () => ({
   loadAsset: (path) => require('node:fs/promises').readFile(`public/document-assets/${path}`),
 }));
 // A web view's, which unlike Expo's knows UTF-16.
