@@ -95,6 +95,19 @@ test('uploads that stall or hang up hold up no other', async () => {
     stalled.map((upload) => once(upload.end('x'.repeat(99)), 'response')),
   );
   expect(answers.map(([{ statusCode }]) => statusCode)).toEqual(Array(20).fill(200));
+  const parts = server.db.selectFrom('fileParts').where('contractId', '=', contractId);
+  expect(await parts.selectAll().execute()).toHaveLength(21);
+});
+
+test('in a burst of uploads, no part takes any bytes of another', async () => {
+  const { contractId } = newDraftRef(an);
+  const parts = Array.from({ length: 40 }, (_, at) => ({
+    ref: { contractId, fileId: randomUUID(), part: 0 },
+    bytes: randomBytes(100_000 - at * 1000),
+  }));
+  await Promise.all(parts.map(({ ref, bytes }) => putPart(an, ref, bytes)));
+  for (const { ref, bytes } of parts)
+    expect(bytes.equals(await an.api.call(fileEndpoints.downloadPart, ref))).toBe(true);
 });
 
 test('nobody can replace a part, and a revision carries a file over without a new upload', async () => {
