@@ -14,6 +14,7 @@ export interface FoundRow {
   isBehind: boolean;
 }
 
+const callerId = callerIdSql(contractEndpoints.list);
 const cursorSchema = z.tuple([instantSchema.startsWith('2'), idSchema]);
 
 // A search walks the index alone, and fetches from the table only the rows that match. The offset
@@ -23,8 +24,8 @@ const searchSource = `list_rows entry, lateral (
 ) list`;
 
 /** Every word must occur, in any order. */
-function patternsOf(text = ''): string[] | undefined {
-  const words = foldForSearch(text).match(/\S+/g);
+function patternsOf(text?: string): string[] | undefined {
+  const words = text ? foldForSearch(text).match(/\S+/g) : null;
   return words?.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
@@ -63,7 +64,7 @@ export async function findListRows(
   // The planner expects an average user's few rows. A limit that it cannot see makes it read the
   // index in order all the same, which someone with ten thousand needs.
   const text = `
-    with caller as materialized (select ${callerIdSql(contractEndpoints.list)} as id)
+    with caller as materialized (select ${callerId} as id)
     select page.summary, exists(
       select from list_rows where user_id = (select id from caller) and due_at <= $2
     ) as "isBehind"

@@ -1,13 +1,12 @@
-import { addAbortListener } from 'node:events';
 import { apiPrefix } from '@giaplai/core/api/endpoint';
 import { pathFieldPattern, pathFieldsOf } from '@giaplai/core/api/transport';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import type { Context, Hono } from 'hono';
 import type { Services } from '../services';
-import { clientAddress } from './client-address';
 import { apiHeaders } from './headers';
+import { HttpCall, type CallOptions } from './http-call';
 import { readInput } from './read-input';
-import { answerError, languageOf } from './refusals';
+import { answerError } from './refusals';
 import { JsonText, type OpenCall, type Route } from './route';
 
 /** The operation's name, never the address asked for: that holds ids and search words. */
@@ -17,25 +16,8 @@ export interface Answered {
   ms: number;
 }
 
-export interface ApiOptions {
-  proxyHops: number;
-  stopping: AbortSignal;
+export interface ApiOptions extends CallOptions {
   onAnswered?(answered: Answered): void;
-}
-
-interface Ending {
-  signal: AbortSignal;
-  release(): void;
-}
-
-/** Not `AbortSignal.any`, which on Node 20 leaves something on the server's signal for ever. */
-function firstOf(...signals: AbortSignal[]): Ending {
-  const first = new AbortController();
-  const listeners = signals.map((signal) => addAbortListener(signal, () => first.abort()));
-  return {
-    signal: first.signal,
-    release: () => listeners.forEach((listener) => listener[Symbol.dispose]()),
-  };
 }
 
 function respond(output: unknown): Response {
@@ -57,29 +39,20 @@ export function serveApi(
 ): void {
   async function answer(context: Context, route: Route): Promise<Response> {
     const started = performance.now();
-    const token = /^Bearer +(\S+)$/i.exec(context.req.header('authorization') ?? '')?.[1] ?? '';
-    let ending: Ending | undefined;
-    const read = async (space?: Uint8Array): Promise<OpenCall> => ({
-      ...(await readInput(context, route, space)),
-      services,
-      token,
-      language: languageOf(context),
-      idempotencyKey: context.req.header('idempotency-key'),
-      get address() {
-        return clientAddress(context, options.proxyHops);
-      },
-      get signal() {
-        return (ending ??= firstOf(context.req.raw.signal, options.stopping)).signal;
-      },
-    });
+    const call = new HttpCall(services, context, options);
+    const read = async (space?: Uint8Array): Promise<OpenCall> =>
+      Object.assign(call, await readInput(context, route, space));
     const response = await route
-      .answer(services, token, read)
+      .answer(services, call.token, read)
       .then(respond, (error) => answerError(error, context, services.log));
-    ending?.release();
+    call.release();
     const ms = Math.round(performance.now() - started);
     const answered = { operation: route.endpoint.name, status: response.status, ms };
-    services.log.info(answered, 'request');
-    options.onAnswered?.(answered);
+    // The caller does not wait for the log.
+    setImmediate(() => {
+      services.log.info(answered, 'request');
+      options.onAnswered?.(answered);
+    });
     return response;
   }
 
