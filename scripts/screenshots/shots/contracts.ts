@@ -83,7 +83,7 @@ export const contracts: Shots = {
     prepare: (scene) => draw(scene).then(() => scene.press(scene.words.electronic.sendCode)),
   },
   'sign-offline': {
-    as: 'duc',
+    as: 'an',
     path: '/contracts/{agreed}/sign',
     spoilsPage: true,
     async prepare(scene) {
