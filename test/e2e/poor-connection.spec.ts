@@ -96,7 +96,8 @@ test('20 MiB go up at 2 Mbit/s, and go on by themselves after a cut in the middl
   test.slow();
   const an = await server.signUp();
   const { contract } = await draftContract([an]);
-  const page = await open(an, { path: `/contracts/${contract.id}/edit` });
+  const page = await open(an);
+  await shown(page, contract.title).click();
   const stored: string[] = [];
   page.on('response', (answer) => {
     if (answer.request().method() === 'PUT' && answer.ok()) stored.push(answer.url());
@@ -116,6 +117,14 @@ test('20 MiB go up at 2 Mbit/s, and go on by themselves after a cut in the middl
   await chooseFile(page, 'Attach a file', file);
   await expect.poll(() => stored.length, { timeout: 120_000 }).toBeGreaterThanOrEqual(20);
   await expect(page.getByRole('progressbar', { name: file.name })).toBeVisible();
+
+  // Neither the browser's Back nor a reload drops it unasked.
+  await page.evaluate(() => history.back());
+  await press(page, 'Stay');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([asked, page.evaluate(() => location.reload())]);
+  await expect(page).toHaveURL(/\/edit$/);
+
   await setLink(true);
   await button(page, 'Try again').waitFor();
   expect(stored.length).toBeLessThan(40);

@@ -1,3 +1,4 @@
+import { openDraft } from '@giaplai/client/contracts/drafts';
 import { downloadFile } from '@giaplai/client/files/download';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
@@ -15,9 +16,9 @@ import { engineTasks } from './support/web-views';
 
 const twoParts = new TextEncoder().encode('%PDF-1.7'.padEnd(limits.partBytes + 1));
 
-let an, contractId, isCut, stored;
+let api, an, contractId, isCut, stored;
 beforeEach(async () => {
-  const api = new MemoryApi();
+  api = new MemoryApi();
   an = await api.signUp();
   contractId = (await draftContract([an, await api.signUp()])).contract.id;
   [isCut, stored] = [true, []];
@@ -93,8 +94,11 @@ test('on a tablet, text written while an imported file waits is not replaced una
   await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 1280 } }));
   engineTasks.importFile.mockImplementation((bytes) => ({ format: 'pdf', bytes, notes: [] }));
   await startUntilCut('/contracts/new', () => press('Import PDF or Word'));
+  await type('Title', 'Thuê kho');
   await type('Contract text', 'Viết trong lúc chờ.');
   await reconnect();
   await answerAlert('Go back');
-  await waitFor(async () => expect(JSON.stringify(await latestDraft(an))).toContain('lúc chờ'));
+  await screen.findByText('Draft saved');
+  const { body } = await openDraft(an, [...api.contracts.values()].at(-1));
+  expect(JSON.stringify(body)).toContain('lúc chờ');
 });
