@@ -6,6 +6,7 @@ import type { Statement } from '@giaplai/core/contracts/statements';
 import { useEffect, useState } from 'react';
 import { useDevice } from '@/contexts/SessionContext';
 import { useAction, type Action } from '@/hooks/use-action';
+import { haptics } from '@/platform/haptics';
 import { useLatestRequest } from '@/store/certificates';
 import { useContractChange } from '@/store/contracts';
 import type { MethodProps } from '../method';
@@ -53,8 +54,10 @@ export function useSigningRequest(
 
   const isSigned = request?.stage === 'signed';
   useEffect(() => {
+    if (!isSigned) return;
+    haptics.success();
     // If this fails, the change feed brings the signature.
-    if (isSigned) change((own) => fetchContract(own, contractId)).catch(console.warn);
+    change((own) => fetchContract(own, contractId)).catch(console.warn);
   }, [isSigned, change, contractId]);
 
   return {
