@@ -6,6 +6,7 @@ import type { VersionStatement } from '@giaplai/core/contracts/statements';
 import { termsSchema, type Capacity } from '@giaplai/core/contracts/terms';
 import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import { partCount } from '@giaplai/core/limits';
 import type { BasePdfs, Device } from '../device';
 import { demandFilesOpen } from '../files/check-files';
 import { checkOnce } from '../files/check-once';
@@ -17,7 +18,7 @@ import { imagesShownIn, loadBody, type Body } from './content';
 import { openVersion, provenStatement, type OpenedVersion } from './open-version';
 
 /** Nobody has asked for this download yet, and a browser parses an imported PDF in the page. */
-const mostBytesAhead = { written: 4 * 2 ** 20, pdf: 2 ** 20 };
+const mostPartsAhead = { written: 12, pdf: 4 };
 
 const filesOf = (body: Body): StoredFile[] =>
   body.format === 'pdf' ? [body.file] : imagesShownIn(body);
@@ -39,7 +40,7 @@ function demandBasePdf(device: Device, statement: VersionStatement): void {
   refuseUnless(statement.basePdfSha256 || !device.basePdfs, 'base_pdf_missing');
 }
 
-function demandBasePdfMatches(
+async function demandBasePdfMatches(
   device: Device,
   basePdfs: BasePdfs,
   { statement, body }: OpenedVersion,
@@ -56,7 +57,9 @@ function demandBasePdfMatches(
 /** Starts the slow part of approving. A fault shows when approving makes the check again. */
 export function checkAhead(device: Device, version: OpenedVersion): void {
   const { basePdf, body } = version;
-  if (basePdf && device.basePdfs && basePdf.size <= mostBytesAhead[body.format])
+  if (!basePdf || !device.basePdfs) return;
+  const files = [basePdf, ...(body.format === 'pdf' ? [body.file] : body.images)];
+  if (files.reduce((parts, { size }) => parts + partCount(size), 0) <= mostPartsAhead[body.format])
     demandBasePdfMatches(device, device.basePdfs, version, basePdf).catch(() => {});
 }
 
