@@ -36,6 +36,7 @@ test('signing needs consent, a real drawing and a whole code, and ends in the PD
   }));
   await press('Send a code by SMS');
   await expectText(/A code was sent to sms/);
+  expect(engineTasks.rehearseRecord).toHaveBeenCalledWith('Nguyễn Văn An');
   await enterCode('246 810');
   await expectHeading('You have signed');
   await expectText('In force');

@@ -8,6 +8,7 @@ import type { SheetResources } from '@giaplai/client/pdf/base/sheets';
 import { pageTexts } from '@giaplai/client/pdf/page-texts';
 import { assembleSignedPdf, type SignedPdfSource } from '@giaplai/client/pdf/signed-pdf';
 import { prepareNextUpdate } from '@giaplai/client/pdf/signing/next-update';
+import { rehearseRecord } from '@giaplai/client/pdf/signing/rehearse';
 import { preparePdfjs } from '../dom/assets';
 import { loadFont, orUnreachable } from '../dom/load-asset';
 import { readQrCodes } from '../dom/read-qr-codes';
@@ -21,6 +22,7 @@ const directTasks = {
   exportDocx: async (...args: Parameters<typeof exportDocx>) =>
     (await orUnreachable(import('@giaplai/client/export/docx'))).exportDocx(...args),
   prepareNextUpdate,
+  rehearseRecord: (fullName: string) => rehearseRecord(fullName, { loadFont }),
   assembleSignedPdf: (source: SignedPdfSource) => assembleSignedPdf(source, { loadFont }),
   zip,
   unzip,

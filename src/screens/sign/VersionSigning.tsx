@@ -13,6 +13,7 @@ import { MoneyRow } from '@/screens/contract/MoneyRow';
 import { useOpenedVersion } from '@/store/contracts-content';
 import { SigningDesk } from './SigningDesk';
 import { Unopened } from './Unopened';
+import { usePdfRehearsal } from './use-pdf-rehearsal';
 
 export function VersionSigning({
   situation,
@@ -25,6 +26,7 @@ export function VersionSigning({
   const format = useFormat();
   const { contract } = situation.state;
   const version = useOpenedVersion(situation.state, versionId);
+  usePdfRehearsal(situation);
   if (!version.data) return <Unopened contract={contract} content={version} />;
 
   const { statement, terms, body, basePdf, attachments } = version.data;

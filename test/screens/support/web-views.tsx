@@ -12,6 +12,7 @@ export const engineTasks = {
   checkBasePdf: jest.fn(),
   prepareToImport: jest.fn(),
   prepareNextUpdate: jest.fn(() => ({ update: Uint8Array.of(1), digest: 'd'.repeat(64) })),
+  rehearseRecord: jest.fn(),
   importFile: jest.fn(),
   pageTexts: jest.fn((bytes) => new TextDecoder().decode(bytes).split('\f')),
   exportDocx: jest.fn(),
