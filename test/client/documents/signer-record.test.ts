@@ -81,6 +81,10 @@ test('a drawing is centred and turned the right way up, and its curves keep thei
   );
 });
 
-test.each([30, 400])('a drawing with a number of %i digits is left out', (digits) => {
-  expect(inkOf({ ...drawing, path: `M0 0L${'9'.repeat(digits)} 1Z` }, area)).toBeNull();
+test.each([
+  ['a number of 30 digits', `L${'9'.repeat(30)} 1`],
+  ['an infinite number', `L${'9'.repeat(400)} 1`],
+  ['more curves than a hand can draw', 'T1 1'.repeat(25_000)],
+])('a drawing with %s is left out', (_, outline) => {
+  expect(inkOf({ ...drawing, path: `M0 0${outline}Z` }, area)).toBeNull();
 });
