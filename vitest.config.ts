@@ -1,9 +1,9 @@
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, folders: string): object => ({
+const project = (name: string, folders: string, ...others: string[]): object => ({
   test: {
     name,
-    include: [`test/${folders}/**/*.test.ts`],
+    include: [`test/${folders}/**/*.test.ts`, ...others],
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
@@ -15,7 +15,7 @@ export default defineConfig({
       project('unit', '{core,client,companion}'),
       project('api', 'api'),
       project('interop', 'interop'),
-      project('faults', 'faults'),
+      project('faults', 'faults', 'test/api/stored-sets.test.ts'),
     ],
   },
 });
