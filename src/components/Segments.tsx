@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { usePalette } from '@/hooks/use-palette';
 import { radius, space } from '@/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +14,7 @@ interface SegmentsProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-/** Pills that share the width, and scroll sideways when their labels need more. */
+/** Pills that share the width, or scroll sideways with an arrow where more are hidden. */
 export function Segments<Value extends string>({
   label,
   options,
@@ -24,6 +25,7 @@ export function Segments<Value extends string>({
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const [trackWidth, setTrackWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   const [widths, setWidths] = useState<Partial<Record<Value, number>>>({});
 
   const before = options.slice(
@@ -37,8 +39,10 @@ export function Segments<Value extends string>({
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, middle - trackWidth / 2), animated });
   }, [middle, trackWidth, animated]);
-  // Four must fit a small phone. Of more, one should be cut, to show that they scroll.
-  const paddingHorizontal = options.length > 4 ? space.lg : space.sm;
+  // Four must fit a small phone.
+  const paddingHorizontal = options.length > 4 ? space.md : space.sm;
+  const fullWidth = options.reduce((sum, option) => sum + (widths[option.value] ?? 0), 0);
+  const beyond = { back: offset, forward: fullWidth - trackWidth - offset };
 
   return (
     <View
@@ -48,6 +52,8 @@ export function Segments<Value extends string>({
       <ScrollView
         ref={scroller}
         horizontal
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.pills}
@@ -84,6 +90,14 @@ export function Segments<Value extends string>({
           })}
         </View>
       </ScrollView>
+      {(['back', 'forward'] as const).map(
+        (side) =>
+          beyond[side] > space.sm && (
+            <View key={side} style={[styles.more, styles[side], { backgroundColor: palette.card }]}>
+              <Icon name={`chevron-${side}`} size={16} tone="secondary" />
+            </View>
+          ),
+      )}
     </View>
   );
 }
@@ -95,6 +109,16 @@ const styles = StyleSheet.create({
     padding: 1,
     overflow: 'hidden',
   },
+  more: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    pointerEvents: 'none',
+  },
+  back: { left: 0 },
+  forward: { right: 0 },
   pills: { flexGrow: 1, flexDirection: 'row' },
   pill: {
     flexGrow: 1,
