@@ -5,7 +5,7 @@ import type { FontName } from '../../pdf/font-files';
 import type { DocumentResources } from '../../pdf/resources';
 import { fontSize, margins, page } from '../page';
 import { splitByFont } from './glyphs';
-import { createRunStyles } from './run-styles';
+import { createMarkPlacing } from './mark-placing';
 
 declare module 'pdfmake' {
   export function registerUrlProtocol(
@@ -68,12 +68,17 @@ export interface Typesetter {
 
 export function createTypesetter({ loadFont }: Pick<DocumentResources, 'loadFont'>): Typesetter {
   const needed = new Set<FontName>(['regular', 'bold', 'italic', 'bold-italic']);
-  const styleOf = createRunStyles();
+  const featuresOf = createMarkPlacing();
   return {
     runs(text, style) {
       return splitByFont(text).map(({ text: run, font }) => {
         needed.add(font);
-        return { ...styleOf(run, style), text: font === 'regular' ? breakable(run) : run, font };
+        return {
+          ...style,
+          fontFeatures: featuresOf(run, style),
+          text: font === 'regular' ? breakable(run) : run,
+          font,
+        };
       });
     },
 

@@ -1,5 +1,5 @@
 import { splitByFont } from '@giaplai/client/export/layout/glyphs';
-import { createRunStyles } from '@giaplai/client/export/layout/run-styles';
+import { createMarkPlacing } from '@giaplai/client/export/layout/mark-placing';
 import { fontFiles } from '@giaplai/client/pdf/font-files';
 import { create } from 'fontkit';
 import { expect, test } from 'vitest';
@@ -33,7 +33,7 @@ test.each(['bold', 'italic', 'bold-italic'])(
       .map((sign) => `a${sign}V`);
     const placing = (word: string, features?: string[]) =>
       JSON.stringify(font.layout(word, features).positions);
-    const featuresOf = (word: string) => createRunStyles()(word, { bold: true }).fontFeatures;
+    const featuresOf = (word: string) => createMarkPlacing()(word, { bold: true });
     expect(words.filter(featuresOf).length).toBeGreaterThan(1000);
     expect(words.filter((word) => placing(word, featuresOf(word)) !== placing(word))).toEqual([]);
   },
