@@ -60,18 +60,31 @@ export async function moveFiles<Content extends Pick<ContractContent, 'body' | '
   content: Content,
   fromId: string,
   toId: string,
+  options: TransferOptions = {},
 ): Promise<Content> {
-  const move = async (file: StoredFile): Promise<StoredFile> =>
-    uploadFile(device, toId, { ...file, bytes: await downloadFile(device, fromId, file) });
+  const { body, attachments } = content;
+  const files = [...(body.format === 'pdf' ? [body.file] : imagesShownIn(body)), ...attachments];
+  let transfersDone = 0;
+  // Each file comes down and then goes up.
+  const nextTransfer = (): TransferOptions => {
+    const before = transfersDone++;
+    return {
+      ...options,
+      onProgress: (fraction) => options.onProgress?.((before + fraction) / (2 * files.length)),
+    };
+  };
+  const move = async (file: StoredFile): Promise<StoredFile> => {
+    const bytes = await downloadFile(device, fromId, file, nextTransfer());
+    return uploadFile(device, toId, { ...file, bytes }, nextTransfer());
+  };
   const moveAll = (files: StoredFile[]): Promise<StoredFile[]> =>
     pMap(files, move, { concurrency: 1 });
-  const { body } = content;
   return {
     ...content,
     body:
       body.format === 'pdf'
         ? { ...body, file: await move(body.file) }
         : { ...body, images: await moveAll(imagesShownIn(body)) },
-    attachments: await moveAll(content.attachments),
+    attachments: await moveAll(attachments),
   };
 }

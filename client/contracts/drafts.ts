@@ -9,7 +9,8 @@ import { parseOrRefuse, refuseUnless } from '@giaplai/core/errors/refusal';
 import { hex } from '@scure/base';
 import { z } from 'zod';
 import type { Device } from '../device';
-import { storedFileSchema } from '../files/stored-file';
+import { storedFileSchema, type TransferOptions } from '../files/stored-file';
+import { demandNotStopped } from '../files/transfer';
 import { openJson, sealJson } from '../sealing/sealed-json';
 import { bodySchema, moveFiles, type ContractContent } from './content';
 
@@ -79,7 +80,10 @@ export async function saveAsNewDraft(
   device: Device,
   fromContractId: string,
   content: ContractContent,
+  options?: TransferOptions,
 ): Promise<ContractState> {
   const ref = newDraftRef(device);
-  return saveDraft(device, ref, await moveFiles(device, content, fromContractId, ref.contractId));
+  const moved = await moveFiles(device, content, fromContractId, ref.contractId, options);
+  demandNotStopped(options);
+  return saveDraft(device, ref, moved);
 }

@@ -14,6 +14,7 @@ import type { Organisation } from '@giaplai/core/organisations/organisation';
 import { partiesDroppedBy } from '@giaplai/core/organisations/seats';
 import type { Device } from '../device';
 import type { StoredFile, TransferOptions } from '../files/stored-file';
+import { demandNotStopped } from '../files/transfer';
 import { uploadFile } from '../files/upload';
 import { attest } from '../keys/account-keys';
 import { declarationFor } from '../organisations/stewards';
@@ -131,6 +132,7 @@ export async function proposeVersion(
     statement.signers,
   );
   const ownPin = acts.pin(contractId, { ...keys, email: user.email, isReviewer: false });
+  demandNotStopped(options);
   const proposed = await api.call(commandEndpoints.propose, {
     contractId,
     basedOn,

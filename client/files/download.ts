@@ -13,7 +13,12 @@ export async function downloadFile(
   { api, crypto }: Device,
   contractId: string,
   file: Pick<StoredFile, 'id' | 'key' | 'size' | 'sha256'>,
-  { purpose = 'file', onProgress, signal }: TransferOptions & { purpose?: FilePurpose } = {},
+  {
+    purpose = 'file',
+    onProgress,
+    signal,
+    waitOut,
+  }: TransferOptions & { purpose?: FilePurpose } = {},
 ): Promise<Uint8Array> {
   const parts = partCount(file.size);
   const missing = new Set(Array(parts).keys());
@@ -33,7 +38,7 @@ export async function downloadFile(
     missing.delete(part);
     onProgress?.(1 - missing.size / parts);
   };
-  await transferParts(() => [...missing], fetchPart);
+  await transferParts(() => [...missing], fetchPart, { signal, waitOut });
   const bytes = concatBytes(...opened);
   refuseUnless((await sha256Hex(crypto, bytes)) === file.sha256, 'content_altered');
   return bytes;

@@ -24,10 +24,13 @@ export interface PlainFile {
 
 export type FilePurpose = 'file' | 'written-body' | 'drawing' | 'pdf-update';
 
+/** The connection is lost, or it is there and no part gets through in time. */
+export type HoldUp = 'cut' | 'stall';
+
 export interface TransferOptions {
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
-  /** An upload that loses its connection waits for this and goes on, instead of failing. */
-  afterCut?: () => Promise<void>;
+  /** A transfer that is held up waits for this and goes on, instead of failing. */
+  waitOut?: (holdUp: HoldUp) => Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { randomId } from '@giaplai/core/crypto/ids';
 import type { Primitives } from '@giaplai/core/crypto/primitives';
-import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { tidyLine } from '@giaplai/core/fields';
 import { fileEndpoints } from '@giaplai/core/files/endpoints';
 import { limits, partCount } from '@giaplai/core/limits';
@@ -61,7 +61,7 @@ export async function sealFile(
 export async function sendUpload(
   { api }: Device,
   { contractId, file, unsent }: SealedUpload,
-  { onProgress, signal, afterCut }: TransferOptions = {},
+  { onProgress, signal, waitOut }: TransferOptions = {},
 ): Promise<StoredFile> {
   const parts = partCount(file.size);
   const sendPart = async ([part, bytes]: [number, Uint8Array]): Promise<void> => {
@@ -73,13 +73,7 @@ export async function sendUpload(
     unsent.delete(part);
     onProgress?.(1 - unsent.size / parts);
   };
-  while (unsent.size > 0) {
-    await transferParts(() => [...unsent], sendPart).catch(async (error) => {
-      if (!afterCut || !isRefusal(error, 'timed_out', 'unreachable')) throw error;
-      if (!signal?.aborted) await afterCut();
-      if (signal?.aborted) throw error;
-    });
-  }
+  await transferParts(() => [...unsent], sendPart, { signal, waitOut });
   return file;
 }
 

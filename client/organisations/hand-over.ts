@@ -11,6 +11,7 @@ import { shareKeys } from '../contracts/sharing';
 import { addViewer } from '../contracts/viewers';
 import type { Device } from '../device';
 import type { TransferOptions } from '../files/stored-file';
+import { demandNotStopped } from '../files/transfer';
 import type { StoredFile } from '../files/stored-file';
 import { fetchOrganisations } from './organisations';
 import { admitNewStewards } from './stewards';
@@ -67,10 +68,12 @@ export async function handOverByRevision(
   const seat = seatOf(state, handOver);
   const { contractId, id: basedOn } = currentVersion(state);
   const version = await openVersion(device, state, basedOn);
+  demandNotStopped(options);
   // A revision cannot drop the owner. A steward stays on as a viewer, and so can stay the owner.
   if (outgoing.userId === state.contract.ownerId && !outgoing.isSteward) {
     const heir = seat ?? seatOf(await admitSuccessor(device, state, handOver), handOver);
     refuseUnless(heir?.userId, 'successor_without_account');
+    demandNotStopped(options);
     await device.api.call(commandEndpoints.moveOwnership, { contractId, partyId: heir.id });
   }
   const principal = await principalOf(device, outgoing);

@@ -1,10 +1,11 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { use, useId, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { textScale } from '@/platform/text-scale';
 import { space, typography } from '@/theme';
 import { Field, useFieldBox, type FieldProps } from './Field';
+import { FrozenContext } from './Freezable';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -43,6 +44,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const frozen = use(FrozenContext);
   const messageId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -57,7 +59,7 @@ export function TextField({
           aria-describedby={error || hint ? messageId : undefined}
           // A browser would otherwise keep contract text in its form history.
           autoComplete="off"
-          readOnly={disabled}
+          readOnly={frozen || disabled}
           secureTextEntry={secret && !revealed}
           placeholderTextColor={palette.secondary}
           style={[

@@ -3,10 +3,11 @@ import { downloadFile } from '@giaplai/client/files/download';
 import type { StoredFile } from '@giaplai/client/files/stored-file';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { limits } from '@giaplai/core/limits';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner } from '@/components/Banner';
+import { FrozenContext } from '@/components/Freezable';
 import { Column } from '@/components/Stack';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -41,6 +42,7 @@ export function BodyEditor({
 }: BodyEditorProps): ReactNode {
   const { t } = useTranslation();
   const look = useLook();
+  const frozen = use(FrozenContext);
   const device = useDevice();
   const toast = useToast();
   const uploader = useUploader(contractId, onBusyChange);
@@ -90,6 +92,7 @@ export function BodyEditor({
         <EditorDom
           dom={{ ...webView, keyboardDisplayRequiresUserAction: false }}
           look={look}
+          readOnly={frozen}
           load={async () => ({ document, flags, pictures: images.map(({ sha256 }) => sha256) })}
           onChange={onChange}
           onNotice={setNotice}

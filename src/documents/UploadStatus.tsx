@@ -14,7 +14,7 @@ export function UploadStatus({ uploader }: { uploader: Uploader }): ReactNode {
 function UploadRow({ upload }: { upload: Upload }): ReactNode {
   const { t } = useTranslation();
   const { name, retry, stop, subscribe, getProgress } = upload;
-  const { fraction, isCut } = useSyncExternalStore(subscribe, getProgress);
+  const { fraction, holdUp } = useSyncExternalStore(subscribe, getProgress);
   return (
     <Column gap="sm">
       <Row>
@@ -29,10 +29,10 @@ function UploadRow({ upload }: { upload: Upload }): ReactNode {
           onPress={stop}
         />
       </Row>
-      {isCut && (
+      {holdUp && (
         <Banner
           tone="warning"
-          message={t('documents.uploadCut')}
+          message={t(holdUp === 'cut' ? 'documents.uploadCut' : 'documents.uploadStalled')}
           action={{ label: t('common.retry'), onPress: retry }}
         />
       )}

@@ -1,4 +1,4 @@
-import type { TransferOptions } from '@giaplai/client/files/stored-file';
+import type { HoldUp, TransferOptions } from '@giaplai/client/files/stored-file';
 import { connection } from '@/platform/connection';
 
 /** A short cut is over before the app has found itself offline. */
@@ -6,16 +6,19 @@ const RETRY_MS = 5000;
 
 interface Progress {
   fraction: number;
-  isCut: boolean;
+  holdUp: HoldUp | null;
 }
 
 /** One file on its way up, which waits out a lost connection. */
 export class Upload implements TransferOptions {
-  private progress: Progress = { fraction: 0, isCut: false };
+  private progress: Progress = { fraction: 0, holdUp: null };
   private readonly listeners = new Set<() => void>();
   private readonly stopper = new AbortController();
   private wake?: () => void;
   readonly signal = this.stopper.signal;
+  readonly stopped = new Promise<null>((resolve) =>
+    this.signal.addEventListener('abort', () => resolve(null)),
+  );
 
   constructor(readonly name: string) {}
 
@@ -26,19 +29,22 @@ export class Upload implements TransferOptions {
     return () => this.listeners.delete(listener);
   };
 
-  readonly onProgress = (fraction: number): void => this.publish({ fraction, isCut: false });
+  readonly onProgress = (fraction: number): void => this.publish({ fraction, holdUp: null });
 
-  readonly afterCut = async (): Promise<void> => {
-    this.publish({ isCut: true });
+  readonly waitOut = async (holdUp: HoldUp): Promise<void> => {
+    this.publish({ holdUp });
+    const woken = new Promise<void>((wake) => (this.wake = wake));
+    // Each try on a link that is too slow spends data for nothing, so the next is the user's choice.
+    if (holdUp === 'stall') return woken;
     const unsubscribe = connection.subscribe(() => connection.isOnline() && this.retry());
     const timer = setTimeout(() => this.wake?.(), RETRY_MS);
-    await new Promise<void>((wake) => (this.wake = wake));
+    await woken;
     clearTimeout(timer);
     unsubscribe();
   };
 
   readonly retry = (): void => {
-    this.publish({ isCut: false });
+    this.publish({ holdUp: null });
     this.wake?.();
   };
 

@@ -2,6 +2,8 @@ import type { PlainFile, StoredFile, TransferOptions } from '@giaplai/client/fil
 import { sealFile, sendUpload, type SealedUpload } from '@giaplai/client/files/upload';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Question } from '@/components/ConfirmDialog.types';
+import { useConfirm } from '@/contexts/ConfirmContext';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useLeavingQuestion } from '@/hooks/use-leaving-question';
@@ -16,6 +18,27 @@ export interface Uploader {
     name: string,
     work: (options: TransferOptions) => Promise<Result>,
   ): Promise<Result | null>;
+  stop(): void;
+}
+
+function useUploadQuestion(): Question {
+  const { t } = useTranslation();
+  return {
+    title: t('documents.leaveTitle'),
+    message: t('documents.leaveMessage'),
+    confirmLabel: t('documents.leave'),
+    cancelLabel: t('documents.stay'),
+    destructive: true,
+  };
+}
+
+/** For a step within a screen that takes away a field, and so its upload. It asks first. */
+export function useStepAway(isUploading: boolean, step?: () => void): () => Promise<void> {
+  const confirm = useConfirm();
+  const question = useUploadQuestion();
+  return async () => {
+    if (!isUploading || (await confirm(question))) step?.();
+  };
 }
 
 /** A file is held in memory only, so its screen asks before it is left. */
@@ -32,18 +55,13 @@ export function useUploader(contractId: string, onBusyChange?: (busy: boolean) =
     onBusyChange?.(true);
     return () => onBusyChange?.(false);
   }, [isBusy, onBusyChange]);
-  useLeavingQuestion(isBusy, {
-    title: t('documents.leaveTitle'),
-    message: t('documents.leaveMessage'),
-    confirmLabel: t('documents.leave'),
-    cancelLabel: t('documents.stay'),
-    destructive: true,
-  });
-  // A field can also go while its screen stays.
-  const abandon = useEffectEvent(() => {
+  useLeavingQuestion(isBusy, useUploadQuestion());
+  const stop = (): void => {
     if (isBusy) toast.show(t('documents.uploadStopped'));
-    underWay.forEach(({ stop }) => stop());
-  });
+    underWay.forEach((upload) => upload.stop());
+  };
+  // A field can also go while its screen stays.
+  const abandon = useEffectEvent(stop);
   useEffect(() => () => abandon(), []);
 
   const follow: Uploader['follow'] = (name, work) => {
@@ -52,9 +70,8 @@ export function useUploader(contractId: string, onBusyChange?: (busy: boolean) =
     setUnderWay((others) => [...others, upload]);
     // What the work does after the last part can no longer be stopped.
     upload.subscribe(() => upload.getProgress().fraction === 1 && end());
-    return work(upload)
-      .catch((error) => (upload.signal.aborted ? null : Promise.reject(error)))
-      .finally(end);
+    // Stopping does not wait for the work, which may be stuck in a step that cannot be stopped.
+    return Promise.race([upload.stopped, work(upload)]).finally(end);
   };
   const upload: Uploader['upload'] = (file) =>
     follow(file.name, async (options) => {
@@ -62,5 +79,5 @@ export function useUploader(contractId: string, onBusyChange?: (busy: boolean) =
       begun.set(file.bytes, sealed);
       return sendUpload(device, sealed, options);
     });
-  return { underWay, upload, follow };
+  return { underWay, upload, follow, stop };
 }

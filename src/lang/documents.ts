@@ -12,6 +12,10 @@ export const documents = {
     vi: 'Mất kết nối. Tệp sẽ tự tải tiếp khi có mạng trở lại.',
     en: 'The connection was lost. The upload will go on by itself when it is back.',
   },
+  uploadStalled: {
+    vi: 'Đã tạm dừng tải lên vì mạng quá chậm hoặc máy chủ không phản hồi. Khi thử lại, tệp sẽ tải tiếp từ chỗ đã dừng.',
+    en: 'The upload is paused: the connection is too slow, or the server is not answering. It will go on from here when you try again.',
+  },
   uploadStopped: { vi: 'Đã dừng tải lên', en: 'The upload was stopped' },
   picture: { vi: 'hình ảnh', en: 'a picture' },
   leaveTitle: { vi: 'Tệp chưa tải lên xong', en: 'A file is still uploading' },

@@ -6,26 +6,32 @@ import { limits } from '@giaplai/core/limits';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
-import { Dimensions } from 'react-native';
-import { draftContract } from '../../dev/sample/steps';
+import { Dimensions, Keyboard } from 'react-native';
+import { pack } from '@/documents/dom/parcel';
+import { concludeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { latestContract, latestDraft } from '../support/drafting-screens';
 import { answerAlert, expectRoute, openApp, press, setOnline, type } from './support/app';
 import { MemoryApi } from './support/memory-api';
 import { phone } from './support/phone';
-import { engineTasks } from './support/web-views';
+import { EditorDom, engineTasks } from './support/web-views';
 
 const twoParts = new TextEncoder().encode('%PDF-1.7'.padEnd(limits.partBytes + 1));
 
-let api, an, contractId, isCut, stored;
+const setWidth = (width: number) =>
+  act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width } }));
+
+let api, an, binh, contractId, isCut, fault, stored;
 beforeEach(async () => {
+  await setWidth(390);
   api = new MemoryApi();
   an = await api.signUp();
-  contractId = (await draftContract([an, await api.signUp()])).contract.id;
-  [isCut, stored] = [true, []];
+  binh = await api.signUp();
+  contractId = (await draftContract([an, binh])).contract.id;
+  [isCut, fault, stored] = [true, 'unreachable', []];
   const call = api.call.bind(api);
   api.call = async (endpoint, input, ...rest) => {
     if (endpoint === fileEndpoints.uploadPart && input.parts === 2) {
-      if (isCut && input.part === 1) throw new Refusal('unreachable');
+      if (isCut && input.part === 1) throw new Refusal(fault);
       stored.push(input.part);
     }
     return call(endpoint, input, ...rest);
@@ -78,20 +84,25 @@ test('an upload that is stopped or left sends nothing more', async () => {
   expect(stored).toEqual([0, 0]);
 });
 
-test('sending shows the upload of the PDF to be signed, and outlasts a cut', async () => {
+test('sending shows the upload of the PDF to be signed, takes no typing, and outlasts a cut', async () => {
+  await setWidth(1280);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
   engineTasks.makeBasePdf.mockReturnValueOnce(twoParts);
   await startUntilCut(`/contracts/${contractId}/edit`, async () => {
     await press('Send invites');
     await answerAlert('Send');
   });
   expect((await latestContract(an)).contract.status).toBe('draft');
+  expect(dismiss).toHaveBeenCalled();
+  expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+  expect(screen.UNSAFE_getByType(EditorDom).props.readOnly).toBe(true);
   await reconnect();
   await screen.findByRole('heading', { name: 'Negotiating' });
   expect(stored).toEqual([0, 1]);
 });
 
 test('on a tablet, text written while an imported file waits is not replaced unasked', async () => {
-  await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 1280 } }));
+  await setWidth(1280);
   engineTasks.importFile.mockImplementation((bytes) => ({ format: 'pdf', bytes, notes: [] }));
   await startUntilCut('/contracts/new', () => press('Import PDF or Word'));
   await type('Title', 'Thuê kho');
@@ -101,4 +112,93 @@ test('on a tablet, text written while an imported file waits is not replaced una
   await screen.findByText('Draft saved');
   const { body } = await openDraft(an, [...api.contracts.values()].at(-1));
   expect(JSON.stringify(body)).toContain('lúc chờ');
+});
+
+test('on a link too slow for any part, an upload pauses until it is tried again', async () => {
+  fault = 'timed_out';
+  await act(async () => router.push(`/contracts/${contractId}/edit`));
+  await press('Attach a file');
+  await screen.findByText(/paused: the connection is too slow/);
+  await reconnect();
+  expect(stored).toEqual([0]);
+  await press('Try again');
+  await waitFor(async () => expect((await latestDraft(an)).attachments).toHaveLength(1));
+  expect(stored).toEqual([0, 1]);
+});
+
+test('stopping frees the form while the PDF is still being made, and nothing is sent', async () => {
+  let finish;
+  engineTasks.makeBasePdf.mockImplementationOnce(
+    () => new Promise((resolve) => (finish = resolve)),
+  );
+  await act(async () => router.push(`/contracts/${contractId}/edit`));
+  await press('Send invites');
+  await answerAlert('Send');
+  await waitFor(() => expect(finish).toBeDefined());
+  await press('Stop the upload');
+  expect(screen.getByLabelText('Title')).not.toHaveProp('readOnly', true);
+  await act(async () => finish(twoParts));
+  await type('Title', 'Thuê kho');
+  await waitFor(async () => expect((await latestDraft(an)).terms.title).toBe('Thuê kho'));
+  expect(stored).toEqual([]);
+});
+
+test('discarding a new signer stops the revision that waits for a connection', async () => {
+  const { contract } = await sendContract([an, binh]);
+  engineTasks.makeBasePdf.mockReturnValueOnce(twoParts);
+  await startUntilCut(`/contracts/${contract.id}/parties`, async () => {
+    await press('Add party');
+    await type('E-mail', 'nham@example.test');
+    await press(/Signer/, 'tab');
+    await press('Add');
+    await answerAlert('Send');
+  });
+  expect(screen.getByLabelText('E-mail')).toHaveProp('readOnly', true);
+  await press('Close');
+  await answerAlert('Discard changes');
+  await reconnect();
+  expect(stored).toEqual([0]);
+  expect((await latestContract(an)).versions).toHaveLength(1);
+});
+
+test('a step back from an event asks about its attachment', async () => {
+  const { contract } = await concludeContract([an, binh]);
+  await startUntilCut(`/contracts/${contract.id}/events/new`, async () => {
+    await press(/breach/i);
+    await press('Attach a file');
+  });
+  await press('Back');
+  await answerAlert('Stay');
+  await press('Back');
+  await answerAlert('Stop and leave');
+  await reconnect();
+  expect(stored).toEqual([0]);
+});
+
+test('leaving the editor asks about its picture', async () => {
+  await startUntilCut(`/contracts/${contractId}/edit`, async () => {
+    await press(/^Edit (the )?text/);
+    await screen.findByLabelText('Contract text');
+    const { storePicture } = screen.UNSAFE_getByType(EditorDom).props;
+    await act(async () => void storePicture(pack(phone.pickable, true)));
+  });
+  await press('Done');
+  await answerAlert('Stay');
+  await press('Back');
+  await answerAlert('Stop and leave');
+  await reconnect();
+  expect(stored).toEqual([0]);
+});
+
+test('copying a contract shows its progress, and outlasts a cut', async () => {
+  isCut = false;
+  const { contract } = await sendContract([an, binh], { attachments: [phone.pickable] });
+  [isCut, stored] = [true, []];
+  await act(async () => router.push(`/contracts/${contract.id}`));
+  await press('Copy to a new draft');
+  await screen.findByText(/will go on by itself/);
+  expect(screen.getByRole('progressbar', { name: /Uploading/ })).toHaveTextContent(/75%/);
+  await reconnect();
+  await screen.findByRole('button', { name: 'Send invites' });
+  expect(stored).toEqual([0, 1]);
 });

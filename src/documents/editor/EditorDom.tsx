@@ -10,12 +10,17 @@ import './editor.css';
 export interface EditorDomProps extends EditorHost {
   dom: DOMProps;
   look: Look;
+  readOnly: boolean;
   load(): Promise<EditorStart>;
 }
 
-export default function EditorDom({ look, load, ...host }: EditorDomProps): ReactNode {
+export default function EditorDom({ look, readOnly, load, ...host }: EditorDomProps): ReactNode {
   const [start, setStart] = useState<EditorStart>();
   const begin = useEffectEvent(() => load().then(setStart));
   useEffect(() => void begin(), []);
-  return <Surface look={look}>{start && <RichText start={start} host={host} />}</Surface>;
+  return (
+    <Surface look={look}>
+      {start && <RichText start={start} host={host} readOnly={readOnly} />}
+    </Surface>
+  );
 }

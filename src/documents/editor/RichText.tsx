@@ -32,7 +32,13 @@ function documentIn(editor: Editor): BodyDocument | undefined {
   return bodyDocumentSchema.safeParse(withOwnIds(editor.getJSON())).data;
 }
 
-export function RichText({ start, host }: { start: EditorStart; host: EditorHost }): ReactNode {
+interface RichTextProps {
+  start: EditorStart;
+  host: EditorHost;
+  readOnly: boolean;
+}
+
+export function RichText({ start, host, readOnly }: RichTextProps): ReactNode {
   const word = useWords(words);
   const [pictures] = useState(
     () => new Map<string, Uint8Array | null>(start.pictures.map((hash) => [hash, null])),
@@ -127,6 +133,11 @@ export function RichText({ start, host }: { start: EditorStart; host: EditorHost
       },
     },
   });
+  useEffect(() => {
+    if (editor.isEditable === readOnly) editor.setEditable(!readOnly, false);
+    // The app cannot dismiss a keyboard that a web view has raised.
+    if (readOnly) editor.commands.blur();
+  }, [editor, readOnly]);
 
   return (
     <>

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
+import { Freezable } from '@/components/Freezable';
 import { IconButton } from '@/components/IconButton';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { AttachmentsField } from '@/documents/AttachmentsField';
 import { UploadStatus } from '@/documents/UploadStatus';
-import type { Uploader } from '@/documents/use-uploader';
+import { useStepAway, type Uploader } from '@/documents/use-uploader';
 import type { Action } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
+import type { Submission } from '@/hooks/use-submit';
 import { useWide } from '@/hooks/use-wide';
 import { layout, space } from '@/theme';
 import { BodyField } from './BodyField';
@@ -30,7 +32,7 @@ interface ComposerProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'backTo
   aboveParties?: ReactNode;
   startsInText?: boolean;
   notice?: ReactNode;
-  send: { label: string; note: string; action: Action; uploader: Uploader; disabled?: boolean };
+  send: { label: string; note: string; action: Submission; uploader: Uploader; disabled?: boolean };
   discard?: { label: string; action: Action };
 }
 
@@ -53,7 +55,7 @@ export function Composer({
   const [inserting, setInserting] = useState(false);
   const [wantsText, setWantsText] = useState(startsInText);
   const inText = wantsText && !wide;
-  const toForm = (): void => setWantsText(false);
+  const toForm = useStepAway(inserting, () => setWantsText(false));
 
   const uploading = attaching || inserting || source.reading.busy || source.adopting.busy;
   const sendButton = (
@@ -117,7 +119,7 @@ export function Composer({
         )
       }
     >
-      <Row grow align="stretch" gap="xl" style={send.action.busy && styles.frozen}>
+      <Freezable frozen={send.action.isSending} style={styles.panes}>
         {/* Hidden and not removed, so that uploads go on and the form stays where it was. */}
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -149,16 +151,16 @@ export function Composer({
             <BodyPane desk={desk} onBusyChange={setInserting} />
           </Column>
         )}
-      </Row>
+      </Freezable>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: space.xl },
   form: { flex: 1, marginHorizontal: -layout.gutter },
   beside: { maxWidth: layout.narrow },
   hidden: { display: 'none' },
-  frozen: { pointerEvents: 'none' },
   fields: { gap: space.xl, padding: layout.gutter, paddingTop: space.sm },
   text: { paddingVertical: space.sm },
 });

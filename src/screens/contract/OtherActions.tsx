@@ -1,6 +1,7 @@
 import { saveAsNewDraft } from '@giaplai/client/contracts/drafts';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import type { Device } from '@giaplai/client/device';
+import type { TransferOptions } from '@giaplai/client/files/stored-file';
 import { commandEndpoints } from '@giaplai/core/contracts/endpoints';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import { obstacleTo, type Situation } from '@giaplai/core/contracts/obstacles';
@@ -12,6 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Stack';
+import { UploadStatus } from '@/documents/UploadStatus';
+import { useUploader } from '@/documents/use-uploader';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { ProposeButton } from '@/screens/events/ProposeButton';
@@ -19,10 +22,14 @@ import { useContractChange } from '@/store/contracts';
 import { ConfirmedButton } from './ConfirmedButton';
 
 /** The number and the signing deadline belong to the old contract alone. */
-async function copyToDraft(device: Device, state: ContractState): Promise<ContractState> {
+async function copyToDraft(
+  device: Device,
+  state: ContractState,
+  options: TransferOptions,
+): Promise<ContractState> {
   const content = await openVersion(device, state, currentVersion(state).id);
   const terms = { ...content.terms, number: null, deadline: null };
-  return saveAsNewDraft(device, state.contract.id, { ...content, terms });
+  return saveAsNewDraft(device, state.contract.id, { ...content, terms }, options);
 }
 
 export function OtherActions({ situation }: { situation: Situation }): ReactNode {
@@ -30,9 +37,12 @@ export function OtherActions({ situation }: { situation: Situation }): ReactNode
   const online = useOnline();
   const change = useContractChange();
   const { state, actor } = situation;
+  const uploader = useUploader(state.contract.id);
   const copy = useAction(async () => {
-    const draft = await change((device) => copyToDraft(device, state));
-    router.push(`/contracts/${draft.contract.id}/edit`);
+    const draft = await uploader.follow(state.contract.title, (options) =>
+      change((device) => copyToDraft(device, state, options)),
+    );
+    if (draft) router.push(`/contracts/${draft.contract.id}/edit`);
   });
   // Both end the same way, so an owner who also signs is offered only the first.
   const wayOut = (['withdraw', 'decline'] as const).find(
@@ -41,6 +51,7 @@ export function OtherActions({ situation }: { situation: Situation }): ReactNode
   return (
     <Column gap="sm">
       <ActionError action={copy} />
+      <UploadStatus uploader={uploader} />
       {!obstacleTo.draft(actor) && accessOf(state, actor.id) === 'ready' && (
         <Button
           variant="secondary"

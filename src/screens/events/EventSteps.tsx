@@ -9,6 +9,7 @@ import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useDevice } from '@/contexts/SessionContext';
+import { useStepAway } from '@/documents/use-uploader';
 import { useOnline } from '@/hooks/use-online';
 import { useSubmit } from '@/hooks/use-submit';
 import { useVocabulary } from '@/hooks/use-vocabulary';
@@ -33,6 +34,7 @@ export function EventSteps({ situation, proposal, onBack }: EventStepsProps): Re
   const online = useOnline();
   const { form, keep } = useEventDraft(situation, proposal);
   const [isUploading, setUploading] = useState(false);
+  const stepBack = useStepAway(isUploading, onBack);
   const [composed, setComposed] = useState<OpenedEvent | null>(null);
   const { state } = situation;
   const { id, title } = state.contract;
@@ -54,7 +56,7 @@ export function EventSteps({ situation, proposal, onBack }: EventStepsProps): Re
         title={t(`eventAction.${type}`)}
         subtitle={title}
         backTo={`/contracts/${id}`}
-        onBack={onBack}
+        onBack={onBack && stepBack}
         footer={
           <>
             <ActionError action={review} />

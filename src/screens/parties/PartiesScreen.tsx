@@ -30,13 +30,13 @@ function Parties({ situation }: { situation: Situation }): ReactNode {
   );
   const ownSide = partyOf(state, actor.id)?.side ?? 'A';
   const edited = form?.edited;
-  const progress = <UploadStatus uploader={lineUp.uploader} />;
+  const { uploader } = lineUp;
   return (
     <Screen
       title={t('party.section')}
       subtitle={title}
       backTo={`/contracts/${id}`}
-      pinned={!form && lineUp.uploader.underWay.length > 0 && progress}
+      pinned={!form && uploader.underWay.length > 0 && <UploadStatus uploader={uploader} />}
       footer={
         !obstacleTo.manageViewers(situation, ownSide) && (
           <Button
@@ -69,7 +69,7 @@ function Parties({ situation }: { situation: Situation }): ReactNode {
           roles={lineUp.mayChangeSigners ? undefined : ['viewer']}
           mayJoin={(role, side) => role === 'signer' || !obstacleTo.manageViewers(situation, side)}
           keepsAddress={edited?.userId === ownerId || edited?.userId === actor.id}
-          progress={progress}
+          uploader={uploader}
           onSave={(party, proof) => lineUp.save(edited, party, proof)}
           onClose={() => setForm(null)}
         />

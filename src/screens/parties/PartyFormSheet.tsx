@@ -9,11 +9,14 @@ import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { FormSwitch, FormText } from '@/components/FormFields';
+import { Freezable } from '@/components/Freezable';
 import { Segments } from '@/components/Segments';
 import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { AttachmentsField } from '@/documents/AttachmentsField';
+import { UploadStatus } from '@/documents/UploadStatus';
+import type { Uploader } from '@/documents/use-uploader';
 import { useSubmit } from '@/hooks/use-submit';
 import { proofOf, sidesFor } from './line-up';
 import { OrganisationFields } from './OrganisationFields';
@@ -30,7 +33,7 @@ interface PartyFormSheetProps {
   mayJoin?(role: PartyRole, side: string): boolean;
   keepsAddress?: boolean;
   /** Of a save that uploads a new version. */
-  progress?: ReactNode;
+  uploader?: Uploader;
   /** Answers false to stay open. */
   onSave(party: Invitee, proof?: StoredFile): unknown;
   onRemove?(): void;
@@ -45,7 +48,7 @@ export function PartyFormSheet({
   roles = partyRoleSchema.options,
   mayJoin = () => true,
   keepsAddress,
-  progress,
+  uploader,
   onSave,
   onRemove,
   onClose,
@@ -80,6 +83,8 @@ export function PartyFormSheet({
     { party_repeated: 'email' },
   );
   const leave = async (): Promise<void> => {
+    // A save with no upload left to stop cannot be discarded, and its answer is about to come.
+    if (saving.busy && !uploader?.underWay.length) return;
     const question = {
       title: t('compose.discardTitle'),
       confirmLabel: t('compose.discard'),
@@ -88,8 +93,11 @@ export function PartyFormSheet({
     const isChanged =
       Object.keys(dirtyFields).length > 0 ||
       uploading ||
+      saving.busy ||
       proof?.id !== proofOf(party, attachments)?.id;
-    if (!isChanged || (await confirm(question))) onClose();
+    if (isChanged && !(await confirm(question))) return;
+    if (saving.busy) uploader?.stop();
+    onClose();
   };
   const remove = (): void => {
     onRemove?.();
@@ -125,7 +133,7 @@ export function PartyFormSheet({
       footer={
         <>
           <ActionError action={saving} />
-          {progress}
+          {uploader && <UploadStatus uploader={uploader} />}
           <Row>
             {onRemove && (
               <Button label={t('common.remove')} variant="destructive" grow onPress={remove} />
@@ -141,51 +149,53 @@ export function PartyFormSheet({
         </>
       }
     >
-      <FormText
-        control={control}
-        name="email"
-        label={t('capacity.email')}
-        kind="email"
-        autoComplete="off"
-        disabled={keepsAddress}
-      />
-      <FormText
-        control={control}
-        name="name"
-        label={t('capacity.name')}
-        kind="name"
-        autoComplete="off"
-        optional
-      />
-      {pills(
-        'role',
-        roles.map((value) => ({ value, label: t(`role.${value}`) })),
-        t(`parties.${role}Hint`),
-      )}
-      {pills(
-        'side',
-        sides.map((side) => ({ value: side, label: t('role.side', { side }) })),
-      )}
-      <FormSwitch control={control} name="forOrganisation" label={t('parties.forOrganisation')} />
-      {forOrganisation && (
-        <OrganisationFields control={control}>
-          <AttachmentsField
-            contractId={contractId}
-            single={t('parties.attachProof')}
-            files={proof ? [proof] : []}
-            onChange={([file]) => setProof(file)}
-            onBusyChange={setUploading}
-          />
-        </OrganisationFields>
-      )}
-      {role === 'signer' && (
-        <FormSwitch
+      <Freezable frozen={saving.isSending}>
+        <FormText
           control={control}
-          name="requireCertificate"
-          label={t('capacity.requireCertificate')}
-          hint={t('certificate.requiredHint')}
+          name="email"
+          label={t('capacity.email')}
+          kind="email"
+          autoComplete="off"
+          disabled={keepsAddress}
         />
-      )}
+        <FormText
+          control={control}
+          name="name"
+          label={t('capacity.name')}
+          kind="name"
+          autoComplete="off"
+          optional
+        />
+        {pills(
+          'role',
+          roles.map((value) => ({ value, label: t(`role.${value}`) })),
+          t(`parties.${role}Hint`),
+        )}
+        {pills(
+          'side',
+          sides.map((side) => ({ value: side, label: t('role.side', { side }) })),
+        )}
+        <FormSwitch control={control} name="forOrganisation" label={t('parties.forOrganisation')} />
+        {forOrganisation && (
+          <OrganisationFields control={control}>
+            <AttachmentsField
+              contractId={contractId}
+              single={t('parties.attachProof')}
+              files={proof ? [proof] : []}
+              onChange={([file]) => setProof(file)}
+              onBusyChange={setUploading}
+            />
+          </OrganisationFields>
+        )}
+        {role === 'signer' && (
+          <FormSwitch
+            control={control}
+            name="requireCertificate"
+            label={t('capacity.requireCertificate')}
+            hint={t('certificate.requiredHint')}
+          />
+        )}
+      </Freezable>
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { FormText } from '@/components/FormFields';
+import { Freezable } from '@/components/Freezable';
 import { StepScreen } from '@/components/StepScreen';
 import { useDevice } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -114,32 +115,34 @@ export function HandOverForm({
       submit={submit}
     >
       {losesAccess && <Banner tone="warning" message={t('handOver.losesAccess')} />}
-      <FormText
-        control={form.control}
-        name="email"
-        kind="email"
-        autoComplete="off"
-        label={t('handOver.email')}
-      />
-      <FormText
-        control={form.control}
-        name="name"
-        kind="name"
-        autoComplete="off"
-        label={t('capacity.name')}
-        optional
-      />
-      {blank.forOrganisation && (
-        <AuthorityFields control={form.control}>
-          <AttachmentsField
-            contractId={id}
-            single={t('parties.attachProof')}
-            files={attachments}
-            onChange={setAttachments}
-            onBusyChange={setUploading}
-          />
-        </AuthorityFields>
-      )}
+      <Freezable frozen={submit.isSending}>
+        <FormText
+          control={form.control}
+          name="email"
+          kind="email"
+          autoComplete="off"
+          label={t('handOver.email')}
+        />
+        <FormText
+          control={form.control}
+          name="name"
+          kind="name"
+          autoComplete="off"
+          label={t('capacity.name')}
+          optional
+        />
+        {blank.forOrganisation && (
+          <AuthorityFields control={form.control}>
+            <AttachmentsField
+              contractId={id}
+              single={t('parties.attachProof')}
+              files={attachments}
+              onChange={setAttachments}
+              onBusyChange={setUploading}
+            />
+          </AuthorityFields>
+        )}
+      </Freezable>
       <UploadStatus uploader={uploader} />
     </StepScreen>
   );
