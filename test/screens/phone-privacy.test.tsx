@@ -11,6 +11,7 @@ import { crashReports } from '@/platform/crash-reports';
 import { pickFile } from '@/platform/files';
 import { signInAs } from './support/accounts';
 import { answerAlert, expectRoute, openApp, press } from './support/app';
+import { expoCamera } from './support/camera';
 import { MemoryApi, type TestPerson } from './support/memory-api';
 import { phone } from './support/phone';
 
@@ -20,6 +21,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   deleteUnsentReports: jest.fn(),
   setCrashlyticsCollectionEnabled: jest.fn(),
 }));
+jest.mock('expo-camera', () => require('./support/camera').expoCamera);
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(() => Promise.reject(new Error('This phone cannot vibrate'))),
@@ -175,6 +177,26 @@ test('a crash reaches Crashlytics with its frames and without its message, until
     expect.any(String),
   ]);
   expect(reports.join()).not.toContain('MARKER');
+});
+
+test('the scanner’s camera is off in the background, under the lock and under another screen', async () => {
+  const cameras = () => screen.UNSAFE_queryAllByType(expoCamera.CameraView).length;
+  await openApp(api, an, '/settings');
+  await turn('Lock the app', true);
+  await act(async () => router.push('/verify/scan'));
+  await waitFor(() => expect(cameras()).toBe(1));
+  await become('background');
+  expect(cameras()).toBe(0);
+  await become('active');
+
+  phone.heldByOwner = false;
+  await leaveFor(61);
+  expect(cameras()).toBe(0);
+  phone.heldByOwner = true;
+  await press('Unlock');
+  expect(cameras()).toBe(1);
+  await act(async () => router.push('/info/faq'));
+  expect(cameras()).toBe(0);
 });
 
 test('files that a crash left behind are removed at the next start', async () => {

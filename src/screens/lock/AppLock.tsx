@@ -21,10 +21,12 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
   const isOn = !!userId && userId === lockedFor;
   const { absence, welcomeBack } = useAbsence(userId);
   const isInSwitcher = useSwitcherCover();
+  const isHidden = isOn && absence !== 'none';
 
   const setting = useMemo(
     () => ({
       isOn,
+      isHidden,
       async turn(on: boolean) {
         const owner = (on && userId) || null;
         await (owner ? keyStorage.write(LOCKED_FOR, owner) : keyStorage.remove(LOCKED_FOR));
@@ -32,12 +34,11 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
         setLockedFor(owner);
       },
     }),
-    [isOn, userId, welcomeBack],
+    [isOn, isHidden, userId, welcomeBack],
   );
 
   if (lockedFor === undefined) return null;
   const isLocked = isOn && absence === 'long';
-  const isHidden = isOn && absence !== 'none';
   return (
     <LockContext value={setting}>
       <View

@@ -2,6 +2,8 @@ import { createContext } from 'react';
 
 interface LockSetting {
   isOn: boolean;
+  /** The screens are under its cover. */
+  isHidden: boolean;
   turn(on: boolean): Promise<void>;
 }
 

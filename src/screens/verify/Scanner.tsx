@@ -9,6 +9,7 @@ import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
 import { haptics } from '@/platform/haptics';
 import { serverUrl } from '@/platform/server-url';
+import { useIsSeen } from '@/screens/lock/use-is-seen';
 import { radius } from '@/theme';
 import { prepareScanner } from './prepare-scanner';
 import { ScanLens } from './ScanLens';
@@ -17,6 +18,7 @@ export function Scanner(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
+  const isSeen = useIsSeen();
   const [stage, setStage] = useState<'preparing' | 'scanning' | 'failed'>('preparing');
   const [problem, setProblem] = useState<string>();
   // The camera reports a code many times a second, also while the screen is being left.
@@ -44,7 +46,9 @@ export function Scanner(): ReactNode {
   return (
     <>
       <View style={[styles.window, { backgroundColor: palette.card }]}>
-        {stage === 'scanning' && <ScanLens onCode={read} onFailure={() => setStage('failed')} />}
+        {stage === 'scanning' && isSeen && (
+          <ScanLens onCode={read} onFailure={() => setStage('failed')} />
+        )}
       </View>
       <Text tone="secondary" centered>
         {t('verify.aim')}
