@@ -35,10 +35,13 @@ function removeSystemCopies(): void {
     if (/-Inbox$|^WK(Web)?FileUpload/.test(entry.name)) entry.delete();
 }
 
-async function takeBytes(file: File): Promise<Uint8Array> {
-  const bytes = await file.bytes();
-  file.delete();
-  return bytes;
+async function takeBytes(file: File, maxBytes = Infinity): Promise<Uint8Array> {
+  try {
+    refuseUnless(file.size <= maxBytes, 'file_too_large');
+    return await file.bytes();
+  } finally {
+    file.delete();
+  }
 }
 
 export const removeTemporaryFiles: Files['removeTemporaryFiles'] = () => {
@@ -51,17 +54,15 @@ export const pickFile: Files['pickFile'] = async (mediaTypes, maxBytes = limits.
   if (!picked) return null;
   const copy = new File(picked.uri);
   const { size } = copy;
-  const bytes = size <= maxBytes && (await copy.bytes());
-  copy.delete();
+  // Begun here so that the copy goes even if nobody reads it. `read` reports a failure.
+  const reading = takeBytes(copy, maxBytes);
+  reading.catch(() => {});
   removeSystemCopies();
   return {
     name: picked.name,
     mediaType: picked.mimeType ?? 'application/octet-stream',
     size,
-    async read() {
-      refuseUnless(bytes, 'file_too_large');
-      return bytes;
-    },
+    read: () => reading,
   };
 };
 

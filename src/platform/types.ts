@@ -33,6 +33,7 @@ export interface PickedFile {
   name: string;
   mediaType: string;
   size: number;
+  /** The slow part, and the one that can fail. */
   read(): Promise<Uint8Array>;
 }
 

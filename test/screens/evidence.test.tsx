@@ -3,6 +3,7 @@ import { certificateEndpoints } from '@giaplai/core/certificates/endpoints';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import { evidenceEndpoints } from '@giaplai/core/evidence/endpoints';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import { unzipSync } from 'fflate';
 import { concludeContract, sendContract } from '../../dev/sample/steps';
@@ -118,4 +119,19 @@ test('a visitor types a look-up code as it is printed, or goes on to scan it', a
   await press('Close');
   await press('Scan the QR code');
   await expectRoute('/verify/scan');
+});
+
+test('a package is read under a spinner, and a failed read is told and leaves no copy', async () => {
+  await openApp(api, null, '/verify');
+  phone.pickable = { name: 'goi.zip', mediaType: 'application/zip', bytes: new Uint8Array(11) };
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  let fail;
+  jest
+    .spyOn(File.prototype, 'bytes')
+    .mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  await press('Choose a package');
+  expect(screen.getByText(/goi\.zip/)).toBeOnTheScreen();
+  await act(async () => fail(new Error('Out of memory')));
+  expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(new Directory(Paths.cache, 'DocumentPicker').list()).toEqual([]);
 });

@@ -18,7 +18,7 @@ export function VerifyScreen(): ReactNode {
   if (check) return <PackageResult check={check} onClose={forget} onAnother={choose} />;
   return (
     <Screen title={t('common.verifyContract')} width="narrow">
-      {checking.busy ? (
+      {checking.busy && fileName ? (
         <LoadingState label={t('verify.checking', { name: fileName })} />
       ) : (
         <>
@@ -37,6 +37,7 @@ export function VerifyScreen(): ReactNode {
               icon="folder-open-outline"
               label={t('verify.choose')}
               hint={t('verify.staysHere')}
+              busy={checking.busy}
               onPress={choose}
             />
           </Column>

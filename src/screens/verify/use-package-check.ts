@@ -10,11 +10,11 @@ import { evidenceTools } from '@/documents/engine/evidence-tools';
 import { useAction, type ActionState } from '@/hooks/use-action';
 import { pickFile } from '@/platform/files';
 import { haptics } from '@/platform/haptics';
-import type { PickedFile } from '@/platform/types';
 
 interface PackageChecking extends ActionState {
   choose(): Promise<void>;
   forget(): void;
+  /** Empty while the file is being picked. */
   fileName: string;
   check: PackageCheck | null;
 }
@@ -23,7 +23,12 @@ export function usePackageCheck(): PackageChecking {
   const visitor = useVisitor();
   const [fileName, setFileName] = useState('');
   const [check, setCheck] = useState<PackageCheck | null>(null);
-  const checking = useAction(async ({ name, size, read }: PickedFile) => {
+  const checking = useAction(async () => {
+    setFileName('');
+    // Any type may be picked, since mail and chat apps give zips several.
+    const picked = await pickFile(undefined, packageLimits.bytes);
+    if (!picked) return;
+    const { name, size, read } = picked;
     setCheck(null);
     setFileName(name);
     refuseUnless(size <= packageLimits.bytes, 'package_too_large');
@@ -36,11 +41,11 @@ export function usePackageCheck(): PackageChecking {
     setCheck({ file, checkedAt: new Date().toISOString(), ...checked });
     haptics.tap();
   });
-
-  // Any type may be picked, since mail and chat apps give zips several.
-  async function choose(): Promise<void> {
-    const picked = await pickFile(undefined, packageLimits.bytes);
-    if (picked) await checking.run(picked);
-  }
-  return { ...checking, choose, forget: () => setCheck(null), fileName, check };
+  return {
+    ...checking,
+    choose: checking.run,
+    forget: () => setCheck(null),
+    fileName,
+    check: checking.error ? null : check,
+  };
 }
