@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { failureOf } from '@/lang/failure';
@@ -8,6 +8,7 @@ import { space } from '@/theme';
 import { ActionError } from './ActionError';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
+import { PullToRefresh } from './PullToRefresh';
 
 interface PagedListProps<Item> {
   list: Paged<Item>;
@@ -51,7 +52,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={online ? ending : null}
       ListFooterComponentStyle={unfollowed}
       onEndReached={error ? null : list.loadMore}
-      refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+      refreshControl={<PullToRefresh refreshing={refresh.busy} onRefresh={refresh.run} />}
       tabIndex={Platform.select({ web: 0 })}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}

@@ -1,14 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '@/hooks/use-action';
 import { useArrivalFocus } from '@/hooks/use-arrival-focus';
@@ -19,6 +12,7 @@ import { useWide } from '@/hooks/use-wide';
 import { appearance } from '@/platform/appearance';
 import { layout, space } from '@/theme';
 import { Banner } from './Banner';
+import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -98,7 +92,7 @@ function Frame({
             style={footerFollows && styles.hugging}
             contentContainerStyle={[column, styles.content]}
             refreshControl={
-              onRefresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
+              onRefresh && <PullToRefresh refreshing={refresh.busy} onRefresh={refresh.run} />
             }
           >
             {children}

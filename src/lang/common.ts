@@ -26,6 +26,7 @@ export const common = {
   copy: { vi: 'Sao chép', en: 'Copy' },
   copyNamed: { vi: 'Sao chép: {{name}}', en: 'Copy: {{name}}' },
   copied: { vi: 'Đã sao chép', en: 'Copied' },
+  refreshing: { vi: 'Đang làm mới', en: 'Refreshing' },
   retry: { vi: 'Thử lại', en: 'Try again' },
   loading: { vi: 'Đang tải…', en: 'Loading…' },
   loadFailed: { vi: 'Chưa tải được', en: 'This could not be loaded' },

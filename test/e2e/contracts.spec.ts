@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { summaryFor } from '@giaplai/core/contracts/summary';
+import type { Locator } from '@playwright/test';
 import { agreeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import { button, heading, shown } from '../support/locators';
@@ -54,18 +55,37 @@ test('at a desk the list pages, finds a title typed without marks, and opens it 
   expect(await readFile(await (await download).path())).toEqual(prices.bytes);
 });
 
-test('a long list moves no further than it is scrolled', async ({ server, open }) => {
+async function pullDown(list: Locator) {
+  const { x, y } = (await list.boundingBox())!;
+  const screen = await list.page().context().newCDPSession(list.page());
+  for (const [step, type] of ['touchStart', ...Array(5).fill('touchMove'), 'touchEnd'].entries())
+    await screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [{ x: x + 60, y: y + 20 + step * 30 }],
+    });
+}
+
+test('a long list refreshes on a pull, and moves no further than it is scrolled', async ({
+  server,
+  open,
+}) => {
   const an = await server.signUp();
   const row = summaryFor(await draftContract([an], { terms: { title: 'Thuê kho' } }), an.user);
-  const page = await open(an, { viewport: desk, path: '/health' });
+  const page = await open(an, { viewport: desk, path: '/health', hasTouch: true });
   await page.route(/contracts\?.*tab=/, (route) => {
     const items = Array.from({ length: 20 }, () => ({ ...row, id: crypto.randomUUID() }));
     return route.fulfill({ json: { items, next: `${row.updatedAt}_${items[19].id}` } });
   });
+  // The change feed would refresh the list too.
+  await page.route('**/changes*', () => {});
   await page.goto('/');
-  await button(page, /^Thuê kho/)
-    .first()
-    .hover();
+  const first = button(page, /^Thuê/).first();
+  await first.waitFor();
+  row.title = 'Thuê xe';
+  await pullDown(page.locator('[tabindex="0"]').filter({ has: first }));
+  await expect(first).toContainText('Thuê xe');
+
+  await first.hover();
   const position = () =>
     page.evaluate(() =>
       Math.max(...[...document.querySelectorAll('[tabindex]')].map(({ scrollTop }) => scrollTop)),
