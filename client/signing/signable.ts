@@ -34,13 +34,13 @@ export async function prepareSignable(
   device: Device,
   state: ContractState,
   target: SigningTarget,
+  newEventKey = device.crypto.randomBytes(32),
 ): Promise<Signable> {
   if ('newEvent' in target) {
-    const contentKey = device.crypto.randomBytes(32);
     return {
       statement: target.newEvent.statement,
-      contentKey,
-      newEvent: await sealEvent(device, state, target.newEvent, contentKey),
+      contentKey: newEventKey,
+      newEvent: await sealEvent(device, state, target.newEvent, newEventKey),
     };
   }
   const statement =

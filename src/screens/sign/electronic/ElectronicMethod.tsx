@@ -1,5 +1,4 @@
-import { signElectronically } from '@giaplai/client/signing/electronic';
-import { prepareSignable } from '@giaplai/client/signing/signable';
+import { sendDrawing, type AwaitingCode } from '@giaplai/client/signing/electronic';
 import { isRefusal } from '@giaplai/core/errors/refusal';
 import { signingEndpoints } from '@giaplai/core/signing/endpoints';
 import { useState, type ReactNode } from 'react';
@@ -28,28 +27,26 @@ export function ElectronicMethod({
   const change = useContractChange();
   const [isOpen, setOpen] = useState(false);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [awaiting, setAwaiting] = useState<(AwaitingCode & { sentTo: string }) | null>(null);
 
   const noteLock = (error: unknown): never => {
     if (isRefusal(error, 'signing_locked')) onLocked(Number(error.details.secondsLeft));
     throw error;
   };
   const sendCode = async (channel?: 'sms'): Promise<void> => {
-    const { statement } = await prepareSignable(device, state, target);
-    const sent = await device.api
+    const { statement, confirm } = await sendDrawing(device, state, target, drawingOf(strokes));
+    const { sentTo } = await device.api
       .call(signingEndpoints.sendCode, { contractId: statement.contractId, statement, channel })
       .catch(noteLock);
-    setSentTo(sent.sentTo);
+    setAwaiting({ statement, confirm, sentTo });
   };
-  const sign = async (code: string): Promise<void> => {
-    await change(() =>
-      signElectronically(device, state, target, { drawing: drawingOf(strokes), code }),
-    ).catch(noteLock);
+  const sign = async ({ confirm }: AwaitingCode, code: string): Promise<void> => {
+    await change(() => confirm(state, code)).catch(noteLock);
     haptics.success();
   };
   const redraw = (): void => {
     setStrokes([]);
-    setSentTo(null);
+    setAwaiting(null);
   };
 
   return (
@@ -62,13 +59,20 @@ export function ElectronicMethod({
       />
       <Sheet
         visible={isOpen}
-        title={t(sentTo ? 'electronic.codeTitle' : 'electronic.title')}
+        title={t(awaiting ? 'electronic.codeTitle' : 'electronic.title')}
         onClose={() => setOpen(false)}
         // The footer does not scroll, so a stroke can never move the page.
-        footer={!sentTo && <DrawStep strokes={strokes} onChange={setStrokes} onDrawn={sendCode} />}
+        footer={
+          !awaiting && <DrawStep strokes={strokes} onChange={setStrokes} onDrawn={sendCode} />
+        }
       >
-        {sentTo ? (
-          <CodeStep sentTo={sentTo} onConfirm={sign} onResend={sendCode} onRedraw={redraw} />
+        {awaiting ? (
+          <CodeStep
+            sentTo={awaiting.sentTo}
+            onConfirm={(code) => sign(awaiting, code)}
+            onResend={sendCode}
+            onRedraw={redraw}
+          />
         ) : (
           <Text variant="note" tone="secondary">
             {t('electronic.nature')}
