@@ -16,6 +16,7 @@ import { attest } from '../keys/account-keys';
 import { isAttestedOnce } from './checked-acts';
 import { imagesShownIn, loadBody, type Body } from './content';
 import { openVersion, provenStatement, type OpenedVersion } from './open-version';
+import { provenSignatures } from './proven-signatures';
 
 /** Nobody has asked for this download yet, and a browser parses an imported PDF in the page. */
 const mostPartsAhead = { written: 12, pdf: 4 };
@@ -103,6 +104,8 @@ export async function statementToSign(
   const statement = provenStatement(state, versionId);
   demandShownAsStated(state, statement);
   demandBasePdf(device, statement);
+  // A false one would otherwise come to light only in the signed PDF.
+  provenSignatures(state, statement);
   const isApproved = state.approvals.some(
     ({ versionId: approved, act }) =>
       approved === versionId &&

@@ -1,12 +1,11 @@
-import { acts } from '@giaplai/core/contracts/acts';
-import { currentVersion, signaturesOn } from '@giaplai/core/contracts/lookups';
+import { currentVersion } from '@giaplai/core/contracts/lookups';
 import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import { isRefusal, refuseUnless } from '@giaplai/core/errors/refusal';
+import { isRefusal } from '@giaplai/core/errors/refusal';
 import pMap from 'p-map';
 import { openPades } from '../certificates/evidence';
 import { openManifest } from '../contracts/open-version';
-import { trustIn } from '../contracts/trust';
+import { provenSignatures } from '../contracts/proven-signatures';
 import type { Device } from '../device';
 import { downloadFile } from '../files/download';
 import type { TransferOptions } from '../files/stored-file';
@@ -27,14 +26,11 @@ export async function loadSignedPdfSource(
 ): Promise<SignedPdfSource | null> {
   const { statement, basePdf: file } = await openManifest(device, state, currentVersion(state).id);
   if (!file) return null;
+  const signatures = provenSignatures(state, statement);
 
   const openSigner = async (signature: Signature): Promise<PdfSigner> => {
-    const { signer, signedAt, certificate, signing, act } = signature;
+    const { signer, signedAt, certificate, signing } = signature;
     const signerIndex = statement.signers.findIndex(({ email }) => email === signer.email);
-    refuseUnless(
-      signerIndex >= 0 && trustIn(state).isPartySigned(acts.sign(statement, signing), act),
-      'content_altered',
-    );
     const record = { signerIndex, signer, signedAt, certificate };
     if (signing.method === 'electronic')
       return {
@@ -46,7 +42,7 @@ export async function loadSignedPdfSource(
   };
   const [basePdf, signers] = await Promise.all([
     downloadFile(device, statement.contractId, file, transfer),
-    pMap(signaturesOn(state, statement.versionId), openSigner, { concurrency: 3 }),
+    pMap(signatures, openSigner, { concurrency: 3 }),
   ]);
   signers.sort((first, second) => Date.parse(first.signedAt) - Date.parse(second.signedAt));
   return { basePdf, signers };

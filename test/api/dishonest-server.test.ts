@@ -5,9 +5,10 @@ import { pinnedReaders } from '@giaplai/client/contracts/content-keys';
 import { openVersion } from '@giaplai/client/contracts/open-version';
 import { readersToConfirm, shareKeys } from '@giaplai/client/contracts/sharing';
 import { attest, keysFromSeed } from '@giaplai/client/keys/account-keys';
+import { prepareSignable } from '@giaplai/client/signing/signable';
 import { acts } from '@giaplai/core/contracts/acts';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { sendContract } from '../../dev/sample/steps';
+import { agreeContract, sendContract, signAll } from '../../dev/sample/steps';
 import { serverForTests } from '../support/api-server';
 
 const server = await serverForTests();
@@ -98,4 +99,17 @@ test('a comment given to another author does not open', async () => {
   expect(await openComments(an, honest)).toMatchObject([{ text: 'Đồng ý' }]);
   const state = doctored(({ comments }) => (comments[0].authorId = an.user.id));
   expect(await openComments(an, state)).toMatchObject([{ text: null }]);
+});
+
+test('nobody signs after a signature that no party made', async () => {
+  const state = await signAll([an], await agreeContract([an, binh]));
+  const [{ id: versionId, statement }] = state.versions;
+  const signatures = state.signatures.map((signature) => ({
+    ...signature,
+    act: attest(forged, acts.sign(statement, signature.signing)),
+  }));
+  await expect(prepareSignable(binh, state, { versionId })).resolves.toMatchObject({ statement });
+  await expect(
+    prepareSignable(binh, { ...state, signatures }, { versionId }),
+  ).rejects.toMatchObject(altered);
 });
