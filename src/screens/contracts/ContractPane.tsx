@@ -15,6 +15,7 @@ function OpenContract({ contractId }: { contractId: string }): ReactNode {
   if (!query.situation) return <ContractAbsent query={query} />;
   return (
     <Boundary
+      shown={query.situation}
       fallback={(drawAgain) => (
         <ErrorState
           error="server_error"
