@@ -99,7 +99,7 @@ test('Field report: Signing time is seven hours off', async ({ server, open, con
   await expect(signingTimes).toHaveCount(2);
   await expect(page.getByText(`1 Mar ${year}, 00:30:12 (Vietnam time, UTC+7)`)).toBeVisible();
   await expect(page.getByText('Start date').locator('..')).toContainText(`1 Mar ${year}`);
-  await page.getByRole('button', { name: /^2\. Suspension/ }).click();
+  await page.getByRole('radio', { name: /^2\. Suspension/ }).click();
   await expect(page.getByText('Effective date').locator('..')).toContainText(`1 Mar ${year}`);
   await expect(signingTimes).toHaveCount(2);
 });
