@@ -43,14 +43,15 @@ const listsApi = serverApi.injectEndpoints({
   }),
 });
 
-/** Tabs are kept for reading offline; searches are not. */
-export function useContractList({ tab, ...narrowing }: ContractFilter): Paged<ContractSummary> {
-  const isSearch = Object.values(narrowing).some(Boolean);
-  const browsing = listsApi.useContractTabInfiniteQuery(isSearch ? skipToken : { tab });
-  const searching = listsApi.useContractSearchInfiniteQuery(
-    isSearch ? { tab, ...narrowing } : skipToken,
-  );
-  return paged(useLive('lists', isSearch ? searching : browsing, useIsFocused()));
+/** Kept for reading offline. Without a tab, it holds every contract. */
+export function useContractTab(tab: Tab | undefined, isInView: boolean): Paged<ContractSummary> {
+  const query = listsApi.useContractTabInfiniteQuery({ tab });
+  return paged(useLive('lists', query, useIsFocused() && isInView));
+}
+
+export function useContractSearch(filter: ContractFilter | null): Paged<ContractSummary> {
+  const query = listsApi.useContractSearchInfiniteQuery(filter ?? skipToken);
+  return paged(useLive(filter && 'lists', query, useIsFocused()));
 }
 
 export function useContractOverview(): { data?: Overview; isLoading: boolean; refetch(): unknown } {

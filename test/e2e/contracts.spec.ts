@@ -97,6 +97,36 @@ test('a long list refreshes on a pull, and moves no further than it is scrolled'
   }
 });
 
+test('a tab is where it was left after another tab or a search, and shows what changed meanwhile', async ({
+  server,
+  open,
+}) => {
+  const [an, binh] = [await server.signUp(), await server.signUp()];
+  for (let number = 1; number <= 30; number++)
+    await draftContract([an], { terms: { title: `Bản nháp ${number}` } });
+  const page = await open(an);
+  const row = (number: number) => button(page, new RegExp(`^Bản nháp ${number} `));
+  const choose = (name: string) => page.getByRole('tab', { name }).click();
+  await row(11).scrollIntoViewIfNeeded();
+  await row(4).scrollIntoViewIfNeeded();
+  const place = await row(4).boundingBox();
+
+  await choose('Negotiating');
+  await expect(shown(page, 'Nothing is being negotiated')).toBeVisible();
+  await expect(shown(page, /^Bản nháp \d/)).toHaveCount(0);
+  await choose('Drafts');
+  expect(await row(4).boundingBox()).toEqual(place);
+
+  await page.getByLabel('Search', { exact: true }).pressSequentially('nhap 30', { delay: 80 });
+  await expect(shown(page, /^Bản nháp \d/)).toHaveText(['Bản nháp 30']);
+  await page.getByLabel('Search', { exact: true }).clear();
+  await expect.poll(() => row(4).boundingBox()).toEqual(place);
+
+  await sendContract([binh, an], { terms: { title: 'Thuê kho' } });
+  await choose('Negotiating');
+  await expect(button(page, /^Thuê kho/)).toBeVisible();
+});
+
 test('a contract that cannot be drawn leaves the list beside it, and can be tried again', async ({
   server,
   open,

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { postComment } from '@giaplai/client/contracts/comments';
 import {
   article,
   bodyOf,
@@ -122,6 +123,29 @@ test('Field report: Negotiate inside the product: a comment follows its clause',
   await expect(page.locator('.redline [data-selected]')).toHaveText('Điều 3. Bảo hành');
   await press(page, 'Next change');
   await expect(page.locator('.redline [data-selected] :is(del, ins)')).toHaveText(['Huế', 'Vinh']);
+});
+
+test('on a phone the text and the comments each stay where they were left', async ({
+  server,
+  open,
+}) => {
+  const [an, binh] = await twoPeople(server);
+  const articles = Array.from({ length: 40 }, (_, index) => article(`Mục ${index + 1}.`));
+  const state = await sendContract([an, binh], { document: bodyOf(articles) });
+  const versionId = state.contract.currentVersionId!;
+  for (let number = 1; number <= 12; number++)
+    await postComment(an, state, { versionId, text: `Ý kiến ${number}.` });
+  const page = await open(binh, { path: at(state, 'negotiate') });
+  const choose = (name: string) => page.getByRole('tab', { name }).click();
+
+  await shown(page, 'Mục 30.').scrollIntoViewIfNeeded();
+  await choose('Comments');
+  await expect(shown(page, 'Mục 30.')).toBeHidden();
+  await shown(page, 'Ý kiến 8.').scrollIntoViewIfNeeded();
+  await choose('Text');
+  await expect(shown(page, 'Mục 30.')).toBeInViewport();
+  await choose('Comments');
+  await expect(shown(page, 'Ý kiến 8.')).toBeInViewport();
 });
 
 test('comments wait offline, survive a restart, and are sent once and in order', async ({

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { Pane } from '@/components/Pane';
+import { Segments } from '@/components/Segments';
 import { Column } from '@/components/Stack';
 import { useWide } from '@/hooks/use-wide';
 import type { Comparison } from '@/store/comparison';
 import { space } from '@/theme';
 import { RedlinePane } from './RedlinePane';
 import { TermChanges } from './TermChanges';
-import { Segments } from '@/components/Segments';
 
 export function Differences({ comparison }: { comparison: Comparison }): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +52,10 @@ export function Differences({ comparison }: { comparison: Comparison }): ReactNo
         value={pane}
         onChange={setPane}
       />
-      {pane === 'document' ? text : terms}
+      <Column grow>
+        <Pane hidden={pane !== 'document'}>{text}</Pane>
+        <Pane hidden={pane !== 'details'}>{terms}</Pane>
+      </Column>
     </Column>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { ActionError } from '@/components/ActionError';
 import { Button } from '@/components/Button';
 import { Freezable } from '@/components/Freezable';
 import { IconButton } from '@/components/IconButton';
+import { Pane } from '@/components/Pane';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Column } from '@/components/Stack';
@@ -55,6 +56,10 @@ export function Composer({
   const [inserting, setInserting] = useState(false);
   const [wantsText, setWantsText] = useState(startsInText);
   const inText = wantsText && !wide;
+  const toText = (): void => {
+    Keyboard.dismiss();
+    setWantsText(true);
+  };
   const toForm = useStepAway(inserting, () => setWantsText(false));
 
   const uploading = attaching || inserting || source.reading.busy || source.adopting.busy;
@@ -120,31 +125,28 @@ export function Composer({
       }
     >
       <Freezable frozen={send.action.isSending} style={styles.panes}>
-        {/* Hidden and not removed, so that uploads go on and the form stays where it was. */}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={[styles.form, wide && styles.beside, inText && styles.hidden]}
-          contentContainerStyle={styles.fields}
-        >
-          <TermsFields control={desk.form.control} />
-          <PartiesField desk={desk} ownerEmail={ownerEmail}>
-            {aboveParties}
-          </PartiesField>
-          {!wide && <BodyField desk={desk} source={source} onOpen={() => setWantsText(true)} />}
-          <ClauseHint desk={desk} />
-          <Section title={t('terms.attachments')} icon="attach">
-            <AttachmentsField
-              contractId={desk.work.contractId}
-              files={desk.work.attachments}
-              onChange={(attachments) => desk.change({ attachments })}
-              onBusyChange={setAttaching}
-            />
-          </Section>
-          <FurtherTerms control={desk.form.control} />
-          <Text variant="note" tone="secondary">
-            {send.note}
-          </Text>
-        </ScrollView>
+        <Pane hidden={inText} style={[styles.form, wide && styles.beside]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+            <TermsFields control={desk.form.control} />
+            <PartiesField desk={desk} ownerEmail={ownerEmail}>
+              {aboveParties}
+            </PartiesField>
+            {!wide && <BodyField desk={desk} source={source} onOpen={toText} />}
+            <ClauseHint desk={desk} />
+            <Section title={t('terms.attachments')} icon="attach">
+              <AttachmentsField
+                contractId={desk.work.contractId}
+                files={desk.work.attachments}
+                onChange={(attachments) => desk.change({ attachments })}
+                onBusyChange={setAttaching}
+              />
+            </Section>
+            <FurtherTerms control={desk.form.control} />
+            <Text variant="note" tone="secondary">
+              {send.note}
+            </Text>
+          </ScrollView>
+        </Pane>
         {(wide || inText) && (
           <Column grow style={styles.text}>
             {wide && <BodyField desk={desk} source={source} />}
@@ -158,9 +160,8 @@ export function Composer({
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: space.xl },
-  form: { flex: 1, marginHorizontal: -layout.gutter },
+  form: { marginHorizontal: -layout.gutter },
   beside: { maxWidth: layout.narrow },
-  hidden: { display: 'none' },
   fields: { gap: space.xl, padding: layout.gutter, paddingTop: space.sm },
   text: { paddingVertical: space.sm },
 });

@@ -16,7 +16,7 @@ export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
   const { t } = useTranslation();
   const isReviewer = useSession().user.role === 'court';
   const [isFiltering, setFiltering] = useState(false);
-  const { list, tab, text, filters, isSearch, setTab, setText, setFilters } = browsing;
+  const { found, tab, text, filters, isSearch, setTab, setText, setFilters } = browsing;
   return (
     <>
       <Row gap="xs">
@@ -48,9 +48,9 @@ export function ListControls({ browsing }: { browsing: Browsing }): ReactNode {
         <Row wrap>
           <FilterChips filters={filters} onChange={setFilters} />
           <Text variant="label" tone="secondary" aria-live="polite">
-            {list.items &&
+            {found.items &&
               t(isReviewer ? 'contracts.foundCases' : 'contracts.found', {
-                number: `${list.items.length}${list.hasMore ? '+' : ''}`,
+                number: `${found.items.length}${found.hasMore ? '+' : ''}`,
               })}
           </Text>
         </Row>

@@ -3,7 +3,7 @@ import { tabOf, type ContractSummary, type Tab } from '@giaplai/core/contracts/s
 import { tidyLine } from '@giaplai/core/fields';
 import { useEffect, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
-import { useContractList, useContractOverview, type Overview } from '@/store/contracts-list';
+import { useContractOverview, useContractSearch, type Overview } from '@/store/contracts-list';
 import type { Paged } from '@/store/paging';
 import type { Filters } from './filters';
 
@@ -11,10 +11,14 @@ const TYPING_PAUSE_MS = 250;
 const LONGEST_SEARCH = 200;
 
 export interface Browsing {
-  list: Paged<ContractSummary>;
-  /** What the list was asked for. */
+  /** What a search found. */
+  found: Paged<ContractSummary>;
+  /** What the list in view was asked for. */
   query: ContractFilter;
   overview: Overview | undefined;
+  /** Whether it is still unknown which tab to open. */
+  isOpening: boolean;
+  refetchOverview(): unknown;
   /** Undefined where the list spans all tabs: in a search, and for a court reviewer. */
   tab: Tab | undefined;
   text: string;
@@ -51,15 +55,12 @@ export function useBrowsing(): Browsing {
   const isSearch = !!search || Object.values(filters).some(Boolean);
   const tab = hasTabs && !isSearch ? (chosenTab ?? 'drafts') : undefined;
   const query = { tab, search, ...filters };
-  const list = useContractList(query);
   return {
-    list: {
-      ...list,
-      items: isLoading ? undefined : list.items,
-      refetch: () => Promise.all([refetch(), list.refetch()]),
-    },
+    found: useContractSearch(isSearch ? query : null),
     query,
     overview,
+    isOpening: isLoading,
+    refetchOverview: refetch,
     tab,
     text,
     filters,

@@ -2,7 +2,8 @@ import type { OpenedVersion } from '@giaplai/client/contracts/open-version';
 import { obstacleTo } from '@giaplai/core/contracts/obstacles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Pane } from '@/components/Pane';
 import { Screen, type ScreenProps } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
 import { Column, Row } from '@/components/Stack';
@@ -18,7 +19,7 @@ import { VersionBar, type VersionChoice } from './VersionBar';
 import { VersionDetails } from './VersionDetails';
 
 const panes = ['document', 'comments', 'details'] as const;
-type Pane = (typeof panes)[number];
+type PaneName = (typeof panes)[number];
 
 interface ReadingProps extends VersionChoice {
   heading: Pick<ScreenProps, 'title' | 'subtitle' | 'backTo'>;
@@ -30,13 +31,17 @@ interface ReadingProps extends VersionChoice {
 export function Reading({ heading, version, place, onPlace, ...choice }: ReadingProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const [chosen, setPane] = useState<Pane>('document');
+  const [chosen, setChosen] = useState<PaneName>('document');
   const [inSheet, setInSheet] = useState(false);
   const { situation, versionId, onVersion } = choice;
   const { contract } = situation.state;
   const discussion = useDiscussion(situation.state, version);
   const pane = wide && chosen === 'document' ? 'comments' : chosen;
 
+  const setPane = (name: PaneName): void => {
+    Keyboard.dismiss();
+    setChosen(name);
+  };
   const goTo = (target: string | null, opensSheet = false): void => {
     onPlace(target);
     setInSheet(opensSheet);
@@ -49,7 +54,7 @@ export function Reading({ heading, version, place, onPlace, ...choice }: Reading
   const list = { situation, discussion, onShow };
   const openThreads = discussion.threads.filter(({ first }) => !first.resolvedAt).length;
   const segments = (
-    <Segments<Pane>
+    <Segments<PaneName>
       label={t('negotiation.title')}
       options={panes.slice(wide ? 1 : 0).map((value) => ({
         value,
@@ -59,6 +64,16 @@ export function Reading({ heading, version, place, onPlace, ...choice }: Reading
       value={pane}
       onChange={setPane}
     />
+  );
+  const besides = (commentsOn: string | null): ReactNode => (
+    <>
+      <Pane hidden={pane !== 'comments'}>
+        <CommentsPane {...list} place={commentsOn} onShowAll={() => goTo(null)} />
+      </Pane>
+      <Pane hidden={pane !== 'details'}>
+        <VersionDetails version={version} />
+      </Pane>
+    </>
   );
   const mayDecide = versionId === contract.currentVersionId && !obstacleTo.revise(situation);
 
@@ -74,29 +89,23 @@ export function Reading({ heading, version, place, onPlace, ...choice }: Reading
         <Column grow gap="xs">
           {!wide && segments}
           <VersionBar {...choice} />
-          {/* Hidden and not removed, so that the reader comes back to the same clause. */}
-          <Column grow style={!wide && pane !== 'document' && styles.hidden}>
-            <BodyView
-              contractId={contract.id}
-              body={version.body}
-              comments={discussion.counts}
-              selected={place}
-              onPick={(picked) => goTo(picked, true)}
-            />
+          <Column grow>
+            <Pane hidden={!wide && pane !== 'document'}>
+              <BodyView
+                contractId={contract.id}
+                body={version.body}
+                comments={discussion.counts}
+                selected={place}
+                onPick={(picked) => goTo(picked, true)}
+              />
+            </Pane>
+            {!wide && besides(null)}
           </Column>
-          {!wide && pane === 'comments' && (
-            <CommentsPane {...list} place={null} onShowAll={() => goTo(null)} />
-          )}
-          {!wide && pane === 'details' && <VersionDetails version={version} />}
         </Column>
         {wide && (
           <Column style={styles.side}>
             {segments}
-            {pane === 'details' ? (
-              <VersionDetails version={version} />
-            ) : (
-              <CommentsPane {...list} place={place} onShowAll={() => goTo(null)} />
-            )}
+            <Column grow>{besides(place)}</Column>
           </Column>
         )}
       </Row>
@@ -110,5 +119,4 @@ export function Reading({ heading, version, place, onPlace, ...choice }: Reading
 const styles = StyleSheet.create({
   panes: { paddingBottom: space.sm },
   side: { width: 380 },
-  hidden: { display: 'none' },
 });

@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { CardRow } from '@/components/CardRow';
 import { Checkbox } from '@/components/Checkbox';
 import { FieldMessage } from '@/components/Field';
+import { Pane } from '@/components/Pane';
 import { Segments } from '@/components/Segments';
 import { Row } from '@/components/Stack';
 import { useWide } from '@/hooks/use-wide';
@@ -26,7 +27,7 @@ import type { MethodProps } from './method';
 import { SignFrame } from './SignFrame';
 
 const panes = ['summary', 'document'] as const;
-type Pane = (typeof panes)[number];
+type PaneName = (typeof panes)[number];
 
 interface SigningDeskProps {
   situation: Situation;
@@ -50,8 +51,7 @@ export function SigningDesk({
   const isSideBySide = useWide() && !!document;
   const lock = useSigningLock();
   const scroller = useRef<ScrollView>(null);
-  // Null until a pane is chosen, so that a phone fetches the document only when asked.
-  const [pane, setPane] = useState<Pane | null>(null);
+  const [pane, setPane] = useState<PaneName>('summary');
   const [hasConsented, setConsented] = useState(false);
   const [reminders, setReminders] = useState(0);
   useEffect(() => {
@@ -113,50 +113,45 @@ export function SigningDesk({
       pinned={
         document &&
         !isSideBySide && (
-          <Segments<Pane>
+          <Segments<PaneName>
             label={t('sign.panes')}
             options={panes.map((value) => ({ value, label: t(`sign.${value}`) }))}
-            value={pane ?? 'summary'}
+            value={pane}
             onChange={setPane}
           />
         )
       }
     >
       <Row grow gap="xl" align="stretch">
-        {(isSideBySide || pane) && (
-          <View style={[styles.document, !isSideBySide && !isReading && styles.hidden]}>
-            {document}
-          </View>
-        )}
-        <ScrollView
-          ref={scroller}
-          style={[styles.summary, isSideBySide && styles.narrow, isReading && styles.hidden]}
-          contentContainerStyle={styles.content}
-        >
-          {summary}
-          <Card>
-            <CapacityRow label={t('sign.signer')} statement={statement} signer={actor} />
-            <CardRow mono copyable label={t('signature.hash')} value={statement.bodySha256} />
-          </Card>
-          <SignaturesSection state={state} signatures={toCheck} />
-          <NotarisationBanner type={state.contract.type} />
-          {!obstacle && (
-            <Checkbox
-              label={t('sign.consent')}
-              hint={t('sign.consentTerms')}
-              value={hasConsented}
-              onChange={setConsented}
-            />
-          )}
-        </ScrollView>
+        <Pane hidden={!isSideBySide && !isReading} style={styles.document}>
+          {document}
+        </Pane>
+        <Pane hidden={isReading} style={isSideBySide && styles.narrow}>
+          <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+            {summary}
+            <Card>
+              <CapacityRow label={t('sign.signer')} statement={statement} signer={actor} />
+              <CardRow mono copyable label={t('signature.hash')} value={statement.bodySha256} />
+            </Card>
+            <SignaturesSection state={state} signatures={toCheck} />
+            <NotarisationBanner type={state.contract.type} />
+            {!obstacle && (
+              <Checkbox
+                label={t('sign.consent')}
+                hint={t('sign.consentTerms')}
+                value={hasConsented}
+                onChange={setConsented}
+              />
+            )}
+          </ScrollView>
+        </Pane>
       </Row>
     </SignFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  document: { flex: 1, paddingBottom: space.sm },
-  summary: { flex: 1 },
+  document: { paddingBottom: space.sm },
   methods: { gap: space.sm },
   abreast: {
     flexDirection: 'row',
