@@ -140,7 +140,7 @@ test('personal data goes to the share sheet as a ZIP', async () => {
   expect(strFromU8(unzipSync(phone.shared[0].bytes)['account.json'])).toContain(boss.user.email);
 });
 
-test('closing an account says what is kept, asks for the password, and signs out', async () => {
+test('closing an account says what is kept and what stops, asks for the password, and signs out', async () => {
   const close = jest.fn(() => ({}));
   api.on(privacyEndpoints.looseEnds, () => ({
     contracts: [],
@@ -148,8 +148,10 @@ test('closing an account says what is kept, asks for the password, and signs out
     organisations: [],
   }));
   api.on(privacyEndpoints.close, close);
+  await company();
   await openApp(api, boss, '/account/close');
   await screen.findByText(/the other parties’ evidence/);
+  await screen.findByText(/API keys, webhooks and invitations that you made stop/);
   await press('Close account');
   await type('Current password', boss.password);
   await press('Close for good');

@@ -1,3 +1,4 @@
+import { isAdministrator } from '@giaplai/core/organisations/organisation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -5,6 +6,8 @@ import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { useSession } from '@/contexts/SessionContext';
+import { useOwnOrganisations } from '@/store/organisations';
 import { useLooseEnds } from '@/store/privacy';
 import { Pending } from '../organisation/Pending';
 import { CloseSheet } from './CloseSheet';
@@ -13,6 +16,8 @@ import { LooseEndsList } from './LooseEndsList';
 export function CloseAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const looseEnds = useLooseEnds();
+  const { user } = useSession();
+  const administers = useOwnOrganisations()?.some((each) => isAdministrator(each, user.id));
   const [isClosing, setClosing] = useState(false);
   const { data } = looseEnds;
   const isFree = data?.contractCount === 0 && data.organisations.length === 0;
@@ -45,7 +50,10 @@ export function CloseAccountScreen(): ReactNode {
           ) : (
             <LooseEndsList {...data} />
           )}
-          <ListGroup title={t('privacy.deleted')}>
+          <ListGroup
+            title={t('privacy.deleted')}
+            footer={administers ? t('organisation.ownKeysStop') : undefined}
+          >
             <ListRow icon="key-outline" label={t('privacy.signIn')} />
             <ListRow icon="id-card-outline" label={t('privacy.captures')} />
             <ListRow icon="create-outline" label={t('privacy.drafts')} />
