@@ -134,7 +134,5 @@ export async function openEvent(
 export function isFromConfirmedKey(state: ContractState, eventId: string): boolean {
   const [proposal] = signaturesOn(state, eventId);
   const { statement } = byId(state.events, eventId);
-  return (
-    !!proposal && trustIn(state).isPartySigned(acts.sign(statement, proposal.signing), proposal.act)
-  );
+  return !!proposal && trustIn(state).isGenuine(proposal, statement);
 }

@@ -4,15 +4,20 @@ import { signersAfter } from '@giaplai/core/contracts/event-kinds';
 import type { Keyring } from '@giaplai/core/contracts/keyring';
 import { partyAt, signaturesOn } from '@giaplai/core/contracts/lookups';
 import { activeGrants, currentPin } from '@giaplai/core/contracts/readers';
+import type { Signature } from '@giaplai/core/contracts/records/signature';
 import type { ContractState } from '@giaplai/core/contracts/state';
+import type { Statement } from '@giaplai/core/contracts/statements';
 import type { Capacity } from '@giaplai/core/contracts/terms';
 import type { Attestation, Claim } from '@giaplai/core/crypto/attestation';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
+import type { SignerKey } from '@giaplai/core/verification/evidence';
 import { isAttestedOnce } from './checked-acts';
 
 /** What a device can establish about a contract's people without taking the server's word. */
 export interface Trust {
   isPartySigned(claim: Claim, act: Attestation | null | undefined): boolean;
+  /** Whether the signer that it names made it. An act does not name its author, so a pin must. */
+  isGenuine(signature: Signature, statement: Statement): boolean;
   /** Whether a party signed this person's addition. */
   isAdmitted(person: Person): boolean;
   /** Whether a party signed for the keys that this person has now. */
@@ -54,6 +59,16 @@ export function partySignatureCheck({ contract, pins, links }: Keyring): Trust['
   return isPartySigned;
 }
 
+/** Every key, past or present, that a party has signed for. */
+export function signerKeysOf(keyring: Keyring): SignerKey[] {
+  const { id, founderKey, nonce } = keyring.contract;
+  if (contractIdFor(founderKey, nonce) !== id) return [];
+  const isPartySigned = partySignatureCheck(keyring);
+  return keyring.pins
+    .filter((pin) => !pin.isReviewer && isPartySigned(acts.pin(id, pin), pin.act))
+    .map(({ email, signingKey }) => ({ email, signingKey }));
+}
+
 function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySigned']): Capacity[] {
   const { id } = state.contract;
   const change = state.events.findLast(
@@ -77,8 +92,16 @@ function establish(state: ContractState): Trust {
   const { id } = state.contract;
   const isPartySigned = partySignatureCheck(state);
   let signers: Capacity[] | undefined;
+  let signerKeys: SignerKey[] | undefined;
   return {
     isPartySigned,
+    isGenuine({ signer, signing, act }, statement) {
+      signerKeys ??= signerKeysOf(state);
+      return (
+        signerKeys.some((key) => key.email === signer.email && key.signingKey === act.signingKey) &&
+        isAttestedOnce(acts.sign(statement, signing), act)
+      );
+    },
     isAdmitted({ email, role }) {
       if (role === 'court') {
         return activeGrants(state).some(

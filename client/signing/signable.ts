@@ -1,11 +1,13 @@
 import { acts, type Signing } from '@giaplai/core/contracts/acts';
 import type { SignatureInput } from '@giaplai/core/contracts/commands';
-import { subjectOf } from '@giaplai/core/contracts/lookups';
+import { signaturesOn, subjectOf } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
 import type { Statement } from '@giaplai/core/contracts/statements';
+import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { statementToSign } from '../contracts/approve';
 import { contentKeyOf } from '../contracts/content-keys';
 import { openEvent, sealEvent, type OpenedEvent } from '../contracts/events';
+import { trustIn } from '../contracts/trust';
 import type { Device } from '../device';
 import { demandFilesOpen } from '../files/check-files';
 import { attest } from '../keys/account-keys';
@@ -26,6 +28,12 @@ async function checkEvent(
   eventId: string,
 ): Promise<Statement> {
   const { statement, attachments } = await openEvent(device, state, eventId);
+  // The proposer's keys may be new, which the event's screen says. The others had to be given its key.
+  const counterSignatures = signaturesOn(state, eventId).slice(1);
+  refuseUnless(
+    counterSignatures.every((signature) => trustIn(state).isGenuine(signature, statement)),
+    'content_altered',
+  );
   await demandFilesOpen(device, state.contract.id, attachments);
   return statement;
 }

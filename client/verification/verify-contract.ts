@@ -1,28 +1,16 @@
 import { anchorEndpoints } from '@giaplai/core/anchors/endpoints';
-import { acts, contractIdFor } from '@giaplai/core/contracts/acts';
 import { anchorRecordOf } from '@giaplai/core/contracts/anchor-record';
-import type { Keyring } from '@giaplai/core/contracts/keyring';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import type { Evidence, SignerKey } from '@giaplai/core/verification/evidence';
+import type { Evidence } from '@giaplai/core/verification/evidence';
 import { examineFiles } from '@giaplai/core/verification/files';
 import { verify, type Verification } from '@giaplai/core/verification/verify';
 import pMap from 'p-map';
 import { trustAsReportedBy } from '../certificates/check-signature';
 import { nullIfRefused } from '../contracts/content-keys';
-import { partySignatureCheck } from '../contracts/trust';
+import { signerKeysOf } from '../contracts/trust';
 import type { Device } from '../device';
 import { chainAsReportedBy, readAnchors } from './read-chain';
 import { storedFilesOf } from './stored-files';
-
-/** Every key, past or present, that a party has signed for. */
-export function signerKeysOf(keyring: Keyring): SignerKey[] {
-  const { id, founderKey, nonce } = keyring.contract;
-  if (contractIdFor(founderKey, nonce) !== id) return [];
-  const isPartySigned = partySignatureCheck(keyring);
-  return keyring.pins
-    .filter((pin) => !pin.isReviewer && isPartySigned(acts.pin(id, pin), pin.act))
-    .map(({ email, signingKey }) => ({ email, signingKey }));
-}
 
 /** For the contract and each event that has taken effect, in the order of `state.anchors`. */
 async function gatherEvidence(device: Device, state: ContractState): Promise<Evidence> {

@@ -2,13 +2,20 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { approveVersion } from '@giaplai/client/contracts/approve';
 import { openComments, postComment } from '@giaplai/client/contracts/comments';
 import { pinnedReaders } from '@giaplai/client/contracts/content-keys';
+import { isFromConfirmedKey } from '@giaplai/client/contracts/events';
 import { openVersion } from '@giaplai/client/contracts/open-version';
-import { readersToConfirm, shareKeys } from '@giaplai/client/contracts/sharing';
+import { fetchContract, readersToConfirm, shareKeys } from '@giaplai/client/contracts/sharing';
 import { attest, keysFromSeed } from '@giaplai/client/keys/account-keys';
 import { prepareSignable } from '@giaplai/client/signing/signable';
 import { acts } from '@giaplai/core/contracts/acts';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { agreeContract, sendContract, signAll } from '../../dev/sample/steps';
+import {
+  agreeContract,
+  concludeContract,
+  recordEvent,
+  sendContract,
+  signAll,
+} from '../../dev/sample/steps';
 import { serverForTests } from '../support/api-server';
 
 const server = await serverForTests();
@@ -112,4 +119,38 @@ test('nobody signs after a signature that no party made', async () => {
   await expect(
     prepareSignable(binh, { ...state, signatures }, { versionId }),
   ).rejects.toMatchObject(altered);
+});
+
+const givenTo = (signature, { user: { email } }) => ({
+  ...signature,
+  signer: { ...signature.signer, email },
+});
+
+test('nobody signs after a signature that was given to another signer, or is there twice', async () => {
+  const chi = await server.signUp();
+  const state = await signAll([an], await agreeContract([an, binh, chi]));
+  const [ans] = state.signatures;
+  for (const signatures of [[givenTo(ans, chi)], [ans, givenTo(ans, chi)], [ans, ans]])
+    await expect(
+      prepareSignable(binh, { ...state, signatures }, { versionId: ans.versionId }),
+    ).rejects.toMatchObject(altered);
+});
+
+test('an event’s signature cannot be given to another signer either', async () => {
+  const chi = await server.signUp();
+  const { contract } = await recordEvent([an], await concludeContract([an, binh, chi]), {
+    terms: { type: 'suspension' },
+  });
+  const state = await fetchContract(binh, contract.id);
+  const [{ id: eventId, statement }] = state.events;
+  const chis = givenTo(
+    state.signatures.find((signature) => signature.eventId === eventId),
+    chi,
+  );
+  await expect(prepareSignable(binh, state, { eventId })).resolves.toMatchObject({ statement });
+  await expect(
+    prepareSignable(binh, { ...state, signatures: [...state.signatures, chis] }, { eventId }),
+  ).rejects.toMatchObject(altered);
+  expect(isFromConfirmedKey(state, eventId)).toBe(true);
+  expect(isFromConfirmedKey({ ...state, signatures: [chis] }, eventId)).toBe(false);
 });
