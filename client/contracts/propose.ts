@@ -34,6 +34,8 @@ interface Proposal {
   versionId?: string;
   /** Makes the contract this organisation's, and admits the stewards that it lists. */
   organisation?: Organisation;
+  /** What must precede the version and cannot be undone. It runs once the uploads are over. */
+  prelude?(): Promise<void>;
 }
 
 async function storeBody(device: Device, contractId: string, body: Body): Promise<StoredFile> {
@@ -89,10 +91,11 @@ function isNewViewer(state: ContractState, email: string): boolean {
 /** Sends a saved draft as version 1, or proposes the next version. */
 export async function proposeVersion(
   device: Device,
-  { contractId, basedOn, content, organisation, versionId = randomId(device.crypto) }: Proposal,
+  proposal: Proposal,
   options?: TransferOptions,
 ): Promise<ContractState> {
   const { api, crypto, keys, user } = device;
+  const { contractId, basedOn, content, organisation, versionId = randomId(crypto) } = proposal;
   const { terms, body, attachments } = content;
   const parties = parseOrRefuse(inviteeSchema.array(), content.parties);
   refuseIf(faultInLineUp(parties));
@@ -125,6 +128,7 @@ export async function proposeVersion(
     attachments,
     basePdf,
   });
+  await proposal.prelude?.();
   // Uploads take long enough for someone to have joined meanwhile.
   const readers = readersOfNext(
     device,

@@ -68,14 +68,14 @@ export async function handOverByRevision(
   const seat = seatOf(state, handOver);
   const { contractId, id: basedOn } = currentVersion(state);
   const version = await openVersion(device, state, basedOn);
-  demandNotStopped(options);
   // A revision cannot drop the owner. A steward stays on as a viewer, and so can stay the owner.
-  if (outgoing.userId === state.contract.ownerId && !outgoing.isSteward) {
+  const prelude = async (): Promise<void> => {
+    if (outgoing.userId !== state.contract.ownerId || outgoing.isSteward) return;
+    demandNotStopped(options);
     const heir = seat ?? seatOf(await admitSuccessor(device, state, handOver), handOver);
     refuseUnless(heir?.userId, 'successor_without_account');
-    demandNotStopped(options);
     await device.api.call(commandEndpoints.moveOwnership, { contractId, partyId: heir.id });
-  }
+  };
   const principal = await principalOf(device, outgoing);
   const parties = version.parties
     .filter(({ role }) => role === 'signer')
@@ -83,7 +83,7 @@ export async function handOverByRevision(
       signer.email === outgoing.inviteEmail ? { ...signer, ...principal, ...successor } : signer,
     );
   const content = { ...version, parties, attachments: [...version.attachments, ...attachments] };
-  const revised = await proposeVersion(device, { contractId, basedOn, content }, options);
+  const revised = await proposeVersion(device, { contractId, basedOn, content, prelude }, options);
   // A successor who is a member then holds the seat for the organisation.
   if (partyOf(revised, device.user.id)?.organisationId)
     await admitNewStewards(device).catch(nullIfRefused);

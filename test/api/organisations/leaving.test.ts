@@ -188,6 +188,24 @@ test('a member who was removed by mistake gets their seat back on rejoining', as
   expect(accessOf(await fetchContract(an, contract.id), an.user.id)).toBe('ready');
 });
 
+test('a hand-over that is stopped during its upload gives the successor nothing', async () => {
+  const { an, chi, binh, successor } = await company();
+  const own = await sendContract([an, binh]);
+  const stopper = new AbortController();
+  const make = async () => (stopper.abort(), Buffer.from('%PDF-1.7'));
+  await expect(
+    handOverByRevision(
+      { ...an, basePdfs: { make } },
+      own,
+      { outgoing: partyOf(own, an.user.id)!, successor },
+      { signal: stopper.signal },
+    ),
+  ).rejects.toMatchObject({ code: 'unreachable' });
+  const { contract, versions } = await fetchContract(an, own.contract.id);
+  expect([contract.ownerId, versions.length]).toEqual([an.user.id, 1]);
+  expect(await listedIds(chi)).toEqual([]);
+});
+
 test('a signer hands over their own seat, and an administrator who does so goes on reading', async () => {
   const { boss, an, chi, binh, organisationId, successor } = await company();
   const own = await sendContract([an, binh]);
