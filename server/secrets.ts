@@ -3,6 +3,10 @@ import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+export function randomToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 /** A hash that a copy of the database alone cannot test guesses against. */
 export function keyedHash(secret: string, purpose: string, ...parts: string[]): Buffer {
   return createHmac('sha256', secret)

@@ -1,9 +1,10 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { SignedInDevice } from '@giaplai/core/accounts/endpoints';
 import { sql } from 'kysely';
 import { DAY, HOUR, instant } from '../clock';
 import type { Database } from '../database/connect';
 import type { Call } from '../http/route';
+import { randomToken } from '../secrets';
 import type { Services } from '../services';
 import { hashToken } from './authenticate';
 import type { WayIn } from './tables';
@@ -14,10 +15,6 @@ const IDLE_MS = 30 * DAY;
 const LONGEST_DAYS = 90;
 
 type Caller = Pick<Call, 'services' | 'user' | 'sessionId'>;
-
-export function randomToken(): string {
-  return randomBytes(32).toString('base64url');
-}
 
 /** A session begun with a code is locked, and short-lived until it is unlocked. */
 export async function beginSession(

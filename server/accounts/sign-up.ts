@@ -5,12 +5,13 @@ import type { User } from '@giaplai/core/accounts/user';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { instant } from '../clock';
 import type { OpenCall } from '../http/route';
+import { randomToken } from '../secrets';
 import type { Services } from '../services';
 import type { Subject } from '../subject';
 import { hashToken } from './authenticate';
 import { requireKeyProof } from './key-proof';
 import { passwordColumns } from './passwords';
-import { beginSession, PROOF_MS, randomToken } from './sessions';
+import { beginSession, PROOF_MS } from './sessions';
 import { takeStaffInvitation } from './staff';
 
 /** Stands for a proved address while its owner chooses a name and a password. */

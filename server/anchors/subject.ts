@@ -6,15 +6,15 @@ import { anchorStatus } from './status-command';
 import { anchorJobName } from './wake';
 import { advanceAnchors, sweepEveryMs } from './worker';
 
-async function takeTurn(services: Services): Promise<void> {
+async function anchorWhatIsDue(services: Services): Promise<void> {
   await advanceAnchors(services);
 }
 
 export const anchors: Subject = {
   routes: anchorRoutes,
   jobs: [
-    defineJob(anchorJobName, takeTurn),
-    defineSchedule('sweep-anchors', sweepEveryMs, takeTurn),
+    defineJob(anchorJobName, anchorWhatIsDue),
+    defineSchedule('sweep-anchors', sweepEveryMs, anchorWhatIsDue),
   ],
   adminCommands: [anchorStatus],
 };

@@ -8,14 +8,12 @@ import { isSameJson } from '@giaplai/core/crypto/canonical';
 import { Refusal, refuseUnless } from '@giaplai/core/errors/refusal';
 import { HOUR, instant } from '../clock';
 import { prepareCommand, type Order } from '../contracts/apply-command';
-import { readContract } from '../contracts/read';
 import type { Database } from '../database/connect';
 import { spendAttempt, type RateLimit } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { actorOn } from '../organisations/membership';
 import type { Services } from '../services';
-import { refuseIfLocked, signingLockOf } from '../signing/lock';
-import { demandSignable } from '../signing/signable';
+import { demandSignable, readToSign } from '../signing/signable';
 import type { Signatory } from './examine';
 import type { ChosenKey } from './tables';
 
@@ -51,10 +49,7 @@ export async function admitSigner(
   { services, user }: Pick<Call, 'services' | 'user'>,
   { contractId, statement }: { contractId: string; statement: Statement },
 ): Promise<Signatory> {
-  const state = await readContract(services, user, contractId);
-  const actor = await actorOn(services.db, state, user);
-  demandSignable({ state, actor, now: services.clock.now() }, statement);
-  refuseIfLocked(await signingLockOf(services, user.id));
+  await readToSign({ services, user }, { contractId, statement });
   await spendAttempt(services, certificateSteps, user.id);
   return { user, statement };
 }

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import type { OutputOf } from '@giaplai/core/api/endpoint';
 import { handOffEndpoints } from '@giaplai/core/certificates/hand-off';
 import { signedHashesOf } from '@giaplai/core/certificates/to-sign';
@@ -6,7 +5,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { instant, MINUTE } from '../clock';
 import { refundAttempt, spendAttempt, type RateLimit } from '../http/rate-limit';
 import { openRoute, type OpenCall, type Route } from '../http/route';
-import { keyedHash } from '../secrets';
+import { keyedHash, randomToken } from '../secrets';
 import type { Services } from '../services';
 import { certificateSteps } from './admit';
 import { completeRequest } from './complete';
@@ -65,7 +64,7 @@ async function open({
 }: OpenCall<Endpoints['open']>): Promise<OutputOf<Endpoints['open']>> {
   await spendAttempt(services, wrongCodes, address);
   const found = await findRequest(services, { admissionHash: admissionHashOf(services, { code }) });
-  const ticket = randomBytes(32).toString('base64url');
+  const ticket = randomToken();
   const request =
     found &&
     (await moveRequest(services, found.id, ['awaiting_companion'], {

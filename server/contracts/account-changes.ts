@@ -1,12 +1,12 @@
 import type { User } from '@giaplai/core/accounts/user';
 import { SECOND } from '../clock';
 import type { Database } from '../database/connect';
+import { takeTurn } from '../database/take-turn';
 import { publish } from '../feed/publish';
 import { defineJob, enqueue } from '../jobs/job';
 import type { Services } from '../services';
 import { prepareCommand } from './apply-command';
 import { catchUp } from './catch-up';
-import { takeTurn } from './locks';
 import { storeDecision, withNextRevision } from './store-decision';
 
 const BATCH = 50;

@@ -1,8 +1,8 @@
 import type { Page } from '@giaplai/core/api/page';
 import type { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import type { HistoryEntry } from '@giaplai/core/contracts/happenings';
+import { pageByPosition, positionBefore } from '../database/paging';
 import type { Call } from '../http/route';
-import { pageByPosition, positionBefore } from './paging';
 import { demandReader } from './read';
 
 export async function listHistory({

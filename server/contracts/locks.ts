@@ -1,15 +1,8 @@
 import type { ContractState } from '@giaplai/core/contracts/state';
 import { sql } from 'kysely';
 import type { Database } from '../database/connect';
-import { prepared } from '../database/prepared';
+import { takeTurn } from '../database/take-turn';
 import { loadState } from './load-state';
-
-const lockName = prepared('select pg_advisory_xact_lock(hashtextextended($1, 0))');
-
-/** Holds a name until the transaction ends. Unlike a row, it can be locked before it exists. */
-export async function takeTurn(trx: Database, name: string): Promise<void> {
-  await lockName(trx, [name]);
-}
 
 /**
  * Locks a contract and loads it. Sign-up takes a turn on its address, so of an invitation and a

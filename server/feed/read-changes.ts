@@ -1,7 +1,7 @@
 import type { Changes } from '@giaplai/core/feed/endpoints';
 import { sql } from 'kysely';
-import { takeTurn } from '../contracts/locks';
 import type { Database } from '../database/connect';
+import { takeTurn } from '../database/take-turn';
 import type { FeedTables } from './tables';
 
 /**

@@ -1,4 +1,4 @@
-import { takeTurn } from '../contracts/locks';
+import { takeTurn } from '../database/take-turn';
 import { keyedHash } from '../secrets';
 import type { Services } from '../services';
 import type { Locked } from './sessions';

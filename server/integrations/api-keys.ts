@@ -7,7 +7,6 @@ import {
 } from '@giaplai/core/integrations/endpoints';
 import type { Organisation } from '@giaplai/core/organisations/organisation';
 import { hashToken } from '../accounts/authenticate';
-import { randomToken } from '../accounts/sessions';
 import { instant } from '../clock';
 import { deleteDraftsOf } from '../contracts/delete-draft';
 import type { Database } from '../database/connect';
@@ -20,6 +19,7 @@ import {
 } from '../organisations/administer';
 import { endMembership } from '../organisations/end-membership';
 import type { Sequel } from '../organisations/release-seats';
+import { randomToken } from '../secrets';
 
 type Endpoints = typeof integrationEndpoints;
 

@@ -10,8 +10,8 @@ import {
 import { hashToken } from '../accounts/authenticate';
 import { requireKeyProof } from '../accounts/key-proof';
 import { instant } from '../clock';
-import { takeTurn } from '../contracts/locks';
 import type { Database } from '../database/connect';
+import { takeTurn } from '../database/take-turn';
 import type { OpenCall } from '../http/route';
 import { addMember } from '../organisations/members';
 import type { IntegrationTables } from './tables';

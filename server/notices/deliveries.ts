@@ -2,8 +2,8 @@ import type { Page } from '@giaplai/core/api/page';
 import type { noticeEndpoints } from '@giaplai/core/notices/endpoints';
 import { deliverySchema, type Delivery } from '@giaplai/core/notices/notice';
 import { sql } from 'kysely';
-import { pageByPosition, positionBefore } from '../contracts/paging';
 import { demandReader } from '../contracts/read';
+import { pageByPosition, positionBefore } from '../database/paging';
 import type { Call } from '../http/route';
 
 export async function listDeliveries({

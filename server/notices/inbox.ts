@@ -3,7 +3,7 @@ import type { Page } from '@giaplai/core/api/page';
 import { mostUnreadCounted, type noticeEndpoints } from '@giaplai/core/notices/endpoints';
 import { noticeSchema, type Notice } from '@giaplai/core/notices/notice';
 import { instant } from '../clock';
-import { pageByPosition, positionBefore } from '../contracts/paging';
+import { pageByPosition, positionBefore } from '../database/paging';
 import { publish } from '../feed/publish';
 import type { Call } from '../http/route';
 import type { Services } from '../services';

@@ -9,8 +9,8 @@ import {
   type Organisation,
 } from '@giaplai/core/organisations/organisation';
 import { requireKeyProof } from '../accounts/key-proof';
-import { takeTurn } from '../contracts/locks';
 import type { Database } from '../database/connect';
+import { takeTurn } from '../database/take-turn';
 import type { Call } from '../http/route';
 import { organisationsOf } from './membership';
 

@@ -1,7 +1,7 @@
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { organisationEndpoints } from '@giaplai/core/organisations/endpoints';
 import { isAdministrator, memberOf } from '@giaplai/core/organisations/organisation';
-import { takeTurn } from '../contracts/locks';
+import { takeTurn } from '../database/take-turn';
 import type { Call } from '../http/route';
 import { queueLetter } from '../mail/send';
 import { administer, demandAdministrator, ownOrganisation } from './administer';

@@ -6,7 +6,7 @@ import {
   type MemberInvitation,
 } from '@giaplai/core/organisations/organisation';
 import { DAY, instant } from '../clock';
-import { takeTurn } from '../contracts/locks';
+import { takeTurn } from '../database/take-turn';
 import { publish } from '../feed/publish';
 import { spendAttempt, type RateLimit } from '../http/rate-limit';
 import type { Call } from '../http/route';

@@ -7,7 +7,7 @@ import {
 import type { privacyEndpoints } from '@giaplai/core/privacy/endpoints';
 import { changeAccount } from '../accounts/change-account';
 import { checkPassword } from '../accounts/passwords';
-import { takeTurn } from '../contracts/locks';
+import { takeTurn } from '../database/take-turn';
 import type { Call } from '../http/route';
 import { queueLetter } from '../mail/send';
 import { dissolve } from '../organisations/dissolve';

@@ -1,16 +1,13 @@
 import type { OutputOf } from '@giaplai/core/api/endpoint';
 import { Refusal } from '@giaplai/core/errors/refusal';
 import type { signingEndpoints } from '@giaplai/core/signing/endpoints';
-import { readContract } from '../contracts/read';
 import { refundAttempt, spendAttempt } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { sendLetter } from '../mail/send';
-import { actorOn } from '../organisations/membership';
 import { smsLineTo } from '../sms/sms-line';
 import { codeLetter } from './code-letter';
 import { storeCode, unusedCodes } from './codes';
-import { refuseIfLocked, signingLockOf } from './lock';
-import { demandSignable } from './signable';
+import { readToSign } from './signable';
 
 type SendCode = typeof signingEndpoints.sendCode;
 
@@ -19,10 +16,7 @@ export async function sendSigningCode({
   user,
   input: { contractId, statement, channel },
 }: Call<SendCode>): Promise<OutputOf<SendCode>> {
-  const state = await readContract(services, user, contractId);
-  const actor = await actorOn(services.db, state, user);
-  demandSignable({ state, actor, now: services.clock.now() }, statement);
-  refuseIfLocked(await signingLockOf(services, user.id));
+  const state = await readToSign({ services, user }, { contractId, statement });
   const sms = channel === 'sms' ? smsLineTo(services, user) : null;
   await spendAttempt(services, unusedCodes, user.id);
 

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import type { OutputOf } from '@giaplai/core/api/endpoint';
 import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { roomState, type CallSide } from '@giaplai/core/identity/video';
@@ -9,6 +8,7 @@ import type { Call, OpenCall } from '../http/route';
 import { storeCapture } from '../identity/captures';
 import { requireUsablePicture } from '../identity/pictures';
 import { changeSession, findSession } from '../identity/sessions';
+import { randomToken } from '../secrets';
 import { slotOf } from './slots';
 
 type Exchange = typeof callPageEndpoints.exchange;
@@ -25,7 +25,7 @@ export async function joinCall(call: Call<typeof videoEndpoints.join>): Promise<
   const room = slot && stage === 'call' ? roomState(slot, clock.now()) : 'closed';
   refuseUnless(room === 'open', room === 'early' ? 'call_not_open' : 'call_ended');
 
-  const ticket = randomBytes(32).toString('base64url');
+  const ticket = randomToken();
   const seat = { ticketHash: hashToken(ticket), signInId: call.sessionId, presence: null };
   await db
     .insertInto('videoSeats')

@@ -9,8 +9,8 @@ import {
   type webhookEndpoints,
 } from '@giaplai/core/webhooks/endpoints';
 import { HOUR, instant } from '../clock';
-import { pageByPosition, positionBefore } from '../contracts/paging';
 import type { Database } from '../database/connect';
+import { pageByPosition, positionBefore } from '../database/paging';
 import { spendAttempt, type RateLimit } from '../http/rate-limit';
 import type { Call } from '../http/route';
 import { enqueue } from '../jobs/job';

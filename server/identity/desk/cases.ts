@@ -3,7 +3,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import type { CaseSummary, DeskCase } from '@giaplai/core/identity/desk';
 import type { deskEndpoints } from '@giaplai/core/identity/desk-endpoints';
 import { roomState } from '@giaplai/core/identity/video';
-import { pageByPosition, positionBefore } from '../../contracts/paging';
+import { pageByPosition, positionBefore } from '../../database/paging';
 import type { Call } from '../../http/route';
 import { slotOf } from '../../video/slots';
 import { listCaptures, openHolder } from '../captures';
