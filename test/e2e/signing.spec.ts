@@ -1,12 +1,18 @@
 import { fetchContract } from '@giaplai/client/contracts/sharing';
 import { openDrawing } from '@giaplai/client/signing/electronic';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { agreeContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
 import { button, heading, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import type { TestServer } from '../support/server';
-import { askForCode, enterCode, signaturePad, signOnScreen } from '../support/signing-screens';
+import {
+  askForCode,
+  drawSignature,
+  enterCode,
+  signaturePad,
+  signOnScreen,
+} from '../support/signing-screens';
 
 async function agreed(server: TestServer) {
   const an = await server.signUp({ fullName: 'Nguyễn Văn An' });
@@ -108,6 +114,30 @@ test('Acceptance 10: offline, the Sign button is disabled under the banner', asy
 
   await page.context().setOffline(false);
   await expect(button(page, 'Sign electronically')).toBeEnabled();
+});
+
+test('a drawing cannot be changed or dropped while its code is on the way', async ({
+  server,
+  open,
+}) => {
+  const { an, path } = await agreed(server);
+  const page = await open(an, { path: `${path}/sign` });
+  const held: Route[] = [];
+  await page.route('**/signing-code', (route) => {
+    held.push(route);
+  });
+  await askForCode(page);
+  await expect.poll(() => held.length).toBe(1);
+  const ink = await signaturePad(page).innerHTML();
+  await drawSignature(page);
+  expect(await signaturePad(page).innerHTML()).toBe(ink);
+  await held[0].continue();
+
+  await button(page, 'Resend code').click();
+  await expect.poll(() => held.length).toBe(2);
+  await expect(button(page, 'Redraw')).toBeDisabled();
+  await held[1].continue();
+  await expect(button(page, 'Redraw')).toBeEnabled();
 });
 
 test('Field report: The code never arrives; Field report: One person signs twice', async ({

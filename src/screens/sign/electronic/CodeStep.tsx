@@ -92,7 +92,7 @@ export function CodeStep({ sentTo, onConfirm, onResend, onRedraw }: CodeStepProp
           compact
           variant="plain"
           label={t('electronic.redraw')}
-          disabled={confirm.busy}
+          disabled={confirm.busy || resend.busy}
           onPress={onRedraw}
         />
       </Row>

@@ -31,7 +31,7 @@ export function DrawStep({ strokes, onChange, onDrawn }: DrawStepProps): ReactNo
   const padError = wasBlank && !looksLikeSignature(strokes) ? format.error(finish.error) : null;
   return (
     <>
-      <SignaturePad strokes={strokes} error={padError} onChange={onChange} />
+      <SignaturePad strokes={strokes} error={padError} frozen={finish.busy} onChange={onChange} />
       <FieldMessage error={padError} hint={online ? null : t('common.offline')} />
       {!wasBlank && <ActionError action={finish} />}
       <Row align="stretch">

@@ -10,6 +10,8 @@ import { drawingOf, sheet, type Point, type Stroke } from './strokes';
 interface SignaturePadProps {
   strokes: Stroke[];
   error: string | null;
+  /** While the drawing is being sent, since a later stroke would show and not be signed. */
+  frozen: boolean;
   onChange: Dispatch<SetStateAction<Stroke[]>>;
 }
 
@@ -21,7 +23,7 @@ function keepTouchesFromBrowser(pad: View | null): void {
   pad.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
 }
 
-export function SignaturePad({ strokes, error, onChange }: SignaturePadProps): ReactNode {
+export function SignaturePad({ strokes, error, frozen, onChange }: SignaturePadProps): ReactNode {
   const { t } = useTranslation();
   const box = useFieldBox({ error });
   const [width, setWidth] = useState<number>(sheet.width);
@@ -48,7 +50,7 @@ export function SignaturePad({ strokes, error, onChange }: SignaturePadProps): R
       aria-label={t('electronic.draw')}
       style={[box, styles.pad]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
+      onStartShouldSetResponder={() => !frozen}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={extend}
