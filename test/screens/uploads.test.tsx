@@ -143,7 +143,7 @@ test('stopping frees the form while the PDF is still being made, and nothing is 
   expect(stored).toEqual([]);
 });
 
-test('discarding a new signer stops the revision that waits for a connection', async () => {
+test('closing a new signer’s sheet stops its revision, even if the connection returns during the question', async () => {
   const { contract } = await sendContract([an, binh]);
   engineTasks.makeBasePdf.mockReturnValueOnce(twoParts);
   await startUntilCut(`/contracts/${contract.id}/parties`, async () => {
@@ -155,8 +155,8 @@ test('discarding a new signer stops the revision that waits for a connection', a
   });
   expect(screen.getByLabelText('E-mail')).toHaveProp('readOnly', true);
   await press('Close');
-  await answerAlert('Discard changes');
   await reconnect();
+  await answerAlert('Discard changes');
   expect(stored).toEqual([0]);
   expect((await latestContract(an)).versions).toHaveLength(1);
 });

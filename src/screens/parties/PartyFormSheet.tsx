@@ -85,6 +85,8 @@ export function PartyFormSheet({
   const leave = async (): Promise<void> => {
     // A save with no upload left to stop cannot be discarded, and its answer is about to come.
     if (saving.busy && !uploader?.underWay.length) return;
+    // Left to run, it could send the version while the question is open.
+    if (saving.busy) uploader?.stop();
     const question = {
       title: t('compose.discardTitle'),
       confirmLabel: t('compose.discard'),
@@ -95,9 +97,7 @@ export function PartyFormSheet({
       uploading ||
       saving.busy ||
       proof?.id !== proofOf(party, attachments)?.id;
-    if (isChanged && !(await confirm(question))) return;
-    if (saving.busy) uploader?.stop();
-    onClose();
+    if (!isChanged || (await confirm(question))) onClose();
   };
   const remove = (): void => {
     onRemove?.();
