@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { exitOnError, SetupError } from '@giaplai/server/setup-error';
 import { chromium } from '@playwright/test';
 import { startLocalChain } from '../../dev/chain/local-chain';
-import { chromiumOptions } from '../../test/support/chromium';
+import { chromiumOptions, textAt } from '../../test/support/chromium';
 import { startTestServer } from '../../test/support/server';
 import { webAppUnderTest } from '../../test/support/web-app';
 import { allShots } from './areas';
@@ -23,8 +23,7 @@ async function inStudio(
   largeText: boolean,
   work: (studio: Studio) => Promise<void>,
 ): Promise<void> {
-  const fontSize = `--blink-settings=defaultFontSize=${largeText ? 32 : 16}`;
-  const browser = await chromium.launch(chromiumOptions(fontSize));
+  const browser = await chromium.launch(chromiumOptions(textAt(largeText ? 200 : 100)));
   const node = await startLocalChain({ blockMs: 500 });
   const server = await startTestServer({
     webApp: webAppUnderTest(),

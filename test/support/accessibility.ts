@@ -18,3 +18,34 @@ export async function accessibilityFaults(page: Page): Promise<string[]> {
     );
   return [...serious, ...small];
 }
+
+/** Texts that are cut off, or that lie off the screen where no scrolling brings them back. */
+export function lostTexts(page: Page): Promise<string[]> {
+  return page.locator('[dir=auto]:visible').evaluateAll((texts: HTMLElement[]) =>
+    texts.flatMap((text) => {
+      const ways = [
+        ['overflowX', 'left', 'right', 'clientWidth', 'scrollWidth'],
+        ['overflowY', 'top', 'bottom', 'clientHeight', 'scrollHeight'],
+      ] as const;
+      const isLost = ways.some(([overflow, start, end, room, needed]) => {
+        const mayRunOn =
+          text.matches('input') || getComputedStyle(text).textOverflow === 'ellipsis';
+        if (overflow === 'overflowX' && !mayRunOn && text[needed] > text[room] + 1) return true;
+        let box = text.getBoundingClientRect();
+        for (let frame = text.parentElement; frame; frame = frame.parentElement) {
+          const handling = getComputedStyle(frame)[overflow];
+          const edges = frame.getBoundingClientRect();
+          // What scrolls is within reach as long as two controls fit in its frame.
+          if (handling === 'auto' || handling === 'scroll') {
+            if (frame[needed] > frame[room] && frame[room] < 88) return true;
+            box = edges;
+          } else if (handling !== 'visible' || frame === document.body) {
+            if (box[start] < edges[start] - 1 || box[end] > edges[end] + 1) return true;
+          }
+        }
+        return false;
+      });
+      return isLost ? [text.innerText || text.outerHTML.slice(0, 200)] : [];
+    }),
+  );
+}

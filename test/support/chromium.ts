@@ -35,3 +35,7 @@ export function chromiumOptions(...moreArgs: string[]): LaunchOptions {
     ],
   };
 }
+
+/** The argument that sets the browser's font size, as a percentage of the usual. */
+export const textAt = (percent: number): string =>
+  `--blink-settings=defaultFontSize=${(16 * percent) / 100}`;
