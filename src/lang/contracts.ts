@@ -14,7 +14,7 @@ export const contracts = {
   },
   verifyProgress: { vi: 'Xem tình trạng xác minh', en: 'See where it stands' },
   search: { vi: 'Tìm kiếm', en: 'Search' },
-  searchHint: { vi: 'Tên, số hợp đồng, đối tác', en: 'Title, number or party' },
+  searchHint: { vi: 'Tên, số, đối tác', en: 'Title, number or party' },
   searchCasesHint: { vi: 'Số thụ lý, đương sự', en: 'Case number or party' },
   tabs: { vi: 'Giai đoạn', en: 'Stage' },
   drafts: { vi: 'Bản nháp', en: 'Drafts' },
