@@ -7,7 +7,7 @@ import { refuseUnless } from '@giaplai/core/errors/refusal';
 import { nullIfRefused } from '../contracts/content-keys';
 import { openVersion } from '../contracts/open-version';
 import { proposeVersion } from '../contracts/propose';
-import { shareKeys } from '../contracts/sharing';
+import { fetchContract, shareKeys } from '../contracts/sharing';
 import { addViewer } from '../contracts/viewers';
 import type { Device } from '../device';
 import type { TransferOptions } from '../files/stored-file';
@@ -71,8 +71,10 @@ export async function handOverByRevision(
   // A revision cannot drop the owner. A steward stays on as a viewer, and so can stay the owner.
   const prelude = async (): Promise<void> => {
     if (outgoing.userId !== state.contract.ownerId || outgoing.isSteward) return;
+    const latest = await fetchContract(device, contractId);
+    refuseUnless(latest.contract.currentVersionId === basedOn, 'stale_version');
     demandNotStopped(options);
-    const heir = seat ?? seatOf(await admitSuccessor(device, state, handOver), handOver);
+    const heir = seat ?? seatOf(await admitSuccessor(device, latest, handOver), handOver);
     refuseUnless(heir?.userId, 'successor_without_account');
     await device.api.call(commandEndpoints.moveOwnership, { contractId, partyId: heir.id });
   };

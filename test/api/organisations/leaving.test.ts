@@ -206,6 +206,18 @@ test('a hand-over that is stopped during its upload gives the successor nothing'
   expect(await listedIds(chi)).toEqual([]);
 });
 
+test('a hand-over that a revision overtakes gives the successor nothing', async () => {
+  const { an, chi, binh, successor } = await company();
+  const own = await sendContract([an, binh]);
+  const make = async () => (await reviseContract(binh, own, {}), Buffer.from('%PDF-1.7'));
+  const handOver = { outgoing: partyOf(own, an.user.id)!, successor };
+  expect(await outcomeOf(handOverByRevision({ ...an, basePdfs: { make } }, own, handOver))).toBe(
+    'stale_version',
+  );
+  expect((await fetchContract(an, own.contract.id)).contract.ownerId).toBe(an.user.id);
+  expect(await listedIds(chi)).toEqual([]);
+});
+
 test('a signer hands over their own seat, and an administrator who does so goes on reading', async () => {
   const { boss, an, chi, binh, organisationId, successor } = await company();
   const own = await sendContract([an, binh]);
