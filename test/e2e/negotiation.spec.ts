@@ -148,6 +148,29 @@ test('on a phone the text and the comments each stay where they were left', asyn
   await expect(shown(page, 'Ý kiến 8.')).toBeInViewport();
 });
 
+test('a reply begun beside a clause shows among the comments, and stays open when emptied', async ({
+  server,
+  open,
+}) => {
+  const [an, binh] = await twoPeople(server);
+  const state = await sendContract([an, binh], { document: sale() });
+  const page = await open(binh, { path: at(state, 'negotiate') });
+  const choose = (name: string) => page.getByRole('tab', { name }).click();
+  await choose('Comments');
+  await choose('Text');
+  await shown(page, 'Hàng được giao tại Huế.').click();
+  await field(page, 'Your comment').fill('Giao tại Vinh được không?');
+  await press(page, 'Send comment');
+  await press(page, 'Reply');
+  await page.keyboard.type('Hoặc Đà Nẵng');
+  await press(page, 'Close');
+
+  await choose('Comments');
+  await expect(field(page, 'Your reply')).toHaveValue('Hoặc Đà Nẵng');
+  await field(page, 'Your reply').clear();
+  await expect(field(page, 'Your reply')).toBeFocused();
+});
+
 test('comments wait offline, survive a restart, and are sent once and in order', async ({
   server,
   open,

@@ -15,6 +15,7 @@ interface CommentBoxProps {
   about: Omit<NewComment, 'text' | 'id'>;
   label: string;
   autoFocus?: boolean;
+  onFocus?(): void;
   onQueued?(): void;
 }
 
@@ -28,6 +29,7 @@ export function CommentBox({
   about,
   label,
   autoFocus,
+  onFocus,
   onQueued,
 }: CommentBoxProps): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +52,7 @@ export function CommentBox({
       label={label}
       multiline
       autoFocus={autoFocus}
+      onFocus={onFocus}
       value={text}
       error={error}
       onChangeText={setText}

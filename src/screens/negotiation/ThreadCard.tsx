@@ -40,7 +40,9 @@ export function ThreadCard({
     eventId,
     versionId: eventId ? first.versionId : currentVersion(state).id,
   };
-  const [replying, setReplying] = useState(!!useTypedText(typedCommentKey(contractId, reply))[0]);
+  const [typed] = useTypedText(typedCommentKey(contractId, reply));
+  const [isWriting, setWriting] = useState(false);
+  const replying = isWriting || !!typed;
   const resolving = useAction(() =>
     changeContract(({ api }) =>
       api.call(commandEndpoints.resolveComment, {
@@ -62,8 +64,9 @@ export function ThreadCard({
           contractId={contractId}
           about={reply}
           label={t('negotiation.yourReply')}
-          autoFocus
-          onQueued={() => setReplying(false)}
+          autoFocus={isWriting}
+          onFocus={() => setWriting(true)}
+          onQueued={() => setWriting(false)}
         />
       )}
       <ActionError action={resolving} />
@@ -75,7 +78,7 @@ export function ThreadCard({
               label={t('negotiation.reply')}
               variant="plain"
               compact
-              onPress={() => setReplying(true)}
+              onPress={() => setWriting(true)}
             />
           )}
           {mayComment && !eventId && !first.unsent && (
