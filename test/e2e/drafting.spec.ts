@@ -10,6 +10,7 @@ import { browserStorage } from '../support/browser-storage';
 import {
   addSigner,
   chooseFile,
+  chooseLargePdf,
   editorOf,
   latestContract,
   latestDraft,
@@ -113,7 +114,7 @@ test('Field report: Large files stall: 20 MiB goes through a cut connection; a b
   const png = { name: 'scan.pdf', mediaType: 'application/pdf', bytes: await page.screenshot() };
   const tooLarge = await pdfOfSize(limits.fileBytes + 1);
   for (const control of ['Import PDF or Word', 'Attach a file']) {
-    await chooseFile(page, control, tooLarge);
+    await chooseLargePdf(page, control, tooLarge);
     await expect(page.getByRole('alert').last()).toHaveText('The file is over the 20 MB limit.');
     await chooseFile(page, control, png);
     await expect(page.getByRole('alert').last()).toHaveText(/PNG/);
@@ -122,7 +123,7 @@ test('Field report: Large files stall: 20 MiB goes through a cut connection; a b
 
   const largest = await pdfOfSize(limits.fileBytes);
   expect(largest.bytes.length).toBe(20 * 1024 * 1024);
-  await chooseFile(page, 'Import PDF or Word', largest);
+  await chooseLargePdf(page, 'Import PDF or Word', largest);
   await button(page, 'Try again').waitFor();
   isCut = false;
   await press(page, 'Try again');

@@ -6,7 +6,7 @@ import { draftContract, sendContract } from '../../dev/sample/steps';
 import { signInOnScreen } from '../support/account-screens';
 import { expect, test } from '../support/browser';
 import { browserStorage } from '../support/browser-storage';
-import { chooseFile, latestDraft, retype } from '../support/drafting-screens';
+import { chooseLargePdf, latestDraft, retype } from '../support/drafting-screens';
 import { button, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { pdfOfSize } from '../support/sample-pdf';
@@ -114,9 +114,9 @@ test('20 MiB go up at 2 Mbit/s, and go on by themselves after a cut in the middl
   await setLink(false);
 
   const file = await pdfOfSize(limits.fileBytes);
-  await chooseFile(page, 'Attach a file', file);
+  await chooseLargePdf(page, 'Attach a file', file);
   await expect.poll(() => stored.length, { timeout: 120_000 }).toBeGreaterThanOrEqual(20);
-  await expect(page.getByRole('progressbar', { name: file.name })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'large.pdf' })).toBeVisible();
 
   // Neither the browser's Back nor a reload drops it unasked.
   await page.evaluate(() => history.back());

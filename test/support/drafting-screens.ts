@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { openDraft } from '@giaplai/client/contracts/drafts';
 import { openVersion, type OpenedVersion } from '@giaplai/client/contracts/open-version';
 import { fetchContract } from '@giaplai/client/contracts/sharing';
@@ -7,18 +8,30 @@ import type { PlainFile } from '@giaplai/client/files/stored-file';
 import { contractEndpoints } from '@giaplai/core/contracts/endpoints';
 import { currentVersion } from '@giaplai/core/contracts/lookups';
 import type { ContractState } from '@giaplai/core/contracts/state';
-import type { Locator, Page } from '@playwright/test';
+import { test, type FileChooser, type Locator, type Page } from '@playwright/test';
 import { field, press } from './locators';
 
 export const editorOf = (page: Page): Locator => field(page, 'Contract text');
+
+async function openChooser(page: Page, control: string): Promise<FileChooser> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, control)]);
+  return chooser;
+}
 
 export async function chooseFile(
   page: Page,
   control: string,
   { name, mediaType, bytes }: PlainFile,
 ): Promise<void> {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, control)]);
+  const chooser = await openChooser(page, control);
   await chooser.setFiles({ name, mimeType: mediaType, buffer: Buffer.from(bytes) });
+}
+
+/** From disk, as `large.pdf`: Playwright decodes a buffer in the page, which 20 MiB can freeze. */
+export async function chooseLargePdf(page: Page, control: string, { bytes }: PlainFile) {
+  const path = test.info().outputPath('large.pdf');
+  await writeFile(path, bytes);
+  await (await openChooser(page, control)).setFiles(path);
 }
 
 export async function addSigner(page: Page, email: string): Promise<void> {
