@@ -59,14 +59,20 @@ export function partySignatureCheck({ contract, pins, links }: Keyring): Trust['
   return isPartySigned;
 }
 
+function pinnedKeys(
+  { contract, pins }: Keyring,
+  isPartySigned: Trust['isPartySigned'],
+): SignerKey[] {
+  return pins
+    .filter((pin) => !pin.isReviewer && isPartySigned(acts.pin(contract.id, pin), pin.act))
+    .map(({ email, signingKey }) => ({ email, signingKey }));
+}
+
 /** Every key, past or present, that a party has signed for. */
 export function signerKeysOf(keyring: Keyring): SignerKey[] {
   const { id, founderKey, nonce } = keyring.contract;
   if (contractIdFor(founderKey, nonce) !== id) return [];
-  const isPartySigned = partySignatureCheck(keyring);
-  return keyring.pins
-    .filter((pin) => !pin.isReviewer && isPartySigned(acts.pin(id, pin), pin.act))
-    .map(({ email, signingKey }) => ({ email, signingKey }));
+  return pinnedKeys(keyring, partySignatureCheck(keyring));
 }
 
 function signersOnRecord(state: ContractState, isPartySigned: Trust['isPartySigned']): Capacity[] {
@@ -96,7 +102,7 @@ function establish(state: ContractState): Trust {
   return {
     isPartySigned,
     isGenuine({ signer, signing, act }, statement) {
-      signerKeys ??= signerKeysOf(state);
+      signerKeys ??= pinnedKeys(state, isPartySigned);
       return (
         signerKeys.some((key) => key.email === signer.email && key.signingKey === act.signingKey) &&
         isAttestedOnce(acts.sign(statement, signing), act)
