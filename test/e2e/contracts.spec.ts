@@ -5,7 +5,7 @@ import { summaryFor } from '@giaplai/core/contracts/summary';
 import type { Locator } from '@playwright/test';
 import { agreeContract, draftContract, sendContract } from '../../dev/sample/steps';
 import { expect, test } from '../support/browser';
-import { button, heading, shown } from '../support/locators';
+import { button, chooseTab, heading, shown } from '../support/locators';
 import { desk } from '../support/profile';
 
 test('Acceptance 3: a fresh account has no contracts yet, and a way to create one', async ({
@@ -106,15 +106,14 @@ test('a tab is where it was left after another tab or a search, and shows what c
     await draftContract([an], { terms: { title: `Bản nháp ${number}` } });
   const page = await open(an);
   const row = (number: number) => button(page, new RegExp(`^Bản nháp ${number} `));
-  const choose = (name: string) => page.getByRole('tab', { name }).click();
   await row(11).scrollIntoViewIfNeeded();
   await row(4).scrollIntoViewIfNeeded();
   const place = await row(4).boundingBox();
 
-  await choose('Negotiating');
+  await chooseTab(page, 'Negotiating');
   await expect(shown(page, 'Nothing is being negotiated')).toBeVisible();
   await expect(shown(page, /^Bản nháp \d/)).toHaveCount(0);
-  await choose('Drafts');
+  await chooseTab(page, 'Drafts');
   expect(await row(4).boundingBox()).toEqual(place);
 
   await page.getByLabel('Search', { exact: true }).pressSequentially('nhap 30', { delay: 80 });
@@ -123,7 +122,7 @@ test('a tab is where it was left after another tab or a search, and shows what c
   await expect.poll(() => row(4).boundingBox()).toEqual(place);
 
   await sendContract([binh, an], { terms: { title: 'Thuê kho' } });
-  await choose('Negotiating');
+  await chooseTab(page, 'Negotiating');
   await expect(button(page, /^Thuê kho/)).toBeVisible();
 });
 

@@ -20,7 +20,7 @@ import {
   latestVersion,
   retype,
 } from '../support/drafting-screens';
-import { button, field, press, shown } from '../support/locators';
+import { button, chooseTab, field, press, shown } from '../support/locators';
 import { desk } from '../support/profile';
 import { samplePdf } from '../support/sample-pdf';
 import type { TestServer } from '../support/server';
@@ -136,15 +136,14 @@ test('on a phone the text and the comments each stay where they were left', asyn
   for (let number = 1; number <= 12; number++)
     await postComment(an, state, { versionId, text: `Ý kiến ${number}.` });
   const page = await open(binh, { path: at(state, 'negotiate') });
-  const choose = (name: string) => page.getByRole('tab', { name }).click();
 
   await shown(page, 'Mục 30.').scrollIntoViewIfNeeded();
-  await choose('Comments');
+  await chooseTab(page, 'Comments');
   await expect(shown(page, 'Mục 30.')).toBeHidden();
   await shown(page, 'Ý kiến 8.').scrollIntoViewIfNeeded();
-  await choose('Text');
+  await chooseTab(page, 'Text');
   await expect(shown(page, 'Mục 30.')).toBeInViewport();
-  await choose('Comments');
+  await chooseTab(page, 'Comments');
   await expect(shown(page, 'Ý kiến 8.')).toBeInViewport();
 });
 
@@ -155,9 +154,8 @@ test('a reply begun beside a clause shows among the comments, and stays open whe
   const [an, binh] = await twoPeople(server);
   const state = await sendContract([an, binh], { document: sale() });
   const page = await open(binh, { path: at(state, 'negotiate') });
-  const choose = (name: string) => page.getByRole('tab', { name }).click();
-  await choose('Comments');
-  await choose('Text');
+  await chooseTab(page, 'Comments');
+  await chooseTab(page, 'Text');
   await shown(page, 'Hàng được giao tại Huế.').click();
   await field(page, 'Your comment').fill('Giao tại Vinh được không?');
   await press(page, 'Send comment');
@@ -165,7 +163,7 @@ test('a reply begun beside a clause shows among the comments, and stays open whe
   await page.keyboard.type('Hoặc Đà Nẵng');
   await press(page, 'Close');
 
-  await choose('Comments');
+  await chooseTab(page, 'Comments');
   await expect(field(page, 'Your reply')).toHaveValue('Hoặc Đà Nẵng');
   await field(page, 'Your reply').clear();
   await expect(field(page, 'Your reply')).toBeFocused();

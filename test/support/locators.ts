@@ -6,6 +6,8 @@ export const button = (scope: Scope, name: string | RegExp): Locator =>
   scope.getByRole('button', { name, exact: true });
 export const press = (scope: Scope, name: string | RegExp): Promise<void> =>
   button(scope, name).last().click();
+export const chooseTab = (scope: Scope, name: string): Promise<void> =>
+  scope.getByRole('tab', { name }).click();
 export const field = (scope: Scope, name: string): Locator =>
   scope.getByRole('textbox', { name, exact: true });
 export const heading = (scope: Scope, name: string | RegExp): Locator =>
